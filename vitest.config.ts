@@ -1,0 +1,25 @@
+import { fileURLToPath } from "node:url";
+import { defineConfig } from "vitest/config";
+
+const EMULATOR_TIMEOUTS = { testTimeout: 60_000, hookTimeout: 60_000 };
+
+export default defineConfig({
+  resolve: { alias: { "@": fileURLToPath(new URL("packages/app/src", import.meta.url)) } },
+  test: {
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: "unit",
+          include: ["packages/{lib,functions,reader,web}/src/**/*.test.{ts,tsx}"],
+          testTimeout: 60_000,
+        },
+      },
+      { extends: true, test: { name: "rules", include: ["tests/rules/**/*.test.ts"], ...EMULATOR_TIMEOUTS } },
+      {
+        extends: true,
+        test: { name: "integration", include: ["tests/integration/**/*.test.ts"], ...EMULATOR_TIMEOUTS },
+      },
+    ],
+  },
+});
