@@ -1,0 +1,20 @@
+import { ERROR_MESSAGES, type ErrorCode } from "./errorMessages";
+
+/** An expected failure. `message` is for programmers; `code` selects the text that users see. */
+export class RequestError extends Error {
+  override readonly name = "RequestError";
+  readonly code: ErrorCode;
+
+  constructor(code: ErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.code = code;
+  }
+}
+
+export function getErrorCode(error: unknown): ErrorCode {
+  return error instanceof RequestError ? error.code : "unexpected";
+}
+
+export function getErrorMessage(error: unknown): string {
+  return ERROR_MESSAGES[getErrorCode(error)];
+}

@@ -1,0 +1,16 @@
+export const COMMON_ERRORS = {
+  offline: "You're offline. Check your signal and try again.",
+  unreachable: "We can't reach Turncard right now. Check your signal and try again.",
+  unexpected: "Something went wrong on our side. Please try again.",
+  invalidRequest: "Some of that doesn't look right. Check it and try again.",
+  signedOut: "Please sign in again.",
+  notFound: "That's no longer here. It may have been deleted.",
+  notMember: "Only members of this group can see that.",
+  notParticipant: "Only its players and captains can do that.",
+  notCaptain: "Only a captain can do that.",
+  notAllowed: "You're not allowed to make that change.",
+  notInFoursome: "Only this foursome or a captain can score for it.",
+  playerRemoved: "That player is no longer in the outing.",
+  outingFinished: "This outing is finished. A captain can reopen it.",
+  storageFailed: "Couldn't save on this phone. Free up some space and try again.",
+} as const;

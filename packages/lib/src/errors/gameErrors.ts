@@ -1,0 +1,1 @@
+export const GAME_ERRORS = {} as const; // SLOT(games)

@@ -1,0 +1,1 @@
+export const SPONSOR_ERRORS = {} as const; // SLOT(web)

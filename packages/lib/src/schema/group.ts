@@ -1,0 +1,38 @@
+import { z } from "zod";
+import type { CollectionDefinition } from "./collection";
+import { idSchema, timestampSchema } from "./primitives";
+
+export const groupSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  captainIds: z.array(idSchema),
+  /** The accounts of all members. Security rules read it. */
+  userIds: z.array(idSchema),
+  createdAt: timestampSchema,
+});
+export type Group = z.infer<typeof groupSchema>;
+
+export const GROUP_COLLECTION: CollectionDefinition<Group> = { path: "groups", schema: groupSchema };
+
+export const memberSchema = z.object({
+  id: idSchema,
+  groupId: idSchema,
+  name: z.string(),
+  nameKey: z.string(),
+  /** Null for a guest. */
+  userId: idSchema.nullable(),
+  mergedIntoMemberId: idSchema.nullable(),
+});
+export type Member = z.infer<typeof memberSchema>;
+
+export function getMemberCollection(groupId: string): CollectionDefinition<Member> {
+  return { path: `groups/${groupId}/members`, schema: memberSchema };
+}
+
+/** The email that a captain entered for a guest. The id is the member id. No client can read it. */
+export const guestEmailSchema = z.object({ id: idSchema, groupId: idSchema, email: z.string() });
+export type GuestEmail = z.infer<typeof guestEmailSchema>;
+
+export function getGuestEmailCollection(groupId: string): CollectionDefinition<GuestEmail> {
+  return { path: `groups/${groupId}/guestEmails`, schema: guestEmailSchema };
+}

@@ -1,0 +1,23 @@
+import { z } from "zod";
+import type { CollectionDefinition } from "./collection";
+import { idSchema } from "./primitives";
+
+export const groupHandicapSchema = z.object({
+  id: z.string(),
+  memberId: idSchema,
+  isSim: z.boolean(),
+  /** The index that new entries get: the seed while `isSeeded`, otherwise computed from rounds. */
+  index: z.number().nullable(),
+  seedIndex: z.number().nullable(),
+  isSeeded: z.boolean(),
+  roundCount: z.int(),
+});
+export type GroupHandicap = z.infer<typeof groupHandicapSchema>;
+
+export function getGroupHandicapId(memberId: string, isSim: boolean): string {
+  return `${memberId}_${isSim ? "sim" : "outdoor"}`;
+}
+
+export function getGroupHandicapCollection(groupId: string): CollectionDefinition<GroupHandicap> {
+  return { path: `groups/${groupId}/handicaps`, schema: groupHandicapSchema };
+}

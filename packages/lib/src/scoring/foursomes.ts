@@ -1,0 +1,48 @@
+import { LIMITS } from "../limits";
+import type { Format } from "../schema/gameConfig";
+import { getPlayOrder, type Hole } from "./holes";
+import { getScore, groupPlayers, hasStarted, type Round, type RoundPlayer } from "./round";
+
+export const STANDARD_FOURSOME_SIZE = 4;
+
+export interface FoursomeProgress {
+  foursome: number;
+  players: [RoundPlayer, ...RoundPlayer[]];
+  /** The outing's holes from the foursome's starting hole, wrapping. */
+  playOrder: Hole[];
+  /** Numbers of the holes scored by every active player who has started. */
+  completedHoles: number[];
+  /** The hole to score next; null when every hole is completed. */
+  currentHole: Hole | null;
+}
+
+export function getFoursomeCapacity(format: Format): number {
+  return format === "scramble" ? LIMITS.playersPerScrambleTeam : LIMITS.playersPerFoursome;
+}
+
+function computeProgress(players: [RoundPlayer, ...RoundPlayer[]], { holes, format }: Round): FoursomeProgress {
+  const playOrder = getPlayOrder(holes, players[0].startHole);
+  const startedPlayers = players.filter((player) => !player.isWithdrawn && hasStarted(player, holes));
+  // A scramble team has one score, whichever teammates it was saved to.
+  const requiredScoreCount = format === "scramble" ? 1 : Math.max(startedPlayers.length, 1);
+  const isCompletedByIndex = playOrder.map(
+    (hole) => startedPlayers.filter((player) => getScore(player, hole) !== null).length >= requiredScoreCount,
+  );
+  // A skipped hole becomes current only after the last hole in play order is completed.
+  const currentHole =
+    playOrder[isCompletedByIndex.lastIndexOf(true) + 1] ?? playOrder[isCompletedByIndex.indexOf(false)] ?? null;
+  return {
+    foursome: players[0].foursome,
+    players,
+    playOrder,
+    completedHoles: playOrder.filter((_, index) => isCompletedByIndex[index]).map((hole) => hole.number),
+    currentHole,
+  };
+}
+
+/** Returns every foursome's progress, in foursome-number order. */
+export function computeFoursomeProgress(round: Round): FoursomeProgress[] {
+  return groupPlayers(round.players, (player) => player.foursome)
+    .map((players) => computeProgress(players, round))
+    .sort((first, second) => first.foursome - second.foursome);
+}
