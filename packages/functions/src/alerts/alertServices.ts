@@ -1,0 +1,5 @@
+export type AlertServices = Record<never, never>; // SLOT(day)
+
+export function createProductionAlertServices(): AlertServices {
+  return {};
+}

@@ -1,0 +1,20 @@
+import { createAuthFunctions } from "./auth/createAuthFunctions";
+import { createBoardFunctions } from "./board/createBoardFunctions";
+import { dispatchRequest } from "./callables/dispatchRequest";
+import { getCallerId, serveCallable } from "./callables/serveCallable";
+import { createCardFunctions } from "./cards/createCardFunctions";
+import type { FunctionServices } from "./services";
+import { createWebFunctions } from "./web/createWebFunctions";
+
+/** Returns every deployed function, keyed by its name. The default Firebase app must be initialised. */
+export function createFunctions(services: FunctionServices): Record<string, unknown> {
+  return {
+    api: serveCallable({ memory: "512MiB" }, (request) =>
+      dispatchRequest(request.data, { userId: getCallerId(request), services }),
+    ),
+    ...createAuthFunctions(services),
+    ...createBoardFunctions(services),
+    ...createCardFunctions(services),
+    ...createWebFunctions(services),
+  };
+}

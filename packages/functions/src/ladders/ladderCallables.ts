@@ -1,0 +1,3 @@
+import type { CallableImplementation } from "../callables/implementCallable";
+
+export const LADDER_CALLABLES: CallableImplementation[] = []; // SLOT(trips)

@@ -1,0 +1,3 @@
+import type { CallableImplementation } from "../callables/implementCallable";
+
+export const MESSAGE_CALLABLES: CallableImplementation[] = []; // SLOT(day)

@@ -1,0 +1,26 @@
+import { createOutingCallable } from "@turncard/lib/callables/outings";
+import { readGroup, readUser, requireCaptain } from "../access/roles";
+import { refreshBoard } from "../board/refreshBoard";
+import { implementCallable } from "../callables/implementCallable";
+import { findDocument } from "../database/documents";
+import { findOrCreateDefaultGroup } from "../groups/insertGroup";
+import { requireAttachableSeason } from "../seasons/requireAttachableSeason";
+import { insertOuting } from "./insertOuting";
+import { getOutingReference, runOutingTransaction } from "./outingDocuments";
+
+export const createOuting = implementCallable(createOutingCallable, async ({ outingId, ...request }, { userId }) => {
+  const groupId = request.groupId ?? (await findOrCreateDefaultGroup(await readUser(userId))).id;
+
+  const outing = await runOutingTransaction(outingId, async (transaction) => {
+    const existingOuting = await findDocument(getOutingReference(outingId), transaction);
+    requireCaptain(await readGroup(existingOuting?.groupId ?? groupId, transaction), userId);
+    if (existingOuting) return existingOuting;
+
+    const { seasonId, details } = request;
+    if (seasonId !== null) await requireAttachableSeason(transaction, { groupId, seasonId, details });
+    return insertOuting(transaction, { ...request, id: outingId, groupId, tripId: null, createdBy: userId });
+  });
+
+  await refreshBoard(outingId);
+  return { outingId, groupId: outing.groupId, code: outing.code };
+});

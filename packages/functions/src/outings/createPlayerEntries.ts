@@ -1,0 +1,71 @@
+import type { NewPlayer } from "@turncard/lib/callables/outings";
+import { RequestError } from "@turncard/lib/errors/RequestError";
+import type { Entry } from "@turncard/lib/schema/entry";
+import { getGuestEmailCollection, type Member } from "@turncard/lib/schema/group";
+import type { Outing } from "@turncard/lib/schema/outing";
+import { getNameKey } from "@turncard/lib/text/names";
+import type { Transaction } from "firebase-admin/firestore";
+import { openCollection } from "../database/documents";
+import { addGuestMember, readMembers, requireMemberCapacity } from "../groups/members";
+import { readHandicapIndexes } from "../handicaps/readHandicapIndexes";
+import { buildEntry, getNextRosterIndex } from "./roster";
+
+interface NewEntriesInput {
+  outing: Outing;
+  storedEntries: readonly Entry[];
+  players: readonly NewPlayer[];
+  callerId: string;
+}
+
+function findPlayerMember(player: NewPlayer, members: readonly Member[], callerId: string): Member | undefined {
+  if (!player.isCaller && player.memberId === null) {
+    const nameKey = getNameKey(player.name);
+    const namesakes = members.filter((member) => member.nameKey === nameKey);
+    return namesakes.length === 1 ? namesakes[0] : undefined;
+  }
+  const member = members.find(({ id, userId }) => (player.isCaller ? userId === callerId : id === player.memberId));
+  if (!member) throw new RequestError("notFound", `memberId ${player.memberId} is not in the group`);
+  return member;
+}
+
+/**
+ * Returns an entry for each of `players`, for `writeRoster`, and creates a guest member for each new name.
+ * It reads and then writes, so the caller's other reads come first.
+ */
+export async function createPlayerEntries(
+  transaction: Transaction,
+  { outing, storedEntries, players, callerId }: NewEntriesInput,
+): Promise<Entry[]> {
+  const { groupId } = outing;
+  const members = await readMembers(groupId, transaction);
+  const playerMembers = players.map((player) => findPlayerMember(player, members, callerId));
+  const memberIds = playerMembers.flatMap((member) => member?.id ?? []);
+  await requireMemberCapacity(groupId, players.length - memberIds.length, transaction);
+  const indexByMemberId = await readHandicapIndexes(transaction, outing, memberIds);
+  const firstRosterIndex = getNextRosterIndex(storedEntries);
+
+  return players.map(
+    ({ name, email, handicapIndex, foursome, startHole, team, isInMoney, playingHandicapOverride }, index) => {
+      const member = playerMembers[index] ?? addGuestMember(transaction, groupId, name);
+      if (email !== null && member.userId === null) {
+        transaction.set(openCollection(getGuestEmailCollection(groupId)).doc(member.id), {
+          id: member.id,
+          groupId,
+          email,
+        });
+      }
+      return buildEntry(outing, {
+        memberId: member.id,
+        userId: member.userId,
+        displayName: name,
+        rosterIndex: firstRosterIndex + index,
+        handicapIndex: handicapIndex ?? indexByMemberId.get(member.id) ?? null,
+        foursome,
+        startHole,
+        team,
+        isInMoney,
+        playingHandicapOverride,
+      });
+    },
+  );
+}

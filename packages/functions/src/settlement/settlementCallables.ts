@@ -1,0 +1,3 @@
+import type { CallableImplementation } from "../callables/implementCallable";
+
+export const SETTLEMENT_CALLABLES: CallableImplementation[] = []; // SLOT(games)

@@ -1,0 +1,3 @@
+import type { CallableImplementation } from "../callables/implementCallable";
+
+export const SPONSOR_CALLABLES: CallableImplementation[] = []; // SLOT(web)
