@@ -1,0 +1,3 @@
+import type { WriteKind } from "./defineWriteKind";
+
+export const GAME_WRITE_KINDS: WriteKind[] = []; // SLOT(games)

@@ -1,0 +1,3 @@
+import type { WriteKind } from "./defineWriteKind";
+
+export const MESSAGE_WRITE_KINDS: WriteKind[] = []; // SLOT(day)

@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+
+// SLOT(day)
+export function AlertListener(): ReactNode {
+  return null;
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+
+// SLOT(groups)
+export function HomeClaims(): ReactNode {
+  return null;
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import { LoadBoundary } from "@/components/common/LoadBoundary";
+import { useOutingState } from "@/hooks/useOutingState";
+import type { OutingState } from "@/stores/outingState";
+import { Screen } from "@/ui/Screen";
+import { OutingHeader } from "./OutingHeader";
+import { SyncBanner } from "./SyncBanner";
+
+interface OutingTabScreenProps {
+  outingId: string;
+  title: string;
+  /** Replaces the default header once the outing has loaded. */
+  renderHeader?(state: OutingState): ReactNode;
+  children(state: OutingState): ReactNode;
+}
+
+/** The frame of each of an outing's tabs: the header, the sync banner and the loading and error states. */
+export function OutingTabScreen({ outingId, title, renderHeader, children }: OutingTabScreenProps): ReactNode {
+  const data = useOutingState(outingId);
+  return (
+    <Screen>
+      {(data.value && renderHeader?.(data.value)) ?? <OutingHeader state={data.value} title={title} />}
+      {data.value && <SyncBanner outingId={outingId} isOffline={data.isOffline} />}
+      <LoadBoundary data={data}>{children}</LoadBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,139 @@
+import type { Nine, ScoreValue } from "@turncard/lib/schema/score";
+import type { FoursomeProgress } from "@turncard/lib/scoring/foursomes";
+import { getNine, HOLES_PER_NINE, type Hole } from "@turncard/lib/scoring/holes";
+import { computePlayerTotals } from "@turncard/lib/scoring/playerTotals";
+import { getScore, type RoundPlayer } from "@turncard/lib/scoring/round";
+import { getScorecardRows } from "@turncard/lib/scoring/scorecardRows";
+import { HOLE_RANGE_LABELS } from "@turncard/lib/text/labels";
+import { getFirstName } from "@turncard/lib/text/names";
+import { formatCount } from "@turncard/lib/text/phrases";
+import { chunk } from "es-toolkit";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native-unistyles";
+import { CellText } from "@/components/scorecard/CellText";
+import { type GridRow, ScorecardGrid } from "@/components/scorecard/ScorecardGrid";
+import { useAction } from "@/hooks/useAction";
+import { useSaveScores } from "@/hooks/useSaveScores";
+import { useScoreDrafts } from "@/hooks/useScoreDrafts";
+import type { OutingState } from "@/stores/outingState";
+import { Button } from "@/ui/Button";
+import { ErrorBanner } from "@/ui/ErrorBanner";
+import { playSuccessHaptic } from "@/ui/haptics";
+import { ScreenBody } from "@/ui/ScreenBody";
+import { SegmentedControl } from "@/ui/SegmentedControl";
+import { Touchable } from "@/ui/Touchable";
+import { ScoreKeypad } from "./ScoreKeypad";
+
+const NINE_OPTIONS = (["front", "back"] as const).map((nine) => ({ value: nine, label: HOLE_RANGE_LABELS[nine] }));
+
+interface KeypadCardFormProps {
+  state: OutingState;
+  foursome: FoursomeProgress;
+  onSaved(): void;
+}
+
+/** Copies a paper card: each key fills the selected cell and moves along the player's nine, then to the next player. */
+export function KeypadCardForm({ state, foursome, onSaved }: KeypadCardFormProps): ReactNode {
+  const { round } = state;
+  const saveScores = useSaveScores(state);
+  const drafts = useScoreDrafts();
+  const rows = getScorecardRows(foursome, round.format);
+  const cells = chunk(round.holes, HOLES_PER_NINE).flatMap((nineHoles) =>
+    rows.flatMap((row) => nineHoles.map((hole) => ({ ...row, hole, score: getShownScore(row.player, hole) }))),
+  );
+  const changedCells = cells.filter(({ player, hole, score }) => score !== getScore(player, hole));
+  const [selectedIndex, setSelectedIndex] = useState(() =>
+    Math.max(
+      cells.findIndex(({ score }) => score === null),
+      0,
+    ),
+  );
+  const selectedCell = cells[selectedIndex];
+  const nine = getNine(selectedCell?.hole.number ?? foursome.players[0].startHole);
+
+  function getShownScore(player: RoundPlayer, hole: Hole): ScoreValue {
+    const draft = drafts.getDraft({ player, hole });
+    return draft === undefined ? getScore(player, hole) : draft;
+  }
+
+  function enterScore(score: ScoreValue): void {
+    if (selectedCell) drafts.setDraft(selectedCell, score);
+    setSelectedIndex(Math.min(selectedIndex + 1, cells.length - 1));
+  }
+
+  function selectNine(selectedNine: Nine): void {
+    setSelectedIndex(cells.findIndex(({ hole }) => getNine(hole.number) === selectedNine));
+  }
+
+  const save = useAction(async () => {
+    await saveScores(
+      changedCells.map(({ entryIds, hole, score }) => ({ entryIds, hole: hole.number, score })),
+      { source: "manual" },
+    );
+    drafts.removeDrafts(cells);
+    playSuccessHaptic();
+    onSaved();
+  });
+
+  function createGridRow(player: RoundPlayer): GridRow {
+    const shownScores = [...player.scores];
+    for (const hole of round.holes) shownScores[hole.number - 1] = getShownScore(player, hole);
+    return {
+      key: player.entryId,
+      label: round.format === "scramble" ? "Team" : getFirstName(player.name),
+      renderCell(hole) {
+        const cellIndex = cells.findIndex((cell) => cell.player === player && cell.hole === hole);
+        const score = getShownScore(player, hole);
+        return (
+          <Touchable
+            aria-label={`${player.name}, hole ${hole.number}: ${score ?? "no score"}`}
+            onPress={() => setSelectedIndex(cellIndex)}
+            style={styles.cell(cellIndex === selectedIndex, score !== getScore(player, hole))}
+          >
+            <CellText isStrong>{score}</CellText>
+          </Touchable>
+        );
+      },
+      renderTotal: (holes) => (
+        <CellText isStrong>{computePlayerTotals({ ...player, scores: shownScores }, round, holes)?.gross}</CellText>
+      ),
+    };
+  }
+
+  return (
+    <ScreenBody
+      footer={
+        <>
+          <ErrorBanner message={save.errorMessage} />
+          <ScoreKeypad onEnter={enterScore} />
+          <Button
+            label={changedCells.length > 0 ? `Save ${formatCount(changedCells.length, "score")}` : "Save"}
+            isDisabled={changedCells.length === 0}
+            onPress={save.run}
+          />
+        </>
+      }
+    >
+      {round.holes.length > HOLES_PER_NINE && (
+        <SegmentedControl options={NINE_OPTIONS} value={nine} onChange={selectNine} />
+      )}
+      <ScorecardGrid
+        holes={round.holes.filter((hole) => getNine(hole.number) === nine)}
+        rows={rows.map(({ player }) => createGridRow(player))}
+      />
+    </ScreenBody>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  cell: (isSelected: boolean, isChanged: boolean) => ({
+    alignSelf: "stretch",
+    alignItems: "center",
+    justifyContent: "center",
+    height: theme.touchTarget,
+    borderWidth: 2,
+    borderColor: isSelected ? theme.colors.brand : theme.colors.surface,
+    borderRadius: theme.radius.small,
+    backgroundColor: isChanged ? theme.colors.brandTint : theme.colors.surface,
+  }),
+}));

@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+
+// SLOT(trips)
+export function NewTripTile(): ReactNode {
+  return null;
+}

@@ -1,0 +1,46 @@
+import { PICKUP, type ScoreSource, type ScoreValue } from "@turncard/lib/schema/score";
+import { joinDetails } from "@turncard/lib/text/phrases";
+import { scoreWrite } from "@/api/writes/scoreWrite";
+import type { OutingState } from "@/stores/outingState";
+import { useSession } from "./useSession";
+
+export interface ScoreInput {
+  /** One entry, or every teammate in a scramble. */
+  entryIds: readonly string[];
+  hole: number;
+  score: ScoreValue;
+}
+
+interface ScoreOrigin {
+  source: ScoreSource;
+  cardId?: string;
+  /** Phone time of the save; defaults to now. */
+  savedAt?: number;
+}
+
+function describeScore(score: ScoreValue): string {
+  if (score === null) return "Cleared";
+  return score === PICKUP ? "Picked up" : `Score ${score}`;
+}
+
+/** Returns a function that queues scores. They show at once; it resolves when they are stored on this phone. */
+export function useSaveScores({
+  outing,
+  entries,
+  syncedScores,
+}: OutingState): (inputs: readonly ScoreInput[], origin: ScoreOrigin) => Promise<void> {
+  const { writeQueue } = useSession();
+  return (inputs, { source, cardId = null, savedAt = Date.now() }) => {
+    const writes = inputs.flatMap(({ entryIds, hole, score }) =>
+      entryIds.map((entryId) => {
+        const baseUpdatedAt = syncedScores.get(entryId)?.[hole - 1]?.updatedAt ?? 0;
+        const playerName = entries.find((entry) => entry.id === entryId)?.displayName;
+        return scoreWrite.createWrite(
+          { outingId: outing.id, entryId, hole, score, source, cardId, savedAt, baseUpdatedAt },
+          joinDetails(playerName, `Hole ${hole}`, describeScore(score)),
+        );
+      }),
+    );
+    return writeQueue.enqueueWrites(writes);
+  };
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+
+// SLOT(games)
+export function GuideScreen(): ReactNode {
+  return null;
+}

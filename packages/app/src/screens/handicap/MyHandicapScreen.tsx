@@ -1,0 +1,6 @@
+import type { ReactNode } from "react";
+
+// SLOT(groups)
+export function MyHandicapScreen(): ReactNode {
+  return null;
+}

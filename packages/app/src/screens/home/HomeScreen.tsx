@@ -1,0 +1,80 @@
+import type { Outing } from "@turncard/lib/schema/outing";
+import { groupHomeOutings } from "@turncard/lib/scoring/homeOutings";
+import { toCalendarDate } from "@turncard/lib/text/dates";
+import { getFullName, getInitials } from "@turncard/lib/text/names";
+import type { ReactNode } from "react";
+import { getUserOutingsSource } from "@/api/outingSources";
+import { HomeClaims } from "@/components/claims/HomeClaims";
+import { LiveScreen } from "@/components/common/LiveScreen";
+import { HomeCompetitions } from "@/components/competitions/HomeCompetitions";
+import { ActionTile } from "@/components/home/ActionTile";
+import { CurrentOutingCard } from "@/components/home/CurrentOutingCard";
+import { OutingListSection } from "@/components/outing/OutingListSection";
+import { NewTripTile } from "@/components/trips/NewTripTile";
+import { useCurrentTime } from "@/hooks/useCurrentTime";
+import { useCurrentUser } from "@/hooks/useCurrentUser";
+import { useLiveData } from "@/hooks/useLiveData";
+import { useRootNavigation } from "@/navigators/rootStack";
+import { Card } from "@/ui/Card";
+import { EmptyState } from "@/ui/EmptyState";
+import { IconCircle } from "@/ui/IconCircle";
+import { Row } from "@/ui/Row";
+import { ScreenBody } from "@/ui/ScreenBody";
+import { Touchable } from "@/ui/Touchable";
+
+const RECENT_OUTING_COUNT = 3;
+const MINUTE_MS = 60_000;
+
+function getGreeting(hour: number): string {
+  if (hour < 12) return "Morning";
+  return hour < 18 ? "Afternoon" : "Evening";
+}
+
+export function HomeScreen(): ReactNode {
+  const navigation = useRootNavigation();
+  const user = useCurrentUser();
+  const now = new Date(useCurrentTime(MINUTE_MS));
+  const userOutings = useLiveData(getUserOutingsSource(user.id));
+
+  function renderBody(outings: Outing[]): ReactNode {
+    const { current, open, finished } = groupHomeOutings(outings, toCalendarDate(now));
+    return (
+      <ScreenBody>
+        {current && <CurrentOutingCard outing={current} />}
+        {outings.length === 0 && (
+          <Card>
+            <EmptyState
+              icon="golf"
+              title="Join or create your first outing."
+              message="Got a code from your captain? That's all you need."
+            />
+          </Card>
+        )}
+        <Row>
+          <ActionTile icon="pound" label="Join with code" onPress={() => navigation.navigate("Join")} />
+          <ActionTile icon="plus" label="New outing" onPress={() => navigation.navigate("CreateOuting")} />
+          <NewTripTile />
+        </Row>
+        <HomeClaims />
+        <OutingListSection title="Outings" outings={open} />
+        <HomeCompetitions />
+        <OutingListSection title="Recent results" outings={finished.slice(0, RECENT_OUTING_COUNT)} />
+      </ScreenBody>
+    );
+  }
+
+  return (
+    <LiveScreen
+      isRoot
+      title={`${getGreeting(now.getHours())}, ${user.firstName}`}
+      trailing={
+        <Touchable aria-label="Account" onPress={() => navigation.navigate("Account")}>
+          <IconCircle initials={getInitials(getFullName(user))} />
+        </Touchable>
+      }
+      data={userOutings}
+    >
+      {renderBody}
+    </LiveScreen>
+  );
+}

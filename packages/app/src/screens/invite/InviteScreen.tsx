@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { LiveScreen } from "@/components/common/LiveScreen";
+import { InviteCard } from "@/components/join/InviteCard";
+import { PublicLinks } from "@/components/sharing/PublicLinks";
+import { useOutingState } from "@/hooks/useOutingState";
+import type { RootScreenProps } from "@/navigators/rootStack";
+import { Button } from "@/ui/Button";
+import { ScreenBody } from "@/ui/ScreenBody";
+
+export function InviteScreen({ route, navigation }: RootScreenProps<"Invite">): ReactNode {
+  const { outingId, isNew = false } = route.params;
+  const data = useOutingState(outingId);
+  return (
+    <LiveScreen
+      title={isNew ? "Your outing is ready" : "Invite and share"}
+      subtitle={data.value?.outing.name}
+      data={data}
+    >
+      {(state) => (
+        <ScreenBody
+          footer={
+            isNew && <Button label="Go to leaderboard" onPress={() => navigation.replace("Outing", { outingId })} />
+          }
+        >
+          {state.outing.status === "open" && <InviteCard eventName={state.outing.name} code={state.outing.code} />}
+          <PublicLinks state={state} />
+        </ScreenBody>
+      )}
+    </LiveScreen>
+  );
+}

@@ -1,0 +1,1 @@
+export type AlertServices = Record<never, never>; // SLOT(day): types only

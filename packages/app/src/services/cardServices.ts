@@ -1,0 +1,1 @@
+export type CardServices = Record<never, never>; // SLOT(scan): types only

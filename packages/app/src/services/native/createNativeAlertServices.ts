@@ -1,0 +1,6 @@
+import type { AlertServices } from "@/services/alertServices";
+
+// SLOT(day)
+export function createNativeAlertServices(): AlertServices {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type WatchServices = Record<never, never>; // SLOT(watch): types only

@@ -1,0 +1,11 @@
+import type { ReactNode } from "react";
+import { Banner } from "./Banner";
+
+interface ErrorBannerProps {
+  message: string | null | undefined;
+}
+
+/** Renders nothing without a `message`. */
+export function ErrorBanner({ message }: ErrorBannerProps): ReactNode {
+  return message ? <Banner tone="danger" icon="alert-circle-outline" message={message} /> : null;
+}
