@@ -1,0 +1,6 @@
+import type { CardServices } from "@turncard/functions/cards/cardServices";
+
+// SLOT(scan)
+export function createDevelopmentCardServices(_bundleDirectory: string): CardServices {
+  return {};
+}

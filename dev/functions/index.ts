@@ -1,0 +1,10 @@
+import "./disableMetadataLookup";
+import { createFunctions } from "@turncard/functions/createFunctions";
+import { initializeApp } from "firebase-admin/app";
+import { createDevelopmentServices } from "./services";
+
+initializeApp();
+
+export const { api, requestCode, verifyCode, readCard, media, onScoreWritten, web } = createFunctions(
+  createDevelopmentServices(__dirname),
+);

@@ -1,0 +1,29 @@
+.phone {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-width: 0;
+  overflow: clip;
+}
+
+/* A phone draws no focus ring around a text input. */
+.phone input,
+.phone textarea {
+  outline: none;
+}
+
+@media (min-width: 600px) {
+  #root {
+    align-items: center;
+    justify-content: center;
+    gap: 48px;
+    background: #d8dbd4;
+  }
+
+  .phone {
+    flex: none;
+    width: 390px;
+    height: min(844px, 96vh);
+    border-radius: 24px;
+  }
+}

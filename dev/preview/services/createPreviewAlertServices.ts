@@ -1,0 +1,7 @@
+import type { FirebaseClient } from "@/api/firebaseClient";
+import type { AlertServices } from "@/services/alertServices";
+
+// SLOT(day)
+export function createPreviewAlertServices(_firebase: FirebaseClient, _functionsUrl: string): AlertServices {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { WatchServices } from "@/services/watchServices";
+
+// SLOT(watch)
+export function createPreviewWatchServices(): WatchServices {
+  return {};
+}

@@ -1,0 +1,20 @@
+import type { Page } from "@playwright/test";
+import { PHONE_VIEWPORT } from "../../dev/fixtures/phones";
+
+const TRANSITION_DURATION_MS = 500;
+
+const VARIANTS = [
+  { suffix: "narrow", colorScheme: "light", viewport: { width: 320, height: 640 } },
+  { suffix: "dark", colorScheme: "dark", viewport: { width: 430, height: 860 } },
+  { suffix: "light", colorScheme: "light", viewport: PHONE_VIEWPORT },
+] as const;
+
+/** Saves `screenshots/{name}-{light,dark,narrow}.png`, at 390, 430 and 320 points wide. */
+export async function captureScreen(phone: Page, name: string): Promise<void> {
+  for (const { suffix, colorScheme, viewport } of VARIANTS) {
+    await phone.emulateMedia({ colorScheme });
+    await phone.setViewportSize(viewport);
+    await phone.waitForTimeout(TRANSITION_DURATION_MS);
+    await phone.screenshot({ path: `screenshots/${name}-${suffix}.png` });
+  }
+}
