@@ -4,6 +4,7 @@ import { refreshBoard } from "../board/refreshBoard";
 import { implementCallable } from "../callables/implementCallable";
 import { findDocument } from "../database/documents";
 import { findOrCreateDefaultGroup } from "../groups/insertGroup";
+import { seedMissingHandicaps } from "../handicaps/seedMissingHandicaps";
 import { requireAttachableSeason } from "../seasons/requireAttachableSeason";
 import { insertOuting } from "./insertOuting";
 import { getOutingReference, runOutingTransaction } from "./outingDocuments";
@@ -21,6 +22,6 @@ export const createOuting = implementCallable(createOutingCallable, async ({ out
     return insertOuting(transaction, { ...request, id: outingId, groupId, tripId: null, createdBy: userId });
   });
 
-  await refreshBoard(outingId);
+  await Promise.all([refreshBoard(outingId), seedMissingHandicaps(outingId)]);
   return { outingId, groupId: outing.groupId, code: outing.code };
 });

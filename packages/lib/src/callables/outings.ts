@@ -6,6 +6,9 @@ import { emailSchema, foursomeNumberSchema, holeNumberSchema, idSchema, nameSche
 import { sponsorListSchema } from "../schema/sponsor";
 import { defineCallable } from "./defineCallable";
 
+/** For callables that recompute the handicap of every player in the outing. */
+const RECOMPUTE_TIMEOUT_MS = 60_000;
+
 export const newPlayerSchema = z.object({
   name: nameSchema,
   /** True for the calling captain's own entry. */
@@ -41,4 +44,24 @@ export const createOutingCallable = defineCallable({
     sponsors: sponsorListSchema.default([]),
   }),
   responseSchema: z.object({ outingId: idSchema, groupId: idSchema, code: z.string() }),
+});
+
+const outingRequestSchema = z.object({ outingId: idSchema });
+const emptyResponseSchema = z.object({});
+
+export const finishOutingCallable = defineCallable({
+  name: "finishOuting",
+  requestSchema: outingRequestSchema.extend({
+    /** True counts only the holes that every active player scored. */
+    isRainFinish: z.boolean().default(false),
+  }),
+  responseSchema: emptyResponseSchema,
+  timeoutMs: RECOMPUTE_TIMEOUT_MS,
+});
+
+export const reopenOutingCallable = defineCallable({
+  name: "reopenOuting",
+  requestSchema: outingRequestSchema,
+  responseSchema: emptyResponseSchema,
+  timeoutMs: RECOMPUTE_TIMEOUT_MS,
 });
