@@ -1,3 +1,4 @@
 import type { CallableImplementation } from "../callables/implementCallable";
+import { setCaptain } from "./setCaptain";
 
-export const GROUP_CALLABLES: CallableImplementation[] = []; // SLOT(groups)
+export const GROUP_CALLABLES: CallableImplementation[] = [setCaptain];
