@@ -1,16 +1,18 @@
 import { z } from "zod";
+import { SPONSOR_ERRORS } from "../errors/sponsorErrors";
 import { LIMITS } from "../limits";
+import { SPONSOR_TIERS } from "../sponsors/tiers";
 import { createNameSchema, idSchema } from "./primitives";
 
 export const sponsorSchema = z.object({
   id: idSchema,
   name: createNameSchema("Enter the sponsor's name."),
   logoUrl: z.url().nullable(),
-  /** 1 is the top tier. */
-  tier: z.int().min(1).max(3),
+  tier: z.literal(SPONSOR_TIERS),
 });
 export type Sponsor = z.infer<typeof sponsorSchema>;
 
 export const sponsorListSchema = z
   .array(sponsorSchema)
-  .max(LIMITS.sponsorsPerOuting, `An outing can have up to ${LIMITS.sponsorsPerOuting} sponsors.`);
+  .max(LIMITS.sponsorsPerOuting, SPONSOR_ERRORS.sponsorLimit)
+  .refine((sponsors) => new Set(sponsors.map(({ id }) => id)).size === sponsors.length, "A sponsor is listed twice.");
