@@ -1,11 +1,18 @@
 import type { ReactNode } from "react";
+import { RootStack } from "@/navigators/rootStack";
+import { EditCourseScreen } from "@/screens/course/EditCourseScreen";
 
 export type ManageRoutes = {
   CreateOuting: { groupId?: string } | undefined;
+  /** Opened by `CourseField`. */
+  EditCourse: undefined;
   FinishOuting: { outingId: string };
 };
 
-// SLOT(manage): follow renderCoreRoutes.
 export function renderManageRoutes(): ReactNode {
-  return null;
+  return (
+    <RootStack.Group>
+      <RootStack.Screen name="EditCourse" component={EditCourseScreen} />
+    </RootStack.Group>
+  );
 }

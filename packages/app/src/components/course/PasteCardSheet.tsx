@@ -1,0 +1,38 @@
+import type { CourseHoles } from "@turncard/lib/courses/courseCard";
+import { parseCourseHoles } from "@turncard/lib/courses/parseCourseHoles";
+import { type ReactNode, useState } from "react";
+import { Button } from "@/ui/Button";
+import { Sheet } from "@/ui/Sheet";
+import { TextField } from "@/ui/TextField";
+
+interface PasteCardSheetProps {
+  onPaste(holes: CourseHoles): void;
+  onClose(): void;
+}
+
+export function PasteCardSheet({ onPaste, onClose }: PasteCardSheetProps): ReactNode {
+  const [text, setText] = useState("");
+  const holes = parseCourseHoles(text);
+  const hasHoles = holes.pars.length > 0 || holes.strokeIndexes.length > 0;
+
+  return (
+    <Sheet title="Paste a scorecard" onClose={onClose}>
+      <TextField
+        label="Scorecard rows"
+        placeholder={"Par 4 5 3 4 4 4 3 5 4 …\nHCP 7 13 17 1 5 9 15 11 3 …"}
+        hint={
+          hasHoles
+            ? `Found ${holes.pars.length} pars and ${holes.strokeIndexes.length} stroke indexes.`
+            : "Copy the card from the course's website or a spreadsheet. Yardages and totals are skipped."
+        }
+        errorMessage={hasHoles || text.trim() === "" ? undefined : "No row here has 9 or 18 pars or stroke indexes."}
+        value={text}
+        onChangeText={setText}
+        multiline
+        numberOfLines={4}
+        autoCorrect={false}
+      />
+      <Button label="Fill the card" isDisabled={!hasHoles} onPress={() => onPaste(holes)} />
+    </Sheet>
+  );
+}
