@@ -5,6 +5,8 @@ import { create } from "zustand";
 interface CourseEditorRequest {
   /** Null for a new course. */
   course: Course | null;
+  /** The initial name of a new course. */
+  suggestedName?: string;
   onSave(course: Course): void;
 }
 

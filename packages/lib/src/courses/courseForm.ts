@@ -27,9 +27,9 @@ export const courseFormSchema = z
   })
   .pipe(courseSchema);
 
-export function toCourseFormValues(course: Course | null): z.input<typeof courseFormSchema> {
+export function toCourseFormValues(course: Course | null, defaultName = ""): z.input<typeof courseFormSchema> {
   return {
-    name: course?.name ?? "",
+    name: course?.name ?? defaultName,
     rating: String(course?.rating ?? ""),
     slope: String(course?.slope ?? ""),
     card: toCourseCard(course ?? { pars: [], strokeIndexes: [] }),

@@ -21,12 +21,14 @@ interface CourseFieldProps {
   /** The group whose saved courses are offered; null before the user has one. */
   groupId: string | null;
   value: Course | null;
+  /** The initial name of a new course. */
+  suggestedName?: string;
   errorMessage?: string;
   onChange(course: Course): void;
 }
 
 /** Picks a saved course, or opens the course editor as a screen. */
-export function CourseField({ groupId, value, errorMessage, onChange }: CourseFieldProps): ReactNode {
+export function CourseField({ groupId, value, suggestedName, errorMessage, onChange }: CourseFieldProps): ReactNode {
   const navigation = useRootNavigation();
   const savedCourses = useLiveData(groupId === null ? null : getCoursesSource(groupId)).value ?? [];
   // A course is saved with its outing, so one entered here is kept while another is selected.
@@ -47,6 +49,7 @@ export function CourseField({ groupId, value, errorMessage, onChange }: CourseFi
   function openEditor(course: Course | null): void {
     useCourseEditorStore.setState({
       course,
+      suggestedName,
       onSave(editedCourse) {
         setEnteredCourses([editedCourse, ...enteredCourses.filter((entered) => entered.name !== course?.name)]);
         onChange(editedCourse);

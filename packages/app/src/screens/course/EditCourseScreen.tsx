@@ -36,10 +36,10 @@ import { Stack } from "@/ui/Stack";
 const HOLE_COUNT_OPTIONS = [HOLES_PER_COURSE, HOLES_PER_NINE].map((value) => ({ value, label: `${value} holes` }));
 
 export function EditCourseScreen({ navigation }: RootScreenProps<"EditCourse">): ReactNode {
-  const { course, onSave } = useCourseEditorStore();
+  const { course, suggestedName, onSave } = useCourseEditorStore();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(courseFormSchema),
-    defaultValues: toCourseFormValues(course),
+    defaultValues: toCourseFormValues(course, suggestedName),
   });
   const { value: card, onChange: setCard } = useController({ control, name: "card" }).field;
   const [requestedCell, setRequestedCell] = useState<CardCell | null>(null);
