@@ -1,7 +1,43 @@
+import { RequestError } from "@turncard/lib/errors/RequestError";
+import { delay } from "es-toolkit";
+import { createMediaStore, type PutFileRequest, type PutFileResponse } from "@/api/createMediaStore";
 import type { FirebaseClient } from "@/api/firebaseClient";
-import type { CardServices } from "@/services/cardServices";
+import type { CardServices, ImagePicker } from "@/services/cardServices";
+import { pickImage } from "@/services/native/pickImage";
+import { showToast } from "@/ui/Toast";
+import { PHONE_FAULT_KEY, type PhoneFault } from "../../backend/phoneFaults";
+import { openBrowserDirectory, putBrowserFile } from "./browserFiles";
 
-// SLOT(scan)
-export function createPreviewCardServices(_firebase: FirebaseClient, _functionsUrl: string): CardServices {
-  return {};
+const FAULT_POLL_INTERVAL_MS = 100;
+
+function hasFault(fault: PhoneFault): boolean {
+  return localStorage.getItem(PHONE_FAULT_KEY) === fault;
+}
+
+async function putFile(request: PutFileRequest): Promise<PutFileResponse> {
+  if (hasFault("failingUpload")) return { status: 503, body: "Service Unavailable" };
+  while (hasFault("slowUpload")) {
+    request.onProgress?.(0.4);
+    await delay(FAULT_POLL_INTERVAL_MS);
+  }
+  return putBrowserFile(request);
+}
+
+/** The browser's file chooser stands in for both the camera and the gallery. */
+const imagePicker: ImagePicker = {
+  async pickImage(source, kind) {
+    if (source === "camera" && hasFault("cameraDenied")) {
+      throw new RequestError("cameraDenied", "the cameraDenied fault is set");
+    }
+    return pickImage(source, kind);
+  },
+  openSettings: async () => showToast("Opened Settings"),
+};
+
+export function createPreviewCardServices(firebase: FirebaseClient, functionsUrl: string): CardServices {
+  return {
+    mediaStore: createMediaStore({ firebase, functionsUrl, cacheDirectory: openBrowserDirectory("media"), putFile }),
+    imagePicker,
+    scanDirectory: openBrowserDirectory("scans"),
+  };
 }

@@ -20,4 +20,5 @@ export const LIMITS = {
   signInCodesPerAddressPerHour: 1000,
   wrongJoinCodesPerHour: 20,
   cardReadsPerHour: 120,
+  uploadsPerHour: 200,
 } as const;

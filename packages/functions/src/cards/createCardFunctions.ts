@@ -1,6 +1,7 @@
+import { onRequest } from "firebase-functions/https";
+import { createMediaApp } from "../media/createMediaApp";
 import type { FunctionServices } from "../services";
 
-// SLOT(scan): the deployed functions of this feature, keyed by function name.
-export function createCardFunctions(_services: FunctionServices): Record<never, never> {
-  return {};
+export function createCardFunctions(_services: FunctionServices): Record<string, unknown> {
+  return { media: onRequest({ memory: "1GiB", concurrency: 8 }, createMediaApp()) };
 }
