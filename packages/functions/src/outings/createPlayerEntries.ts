@@ -1,13 +1,13 @@
 import type { NewPlayer } from "@turncard/lib/callables/outings";
 import { RequestError } from "@turncard/lib/errors/RequestError";
 import type { Entry } from "@turncard/lib/schema/entry";
-import { getGuestEmailCollection, type Member } from "@turncard/lib/schema/group";
+import type { Member } from "@turncard/lib/schema/group";
 import type { Outing } from "@turncard/lib/schema/outing";
 import { getNameKey } from "@turncard/lib/text/names";
 import type { Transaction } from "firebase-admin/firestore";
-import { openCollection } from "../database/documents";
 import { addGuestMember, readMembers, requireMemberCapacity } from "../groups/members";
 import { readHandicapIndexes } from "../handicaps/readHandicapIndexes";
+import { writeGuestDetails } from "./guestDetails";
 import { buildEntry, getNextRosterIndex } from "./roster";
 
 interface NewEntriesInput {
@@ -47,13 +47,7 @@ export async function createPlayerEntries(
   return players.map(
     ({ name, email, handicapIndex, foursome, startHole, team, isInMoney, playingHandicapOverride }, index) => {
       const member = playerMembers[index] ?? addGuestMember(transaction, groupId, name);
-      if (email !== null && member.userId === null) {
-        transaction.set(openCollection(getGuestEmailCollection(groupId)).doc(member.id), {
-          id: member.id,
-          groupId,
-          email,
-        });
-      }
+      if (email !== null) writeGuestDetails(transaction, member, { email });
       return buildEntry(outing, {
         memberId: member.id,
         userId: member.userId,

@@ -12,7 +12,7 @@ import {
   runOutingTransaction,
 } from "./outingDocuments";
 import { writeOutingResult } from "./outingResults";
-import { refreshOutingDependents } from "./refreshOutingDependents";
+import { getResultScope, refreshOutingDependents } from "./refreshOutingDependents";
 
 function selectRainIgnoredHoles(round: Round): number[] {
   const ignoredHoles = findRainIgnoredHoles(round);
@@ -44,6 +44,6 @@ export const finishOuting = implementCallable(finishOutingCallable, async ({ out
     return finished;
   });
 
-  await refreshOutingDependents(outing, entries);
-  return {};
+  await refreshOutingDependents(getResultScope(outing, entries));
+  return null;
 });

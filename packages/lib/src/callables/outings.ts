@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
-import { handicapIndexSchema, playingHandicapSchema } from "../schema/entry";
+import { entrySchema, handicapIndexSchema, playingHandicapSchema } from "../schema/entry";
 import { outingDetailsSchema } from "../schema/outing";
 import { emailSchema, foursomeNumberSchema, holeNumberSchema, idSchema, nameSchema } from "../schema/primitives";
 import { sponsorListSchema } from "../schema/sponsor";
@@ -47,7 +47,6 @@ export const createOutingCallable = defineCallable({
 });
 
 const outingRequestSchema = z.object({ outingId: idSchema });
-const emptyResponseSchema = z.object({});
 
 export const finishOutingCallable = defineCallable({
   name: "finishOuting",
@@ -55,13 +54,57 @@ export const finishOutingCallable = defineCallable({
     /** True counts only the holes that every active player scored. */
     isRainFinish: z.boolean().default(false),
   }),
-  responseSchema: emptyResponseSchema,
+  responseSchema: z.null(),
   timeoutMs: RECOMPUTE_TIMEOUT_MS,
 });
 
 export const reopenOutingCallable = defineCallable({
   name: "reopenOuting",
   requestSchema: outingRequestSchema,
-  responseSchema: emptyResponseSchema,
+  responseSchema: z.null(),
   timeoutMs: RECOMPUTE_TIMEOUT_MS,
+});
+
+export const deleteOutingCallable = defineCallable({
+  name: "deleteOuting",
+  requestSchema: outingRequestSchema,
+  responseSchema: z.null(),
+  timeoutMs: RECOMPUTE_TIMEOUT_MS,
+});
+
+export const updateOutingCallable = defineCallable({
+  name: "updateOuting",
+  /** `details.isSim` must equal the stored value: it selected the handicaps that the entries hold. */
+  requestSchema: outingRequestSchema.extend({ details: outingDetailsSchema }),
+  responseSchema: z.null(),
+});
+
+/** An omitted field keeps its value, so that two captains who edit different fields overwrite nothing. */
+const entryChangeSchema = z
+  .object({
+    name: nameSchema,
+    email: emailSchema,
+    handicapIndex: handicapIndexSchema.nullable(),
+    playingHandicapOverride: playingHandicapSchema.nullable(),
+    foursome: foursomeNumberSchema,
+    startHole: holeNumberSchema,
+    team: entrySchema.shape.team,
+    isInMoney: z.boolean(),
+    isWithdrawn: z.boolean(),
+  })
+  .partial()
+  .extend({ entryId: idSchema });
+export type EntryChange = z.infer<typeof entryChangeSchema>;
+
+const rosterChangesSchema = z.object({
+  addedPlayers: newPlayerListSchema.default([]),
+  entryChanges: z.array(entryChangeSchema).max(LIMITS.playersPerOuting).default([]),
+  removedEntryIds: z.array(idSchema).max(LIMITS.playersPerOuting).default([]),
+});
+export type RosterChanges = z.infer<typeof rosterChangesSchema>;
+
+export const updateRosterCallable = defineCallable({
+  name: "updateRoster",
+  requestSchema: outingRequestSchema.extend(rosterChangesSchema.shape),
+  responseSchema: z.null(),
 });

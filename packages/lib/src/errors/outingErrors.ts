@@ -2,4 +2,6 @@ export const OUTING_ERRORS = {
   duplicatePlayer: "The same player is on the list twice.",
   invalidStartHole: "Each foursome needs one starting hole, among the holes being played.",
   noCommonHoles: "There is no hole that everyone finished. Fill in scores or withdraw a player first.",
+  scoredHolesExcluded: "That would leave out holes that already have scores. Clear those scores first.",
+  formatLocked: "Scores are in, so this outing can't change to or from a scramble.",
 } as const;

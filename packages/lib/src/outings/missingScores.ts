@@ -8,6 +8,10 @@ export interface IncompleteCard {
   missingHoles: number[];
 }
 
+export function getStartedEntryIds({ players, holes }: Round): Set<string> {
+  return new Set(players.filter((player) => hasStarted(player, holes)).map((player) => player.entryId));
+}
+
 function getCardHolders({ format, players }: Round): readonly RoundPlayer[] {
   return format === "scramble" ? groupPlayers(players, (player) => player.foursome).map(mergeScrambleTeam) : players;
 }

@@ -1,0 +1,111 @@
+import { type EntryChange, type RosterChanges, updateRosterCallable } from "@turncard/lib/callables/outings";
+import { RequestError } from "@turncard/lib/errors/RequestError";
+import { getStartedEntryIds } from "@turncard/lib/outings/missingScores";
+import { applyEntryChange } from "@turncard/lib/roster/entryChanges";
+import { createPlayerLookup, toRosterPlayers } from "@turncard/lib/roster/rosterPlayer";
+import type { Entry } from "@turncard/lib/schema/entry";
+import { getMemberCollection, type Member } from "@turncard/lib/schema/group";
+import type { Outing } from "@turncard/lib/schema/outing";
+import { createRound } from "@turncard/lib/scoring/round";
+import type { Transaction } from "firebase-admin/firestore";
+import { implementCallable } from "../callables/implementCallable";
+import { openCollection, readDocument } from "../database/documents";
+import { refreshGroupCompetitions } from "../groups/refreshGroupCompetitions";
+import { seedMissingHandicaps } from "../handicaps/seedMissingHandicaps";
+import { createPlayerEntries } from "./createPlayerEntries";
+import { writeGuestDetails } from "./guestDetails";
+import {
+  readEntries,
+  readOutingAsCaptain,
+  readScores,
+  requireOpenOuting,
+  runOutingTransaction,
+} from "./outingDocuments";
+import { refreshOutingViews } from "./refreshOutingDependents";
+import { writeRoster } from "./roster";
+
+interface EntryEdit {
+  entry: Entry;
+  change: EntryChange;
+}
+
+function matchEntryEdits(entries: readonly Entry[], changes: readonly EntryChange[]): EntryEdit[] {
+  return changes.map((change) => {
+    const entry = entries.find(({ id }) => id === change.entryId);
+    if (!entry) throw new RequestError("playerRemoved", `entry ${change.entryId} does not exist`);
+    return { entry, change };
+  });
+}
+
+/** Reading scores locks them against scorers, so they are read only when an index changes. */
+async function applyEntryEdits(
+  transaction: Transaction,
+  outing: Outing,
+  entries: readonly Entry[],
+  edits: readonly EntryEdit[],
+): Promise<Entry[]> {
+  const isIndexChanged = edits.some(({ change }) => change.handicapIndex !== undefined);
+  const scores = isIndexChanged ? await readScores(outing.id, transaction) : new Map();
+  const startedEntryIds = getStartedEntryIds(createRound(outing, entries, scores));
+  const changeByEntry = new Map(edits.map(({ entry, change }) => [entry, change]));
+  return entries.map((entry) => {
+    const change = changeByEntry.get(entry);
+    return change ? applyEntryChange(entry, change, { ...outing, hasScore: startedEntryIds.has(entry.id) }) : entry;
+  });
+}
+
+function readMemberEdits(
+  transaction: Transaction,
+  groupId: string,
+  edits: readonly EntryEdit[],
+): Promise<{ member: Member; change: EntryChange }[]> {
+  const members = openCollection(getMemberCollection(groupId));
+  return Promise.all(
+    edits
+      .filter(({ change }) => change.name || change.email)
+      .map(async ({ entry, change }) => ({
+        member: await readDocument(members.doc(entry.memberId), transaction),
+        change,
+      })),
+  );
+}
+
+async function writeRosterChanges(
+  transaction: Transaction,
+  outing: Outing,
+  { addedPlayers, entryChanges, removedEntryIds }: RosterChanges,
+  callerId: string,
+): Promise<void> {
+  const storedEntries = await readEntries(outing.id, transaction);
+  const keptEntries = storedEntries.filter((entry) => !removedEntryIds.includes(entry.id));
+  const edits = matchEntryEdits(keptEntries, entryChanges);
+  const entries = await applyEntryEdits(transaction, outing, keptEntries, edits);
+  const memberEdits = await readMemberEdits(transaction, outing.groupId, edits);
+
+  const findListedPlayer = createPlayerLookup(toRosterPlayers(entries));
+  const players = addedPlayers.filter((player) => !findListedPlayer(player));
+  if (players.length > 0) {
+    entries.push(...(await createPlayerEntries(transaction, { outing, storedEntries, players, callerId })));
+  }
+  for (const { member, change } of memberEdits) writeGuestDetails(transaction, member, change);
+  writeRoster(transaction, outing, storedEntries, entries);
+}
+
+/** Applies all of the changes or none. A retry adds nobody twice: players who are already listed are skipped. */
+export const updateRoster = implementCallable(updateRosterCallable, async ({ outingId, ...changes }, { userId }) => {
+  const outing = await runOutingTransaction(outingId, async (transaction) => {
+    const outing = await readOutingAsCaptain(outingId, userId, transaction);
+    requireOpenOuting(outing);
+    await writeRosterChanges(transaction, outing, changes, userId);
+    return outing;
+  });
+
+  const { addedPlayers, entryChanges } = changes;
+  const hasTypedIndex = [...addedPlayers, ...entryChanges].some(
+    ({ handicapIndex }) => typeof handicapIndex === "number",
+  );
+  if (hasTypedIndex) await seedMissingHandicaps(outingId);
+  if (entryChanges.some((change) => change.name)) await refreshGroupCompetitions(outing.groupId);
+  await refreshOutingViews(outing);
+  return null;
+});

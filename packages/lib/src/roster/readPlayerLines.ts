@@ -1,0 +1,64 @@
+import { cleanName } from "../text/names";
+import type { PlayerRecord } from "./playerRecord";
+
+const LIST_MARKER_PATTERN = /^(?:[-–—*•·]|#?\d{1,3}[.):]?(?![\d:]))\s*/;
+/** "Group 2", "Foursome 2" or a tee time, alone or before the names. */
+const FOURSOME_LABEL_PATTERN = /^(?:(?:(?:group|foursome)\s*#?\d+|\d{1,2}:\d{2}(?:\s*[ap]\.?m\b\.?)?)[\s:.,()\-–—]*)+/i;
+/** A comma between digits is a decimal comma. */
+const SEPARATOR_PATTERN = /(?<!\d),|,(?!\d)|[;|&]|(?<!\bn)\/|\s(?:and|vs\.?)\s/i;
+const EMAIL_PATTERN = /[^\s<(]+@[^\s>)]+/;
+const PHONE_PATTERN = /(?:\(?\d{3}\)?[\s.-]?)?\d{3}[.-]?\d{4}/;
+const HANDICAP_PATTERN = /(?:\+|^[-−])?\d+(?:[.,]\d+)?|\bscr(?:atch)?\b/i;
+/** Words that label a handicap, and remarks in brackets. */
+const REMARK_PATTERN = /\b(?:handicap|hcp|hdcp|index|n\/a|nh)\b|\(.*?\)|\[.*?\]/gi;
+const NAME_PATTERN = /\p{L}(?:.*[\p{L}\p{M}])?(?:(?<=\s\p{L}|\s[JS]r)\.)?/u;
+const LAST_NAME_FIRST_PATTERN = /^([^,\d]+),\s*(\p{L}[^,\s]*)/u;
+
+/** Reads "Sam Whitlock (12.4) sam@example.com", in which any part can be absent. */
+function readFragment(fragment: string): Omit<PlayerRecord, "foursome"> {
+  const email = fragment.match(EMAIL_PATTERN)?.[0] ?? "";
+  const remainder = fragment.replace(email, "").replace(PHONE_PATTERN, "").trim();
+  const handicapIndex = remainder.match(HANDICAP_PATTERN)?.[0] ?? "";
+  const name = remainder.replace(HANDICAP_PATTERN, "").replace(REMARK_PATTERN, "").match(NAME_PATTERN)?.[0] ?? "";
+  return { name, handicapIndex, email };
+}
+
+function readLine(line: string, foursome: string): PlayerRecord[] {
+  const records: PlayerRecord[] = [];
+  for (const fragment of line.split(SEPARATOR_PATTERN).map(readFragment)) {
+    const previousRecord = records[records.length - 1];
+    if (fragment.name !== "") {
+      records.push({ ...fragment, foursome });
+    } else if (previousRecord) {
+      previousRecord.handicapIndex ||= fragment.handicapIndex;
+      previousRecord.email ||= fragment.email;
+    }
+  }
+  return records;
+}
+
+/** Removes "In for Saturday:" before names, and a line that is only such a heading or a question. Keeps "Sam: 12". */
+function removeHeading(line: string): string {
+  if (/[:?]$/.test(line) || /^(names?|players?|golfers?)$/i.test(line)) return "";
+  const afterColon = line.slice(line.indexOf(":") + 1);
+  return readFragment(afterColon.split(SEPARATOR_PATTERN)[0] ?? "").name === "" ? line : afterColon;
+}
+
+/** True when every line has one comma after a single word, which reads as two players or as "Whitlock, Sam". */
+export function canBeLastNameFirst(text: string): boolean {
+  const lines = text.split("\n").map((line) => cleanName(line).replace(LIST_MARKER_PATTERN, ""));
+  return (
+    !text.includes("\t") && lines.some(Boolean) && lines.every((line) => line === "" || /^[^,\s]+, ?\p{L}/u.test(line))
+  );
+}
+
+/** Reads names as people type them in a message: one or several a line, each with an optional handicap and email. */
+export function readPlayerLines(text: string, isLastNameFirst: boolean): PlayerRecord[] {
+  let foursome = "";
+  return text.split("\n").flatMap((rawLine) => {
+    const line = cleanName(rawLine).replace(LIST_MARKER_PATTERN, "");
+    foursome = line.match(FOURSOME_LABEL_PATTERN)?.[0] ?? foursome;
+    const names = removeHeading(line.replace(FOURSOME_LABEL_PATTERN, ""));
+    return readLine(isLastNameFirst ? names.replace(LAST_NAME_FIRST_PATTERN, "$2 $1") : names, foursome);
+  });
+}

@@ -1,0 +1,94 @@
+import { isEqual, maxBy } from "es-toolkit";
+import Papa from "papaparse";
+import { cleanName } from "../text/names";
+import { type PlayerRecord, reorderLastNameFirst } from "./playerRecord";
+
+const DELIMITERS = ["\t", ",", ";", "|"];
+/** Title rows can precede the header. */
+const HEADER_SEARCH_ROW_COUNT = 10;
+
+/** Matched against a heading's letters, in lower case. */
+const HEADING_PATTERNS = {
+  name: /^(full|player|golfer|member)?names?$|^(player|golfer)s?$/,
+  firstName: /^(first|given)(name)?$/,
+  lastName: /^(last|family|sur)(name)?$/,
+  handicapIndex: /^(ghin|usga|current)?(handicap|hcp|hdcp|hcap|index)(index)?$|^h[ic]$/,
+  email: /^email(address)?$/,
+  foursome: /^(foursome|group)(no|number)?$|^teetime$/,
+};
+type Column = keyof typeof HEADING_PATTERNS;
+const COLUMNS = Object.keys(HEADING_PATTERNS) as Column[];
+
+interface Header {
+  delimiter: string;
+  rowIndex: number;
+  /** Parallel to the header's cells; undefined for a column that is not read. */
+  columns: (Column | undefined)[];
+}
+
+function readRows(text: string, delimiter: string, maxRowCount?: number): string[][] {
+  return Papa.parse<string[]>(text, { delimiter, preview: maxRowCount }).data.map((cells) => cells.map(cleanName));
+}
+
+function findColumn(heading: string): Column | undefined {
+  const letters = heading.toLowerCase().replace(/[^\p{L}\d]/gu, "");
+  return COLUMNS.find((column) => HEADING_PATTERNS[column].test(letters));
+}
+
+/** Returns the row and delimiter that name the most columns. A header has a name column and at least one other cell. */
+function findHeader(text: string): Header | undefined {
+  const headers = DELIMITERS.flatMap((delimiter) =>
+    readRows(text, delimiter, HEADER_SEARCH_ROW_COUNT).map((cells, rowIndex) => ({
+      delimiter,
+      rowIndex,
+      columns: cells.map(findColumn),
+    })),
+  ).filter(({ columns }) => columns.length > 1 && (columns.includes("name") || columns.includes("firstName")));
+  return maxBy(headers, ({ columns }) => columns.filter(Boolean).length);
+}
+
+function readHeadedRow(cells: readonly string[], columns: Header["columns"]): PlayerRecord {
+  const getCell = (column: Column): string => cells[columns.indexOf(column)] ?? "";
+  const [name, lastName] = [getCell("name"), getCell("lastName")];
+  return {
+    name:
+      name && name.includes(lastName)
+        ? reorderLastNameFirst(name)
+        : `${name || getCell("firstName")} ${lastName}`.trim(),
+    handicapIndex: getCell("handicapIndex"),
+    email: getCell("email"),
+    foursome: getCell("foursome"),
+  };
+}
+
+/** Reads a row by its content: a name in one or two cells, the first number after it, and an email anywhere. */
+function readUnheadedRow(cells: readonly string[]): PlayerRecord {
+  const isHandicap = (cell: string): boolean => /^([+\-−]?\d{1,3}([.,]\d+)?|scr(atch)?|nh|n\/a)$/i.test(cell);
+  const isName = (cell: string): boolean => /\p{L}/u.test(cell) && !/[@\d]/.test(cell) && !isHandicap(cell);
+  const nameIndex = cells.findIndex(isName);
+  const [name = "", ...laterCells] = nameIndex < 0 ? ["", ...cells] : cells.slice(nameIndex);
+  const [nextCell = ""] = laterCells;
+  return {
+    name: !name.includes(" ") && isName(nextCell) ? `${name} ${nextCell}` : reorderLastNameFirst(name),
+    handicapIndex: laterCells.find(isHandicap) ?? "",
+    email: cells.find((cell) => cell.includes("@")) ?? "",
+    foursome: "",
+  };
+}
+
+function isPlayerRow({ name, handicapIndex, email }: PlayerRecord): boolean {
+  return /[\p{L}\d]/u.test(name + handicapIndex + email) && !/^(totals?|average|count)\b/i.test(name);
+}
+
+/** Reads spreadsheet cells or delimited text with a header row. Returns null when `text` is neither. */
+export function readPlayerTable(text: string): PlayerRecord[] | null {
+  const header = findHeader(text);
+  if (!header)
+    return /\p{L}[^\n]*\t/u.test(text) ? readRows(text, "\t").map(readUnheadedRow).filter(isPlayerRow) : null;
+
+  const [headerCells, ...rows] = readRows(text, header.delimiter).slice(header.rowIndex);
+  return rows
+    .filter((cells) => !isEqual(cells, headerCells))
+    .map((cells) => readHeadedRow(cells, header.columns))
+    .filter(isPlayerRow);
+}
