@@ -1,3 +1,4 @@
 import type { CallableImplementation } from "../callables/implementCallable";
+import { seedHandicap } from "./seedHandicap";
 
-export const HANDICAP_CALLABLES: CallableImplementation[] = []; // SLOT(groups)
+export const HANDICAP_CALLABLES: CallableImplementation[] = [seedHandicap];

@@ -1,22 +1,28 @@
-import { getGroupHandicapCollection, getGroupHandicapId } from "@turncard/lib/schema/groupHandicap";
-import type { Outing } from "@turncard/lib/schema/outing";
+import { createEmptyGroupHandicap, type GroupHandicap } from "@turncard/lib/schema/groupHandicap";
 import type { Transaction } from "firebase-admin/firestore";
-import { openCollection } from "../database/documents";
+import { getGroupHandicapReference, type HandicapScope } from "./handicapDocuments";
 
-/** Returns the current group index of each of `memberIds` that has one, outdoor or Sim as `isSim` selects. */
+/** Returns the handicap of each of `memberIds`, which is empty for a member with no round and no seed. */
+export async function readGroupHandicaps(
+  transaction: Transaction,
+  scope: HandicapScope,
+  memberIds: readonly string[],
+): Promise<GroupHandicap[]> {
+  if (memberIds.length === 0) return [];
+  const snapshots = await transaction.getAll(
+    ...memberIds.map((memberId) => getGroupHandicapReference(scope, memberId)),
+  );
+  return memberIds.map(
+    (memberId, index) => snapshots[index]?.data() ?? createEmptyGroupHandicap(memberId, scope.isSim),
+  );
+}
+
+/** Returns the current group index of each of `memberIds` that has one. */
 export async function readHandicapIndexes(
   transaction: Transaction,
-  { groupId, isSim }: Pick<Outing, "groupId" | "isSim">,
+  scope: HandicapScope,
   memberIds: readonly string[],
 ): Promise<Map<string, number>> {
-  const indexByMemberId = new Map<string, number>();
-  if (memberIds.length === 0) return indexByMemberId;
-
-  const collection = openCollection(getGroupHandicapCollection(groupId));
-  const references = memberIds.map((memberId) => collection.doc(getGroupHandicapId(memberId, isSim)));
-  for (const snapshot of await transaction.getAll(...references)) {
-    const handicap = snapshot.data();
-    if (handicap && handicap.index !== null) indexByMemberId.set(handicap.memberId, handicap.index);
-  }
-  return indexByMemberId;
+  const handicaps = await readGroupHandicaps(transaction, scope, memberIds);
+  return new Map(handicaps.flatMap(({ memberId, index }) => (index === null ? [] : [[memberId, index]])));
 }

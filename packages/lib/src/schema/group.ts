@@ -36,3 +36,15 @@ export type GuestEmail = z.infer<typeof guestEmailSchema>;
 export function getGuestEmailCollection(groupId: string): CollectionDefinition<GuestEmail> {
   return { path: `groups/${groupId}/guestEmails`, schema: guestEmailSchema };
 }
+
+/** The name of a member whose account was deleted. No name has an empty key, so the member matches no claim. */
+export const DELETED_MEMBER_NAME = { name: "Former player", nameKey: "" };
+
+/** Returns false for a member that only holds history: a merged guest or a deleted account. */
+export function isCurrentMember({ mergedIntoMemberId, nameKey }: Member): boolean {
+  return mergedIntoMemberId === null && nameKey !== DELETED_MEMBER_NAME.nameKey;
+}
+
+export function isUnclaimedGuest(member: Member): boolean {
+  return member.userId === null && isCurrentMember(member);
+}

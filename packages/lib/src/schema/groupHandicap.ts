@@ -21,3 +21,9 @@ export function getGroupHandicapId(memberId: string, isSim: boolean): string {
 export function getGroupHandicapCollection(groupId: string): CollectionDefinition<GroupHandicap> {
   return { path: `groups/${groupId}/handicaps`, schema: groupHandicapSchema };
 }
+
+/** Returns the handicap of a member who has no stored one. */
+export function createEmptyGroupHandicap(memberId: string, isSim: boolean): GroupHandicap {
+  const id = getGroupHandicapId(memberId, isSim);
+  return { id, memberId, isSim, index: null, seedIndex: null, isSeeded: false, roundCount: 0 };
+}

@@ -1,0 +1,44 @@
+import { type Entry, entrySchema } from "@turncard/lib/schema/entry";
+import { chunk, flatMapAsync, forEachAsync, uniq } from "es-toolkit";
+import { refreshBoard } from "../board/refreshBoard";
+import { openCollectionGroup } from "../database/collectionGroups";
+import { findDocument, readDocuments } from "../database/documents";
+import { getOutingReference, readEntries, runOutingTransaction } from "../outings/outingDocuments";
+import { refreshOutingResult } from "../outings/outingResults";
+import { writeRoster } from "../outings/roster";
+import { refreshSettlements } from "../settlement/refreshSettlements";
+import { MAX_QUERY_VALUE_COUNT } from "./groupDocuments";
+import { refreshGroupCompetitions } from "./refreshGroupCompetitions";
+
+/** Bounds the memory that a member with a long history needs, since each outing's scores are read. */
+const OUTING_CONCURRENCY = 8;
+
+export type EntryIdentity = Pick<Entry, "memberId" | "userId" | "displayName">;
+
+/** Returns the members' entries in every outing. */
+export function readMemberEntries(memberIds: readonly string[]): Promise<Entry[]> {
+  return flatMapAsync(chunk(uniq(memberIds), MAX_QUERY_VALUE_COUNT), (memberIdChunk) =>
+    readDocuments(openCollectionGroup("entries", entrySchema).where("memberId", "in", memberIdChunk)),
+  );
+}
+
+/** Sets `identity` on each of `entries`, in open and finished outings alike, and refreshes their results and boards. */
+export async function updateEntryIdentities(entries: readonly Entry[], identity: Partial<EntryIdentity>): Promise<void> {
+  async function updateEntry({ id: entryId, outingId }: Entry): Promise<void> {
+    await runOutingTransaction(outingId, async (transaction) => {
+      const outing = await findDocument(getOutingReference(outingId), transaction);
+      if (!outing) return;
+      const storedEntries = await readEntries(outingId, transaction);
+      const roster = storedEntries.map((entry) => (entry.id === entryId ? { ...entry, ...identity } : entry));
+      writeRoster(transaction, outing, storedEntries, roster);
+    });
+    await Promise.all([refreshOutingResult(outingId), refreshBoard(outingId)]);
+  }
+  await forEachAsync(entries, updateEntry, { concurrency: OUTING_CONCURRENCY });
+}
+
+/** Carries a change of the members' names or accounts to trips, seasons, ladders and settlements. Idempotent. */
+export async function refreshMemberDependents(groupId: string, memberIds: readonly string[]): Promise<void> {
+  await refreshGroupCompetitions(groupId);
+  await refreshSettlements(memberIds);
+}
