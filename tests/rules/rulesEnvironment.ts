@@ -61,7 +61,9 @@ export function setUpRulesEnvironment(): void {
 export function seedDocuments(fieldsByPath: Record<string, object>): Promise<void> {
   return environment.withSecurityRulesDisabled(async (context) => {
     const firestore = context.firestore();
-    await Promise.all(Object.entries(fieldsByPath).map(([path, fields]) => setDoc(doc(firestore, path), fields)));
+    await Promise.all(
+      Object.entries(fieldsByPath).map(([path, fields]) => setDoc(doc(firestore, path), fields, { merge: true })),
+    );
   });
 }
 
