@@ -80,12 +80,10 @@ export class WriteQueue {
     await this.loaded;
     if (this.isClosed || !this.options.isOnline()) return;
     const batchKeys = new Set(this.getPendingWrites().map((write) => write.batchKey));
-    try {
-      await Promise.all([...batchKeys].map((batchKey) => this.sendExclusively(batchKey)));
-      await this.removeExpiredWrites();
-    } finally {
-      this.scheduleFlush();
-    }
+    // Scheduled first, so that a slow batch, such as a photo upload, does not delay another batch's retry.
+    this.scheduleFlush();
+    await Promise.all([...batchKeys].map((batchKey) => this.sendExclusively(batchKey)));
+    await this.removeExpiredWrites();
   }
 
   /** Starts `flushWrites` without waiting for it. */
@@ -161,7 +159,7 @@ export class WriteQueue {
   private async removeExpiredWrites(): Promise<void> {
     const isExpired = (write: QueuedWrite): boolean =>
       write.state === "sent" && Date.now() - (this.sentAtByWrite.get(write) ?? 0) >= SENT_RETENTION_MS;
-    if (!this.store.getState().writes.some(isExpired)) return;
+    if (this.isClosed || !this.store.getState().writes.some(isExpired)) return;
     await this.updateWrites((writes) => writes.filter((write) => !isExpired(write)));
   }
 
