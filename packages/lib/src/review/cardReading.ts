@@ -52,7 +52,10 @@ export const cardReadingSchema = z.object({
   photoHeight: z.number().int().positive(),
   /** The clockwise rotation that shows any crop of the photo upright. */
   rotationDegrees: z.literal([0, 90, 180, 270]),
-  /** Candidate player rows, most likely first. There may be more or fewer than players, and none on a blank card. */
+  /**
+   * The `playerCount` likeliest rows in the card's order, then other candidates, most likely first. There may be fewer
+   * rows than players, and none on a blank card.
+   */
   rows: z.array(rowReadingSchema),
 });
 

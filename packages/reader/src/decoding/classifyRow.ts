@@ -1,0 +1,96 @@
+import type { Notation } from "@turncard/lib/review/cardReading";
+import { meanBy, sum, sumBy } from "es-toolkit";
+import { findMode, multiplyDistributions } from "./distribution";
+import type { HoleObservation, NineObservation } from "./observations";
+import { getScoreLikelihoods, getScorePrior, getWrittenValueProbability, SKILL_PROFILES } from "./scoreModel";
+
+export interface RowClassification {
+  notation: Notation;
+  /** The probability of `notation`, given that the row holds scores. */
+  notationProbability: number;
+  /** The probability that the row holds scores and not putts, points or other notes. */
+  scoreRowProbability: number;
+  legibleCellCount: number;
+}
+
+/** The likelihood of one hole's cell under a hypothesis about its row. */
+type RowHypothesis = (hole: HoleObservation) => number;
+
+/** The cells of a row share a writer and a purpose, so each counts as less than one independent observation. */
+const CELL_EVIDENCE_WEIGHT = 0.5;
+const MISREAD_LIKELIHOOD = 0.004;
+const STRUCK_OUT_FREQUENCY = 0.03;
+const GROSS_SUM_EVIDENCE = 10;
+const MIN_SUM_TO_PAR_RATIO = 0.85;
+
+/** Indexed by the written value. */
+const PUTT_FREQUENCIES = [0.02, 0.27, 0.56, 0.14, 0.01];
+const POINT_FREQUENCIES = [0.17, 0.25, 0.33, 0.19, 0.05, 0.01];
+/** Indexed by the written value on a par 3; each further stroke of par adds one. */
+const SHOTS_TO_GREEN_FREQUENCIES = [0.02, 0.38, 0.4, 0.14, 0.05, 0.01];
+
+function matchFrequencies({ prediction }: HoleObservation, frequencies: number[], firstValue = 0): number {
+  return sum(
+    frequencies.map((frequency, index) => frequency * getWrittenValueProbability(prediction, firstValue + index)),
+  );
+}
+
+const OTHER_ROWS: { prior: number; hypothesis: RowHypothesis }[] = [
+  { prior: 0.1, hypothesis: (hole) => matchFrequencies(hole, PUTT_FREQUENCIES) },
+  { prior: 0.06, hypothesis: (hole) => matchFrequencies(hole, POINT_FREQUENCIES) + 0.1 * hole.prediction.kind.dash },
+  { prior: 0.03, hypothesis: (hole) => matchFrequencies(hole, SHOTS_TO_GREEN_FREQUENCIES, hole.par - 3) },
+  // Ticks, crosses, words and match status.
+  {
+    prior: 0.1,
+    hypothesis: ({ prediction: { kind, sign } }) =>
+      0.3 * (kind.text + kind.cross + kind.dash + kind.printed) + kind.written * (0.03 + 0.15 * (1 - sign.none)),
+  },
+];
+const NOTATION_PRIORS: Record<Notation, number> = { strokes: 0.5, toPar: 0.2 };
+
+function computeEvidence(holes: HoleObservation[], hypothesis: RowHypothesis): number {
+  const logEvidence = sumBy(holes, (hole) => {
+    const { empty, dash, cross } = hole.prediction.kind;
+    return Math.log(hypothesis(hole) + empty + STRUCK_OUT_FREQUENCY * (dash + cross) + MISREAD_LIKELIHOOD);
+  });
+  return Math.exp(CELL_EVIDENCE_WEIGHT * logEvidence);
+}
+
+/** Returns the likelihood that a player with `skillProfile` wrote `holes` in `notation`. */
+export function computeSkillEvidence(holes: HoleObservation[], notation: Notation, skillProfile: number[]): number {
+  return computeEvidence(holes, (hole) =>
+    sum(multiplyDistributions(getScorePrior(skillProfile, hole.par), getScoreLikelihoods(hole, notation))),
+  );
+}
+
+/** Putts and points are never summed to gross strokes, so such a sum marks a row of scores and its notation. */
+function computeGrossSumEvidence({ holes, sums: [sumPrediction] }: NineObservation, notation: Notation): number {
+  const grossSum = sumBy(holes, (hole) => findMode(getScoreLikelihoods(hole, notation)));
+  const isScoreSized = grossSum > MIN_SUM_TO_PAR_RATIO * sumBy(holes, ({ par }) => par);
+  return sumPrediction && isScoreSized
+    ? 1 + GROSS_SUM_EVIDENCE * getWrittenValueProbability(sumPrediction, grossSum)
+    : 1;
+}
+
+function getLegibility({ prediction: { kind, ones } }: HoleObservation): number {
+  return (kind.written + kind.printed / 2) * Math.max(...ones);
+}
+
+/** Decides from the written values alone what a row records. */
+export function classifyRow(nines: NineObservation[]): RowClassification {
+  const holes = nines.flatMap((nine) => nine.holes);
+  function getNotationWeight(notation: Notation): number {
+    const holeEvidence = meanBy(SKILL_PROFILES, (profile) => computeSkillEvidence(holes, notation, profile));
+    const sumEvidence = nines.reduce((product, nine) => product * computeGrossSumEvidence(nine, notation), 1);
+    return NOTATION_PRIORS[notation] * holeEvidence * sumEvidence;
+  }
+  const strokesWeight = getNotationWeight("strokes");
+  const toParWeight = getNotationWeight("toPar");
+  const otherWeight = sumBy(OTHER_ROWS, ({ prior, hypothesis }) => prior * computeEvidence(holes, hypothesis));
+  return {
+    notation: strokesWeight >= toParWeight ? "strokes" : "toPar",
+    notationProbability: Math.max(strokesWeight, toParWeight) / (strokesWeight + toParWeight),
+    scoreRowProbability: (strokesWeight + toParWeight) / (strokesWeight + toParWeight + otherWeight),
+    legibleCellCount: sumBy(holes, getLegibility),
+  };
+}

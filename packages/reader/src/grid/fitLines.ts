@@ -1,0 +1,97 @@
+import { maxBy, median, range, sumBy } from "es-toolkit";
+import { HOLES_PER_NINE } from "../course";
+import { createIntervals, getLength, type Interval } from "./grid";
+import { findPeaks, type Profile } from "./profile";
+
+/** OUT or IN, and two more columns, one of which may be the total. */
+const SUM_COLUMN_COUNT = 3;
+const MAX_RESTORED_ROW_COUNT = 4;
+/** Fractions of the highest peak of a profile. */
+const STRONG_LINE_HEIGHT = 0.33;
+const WEAK_LINE_HEIGHT = 0.14;
+
+function getMedianSpacing(edges: number[]): number {
+  return median(createIntervals(edges).map(getLength));
+}
+
+function getOffsets(limit: number, step: number): number[] {
+  const stepCount = Math.floor(limit / step);
+  return range(-stepCount, stepCount + 1)
+    .map((index) => index * step)
+    .sort((first, second) => Math.abs(first) - Math.abs(second));
+}
+
+/** Returns the ten edges of the hole columns near `span`. Their spacing may change steadily, as in perspective. */
+export function fitHoleEdges(profile: Profile, span: Interval): number[] {
+  const pitch = getLength(span) / HOLES_PER_NINE;
+  const getEvidence = (position: number) => profile[Math.round(position)] ?? 0;
+  const fractions = range(HOLES_PER_NINE + 1).map((index) => index / HOLES_PER_NINE);
+  const createComb = (start: number, end: number, bulge: number) =>
+    fractions.map((fraction) => start + (end - start) * fraction + 4 * bulge * fraction * (1 - fraction));
+  const offsets = getOffsets(0.42 * pitch, 3);
+  const combs = offsets.flatMap((startOffset) =>
+    offsets.flatMap((endOffset) =>
+      offsets.map((bulge) => createComb(span.start + startOffset, span.end + endOffset, bulge)),
+    ),
+  );
+  const bestComb = maxBy(combs, (comb) => sumBy(comb, getEvidence)) ?? [];
+  return bestComb.map(
+    (edge) => edge + (maxBy(getOffsets(0.16 * pitch, 1), (offset) => getEvidence(edge + offset)) ?? 0),
+  );
+}
+
+/** Returns the columns that follow the ninth hole's edge at `lastHoleEdge`. */
+export function fitSumColumns(profile: Profile, lastHoleEdge: number, pitch: number): Interval[] {
+  const peaks = findPeaks(profile, { minDistance: 0.3 * pitch, minRelativeHeight: 0.25 });
+  const columns: Interval[] = [];
+  while (columns.length < SUM_COLUMN_COUNT) {
+    const start = columns.at(-1)?.end ?? lastHoleEdge;
+    const end = peaks.find((peak) => peak > start + 0.7 * pitch && peak < start + 2.8 * pitch);
+    columns.push({ start, end: end ?? start + 1.2 * pitch });
+  }
+  return columns;
+}
+
+/** Drops an edge that divides one row of the usual height in two. */
+function removeExtraEdges(edges: number[], rowHeight: number): number[] {
+  const keptEdges: number[] = [];
+  for (const [index, edge] of edges.entries()) {
+    const mergedHeight =
+      (edges[index + 1] ?? Number.POSITIVE_INFINITY) - (keptEdges.at(-1) ?? Number.NEGATIVE_INFINITY);
+    if (mergedHeight > 1.2 * rowHeight) {
+      keptEdges.push(edge);
+    }
+  }
+  return keptEdges;
+}
+
+/** Divides a row whose height is a multiple of the usual height. */
+function restoreMissingEdges(row: Interval, rowHeight: number): Interval[] {
+  const rowCount = Math.floor(getLength(row) / rowHeight + 0.25);
+  if (rowCount < 2 || rowCount > MAX_RESTORED_ROW_COUNT) {
+    return [row];
+  }
+  return createIntervals(range(rowCount + 1).map((index) => row.start + (index * getLength(row)) / rowCount));
+}
+
+/**
+ * Returns the positions of lines at least `minDistance` apart. A weak line counts only where the strong ones leave
+ * room for it. One more is added at each end, where a table may have no border or leave the photo.
+ */
+export function findEdges(profile: Profile, minDistance: number): number[] {
+  const strongPeaks = findPeaks(profile, { minDistance, minRelativeHeight: STRONG_LINE_HEIGHT });
+  if (strongPeaks.length < 2) {
+    return [];
+  }
+  const spacing = getMedianSpacing(strongPeaks);
+  const weakPeaks = findPeaks(profile, { minDistance: 0.58 * spacing, minRelativeHeight: WEAK_LINE_HEIGHT });
+  const hasRoom = (peak: number) => strongPeaks.every((strongPeak) => Math.abs(peak - strongPeak) >= minDistance);
+  const peaks = [...strongPeaks, ...weakPeaks.filter(hasRoom)].sort((first, second) => first - second);
+  return [Math.min(...peaks) - spacing, ...peaks, Math.max(...peaks) + spacing];
+}
+
+/** Returns the intervals between `edges`, corrected on the assumption that most rows have the same height. */
+export function repairRows(edges: number[]): Interval[] {
+  const rowHeight = getMedianSpacing(edges);
+  return createIntervals(removeExtraEdges(edges, rowHeight)).flatMap((row) => restoreMissingEdges(row, rowHeight));
+}
