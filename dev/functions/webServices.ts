@@ -1,6 +1,8 @@
-import type { WebServices } from "@turncard/functions/web/webServices";
+import { getWebDirectory, type WebServices } from "@turncard/functions/web/webServices";
+import { FUNCTIONS_URL } from "../backend/environment";
 
-// SLOT(web)
-export function createDevelopmentWebServices(_bundleDirectory: string): WebServices {
-  return {};
+export const WEB_URL = `${FUNCTIONS_URL}/web`;
+
+export function createDevelopmentWebServices(bundleDirectory: string): WebServices {
+  return { webDirectory: getWebDirectory(bundleDirectory), getWebUrl: () => WEB_URL };
 }

@@ -1,10 +1,13 @@
 import { cp } from "node:fs/promises";
 import path from "node:path";
 import { build } from "esbuild";
+import { execa } from "execa";
 import readerManifest from "../../reader/package.json";
 import functionsManifest from "../package.json";
+import { getWebDirectory } from "../src/web/webServices";
 
 const READER_MODEL_DIRECTORY = path.resolve(import.meta.dirname, "../../reader/model");
+const WEB_PACKAGE_DIRECTORY = path.resolve(import.meta.dirname, "../../web");
 
 /** Packages with native code, WebAssembly or runtime hooks. The deployment installs them; the rest is bundled. */
 export const EXTERNAL_DEPENDENCIES = {
@@ -22,9 +25,19 @@ interface BundleOptions {
   define?: Record<string, string>;
 }
 
-/** Writes `index.cjs` and the reader's `model/` to `outputDirectory`. */
+/** Runs Vite in a child process, because its JavaScript API sets `NODE_ENV` in the calling one. */
+async function buildWebPages(outputDirectory: string): Promise<void> {
+  await execa("vite", ["build", "--outDir", outputDirectory, "--emptyOutDir"], {
+    cwd: WEB_PACKAGE_DIRECTORY,
+    env: { NODE_ENV: "production" },
+    preferLocal: true,
+  });
+}
+
+/** Writes `index.cjs`, the reader's `model/` and the public pages' `web/` to `outputDirectory`. */
 export async function bundleFunctions({ entryPath, outputDirectory, define }: BundleOptions): Promise<void> {
   await cp(READER_MODEL_DIRECTORY, path.join(outputDirectory, "model"), { recursive: true }).catch(() => {}); // SLOT(web): drop the catch once the model has landed
+  await buildWebPages(getWebDirectory(outputDirectory));
   await build({
     entryPoints: [entryPath],
     outfile: path.join(outputDirectory, "index.cjs"),

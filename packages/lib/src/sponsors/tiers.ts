@@ -4,6 +4,9 @@ export type SponsorTier = (typeof SPONSOR_TIERS)[number];
 
 export const SPONSOR_TIER_LABELS: Record<SponsorTier, string> = { 1: "Title", 2: "Major", 3: "Supporting" };
 
+/** How long a "Presented by" strip shows each sponsor. */
+export const SPONSOR_ROTATION_INTERVAL_MS = 8000;
+
 interface Tiered {
   tier: SponsorTier;
 }

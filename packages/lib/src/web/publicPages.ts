@@ -3,6 +3,12 @@ import type { PublicBoard } from "./publicBoard";
 export const OUTING_PAGE_KINDS = ["board", "tv", "sponsors"] as const;
 export type OutingPageKind = (typeof OUTING_PAGE_KINDS)[number];
 
+export const OUTING_PAGE_NAMES: Record<OutingPageKind, string> = {
+  board: "Leaderboard",
+  tv: "Clubhouse TV",
+  sponsors: "Sponsors",
+};
+
 export interface OutingPageData {
   kind: OutingPageKind;
   shareToken: string;

@@ -1,0 +1,59 @@
+import { mdiCloudOffOutline } from "@mdi/js";
+import { FORMAT_LABELS } from "@turncard/lib/text/labels";
+import { formatCount, joinDetails } from "@turncard/lib/text/phrases";
+import { getOutingPath, OUTING_PAGE_NAMES, type OutingPageKind } from "@turncard/lib/web/publicPages";
+import type { ReactNode } from "react";
+import type { OutingState } from "../../board/outingState";
+import { Banner } from "../../ui/Banner";
+import { Wordmark } from "../../ui/Wordmark";
+import { StatusLabel } from "./StatusLabel";
+
+interface OutingLayoutProps {
+  state: OutingState;
+  currentKind: OutingPageKind;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function OutingLayout({ state, currentKind, footer, children }: OutingLayoutProps): ReactNode {
+  const { board, shareToken, isConnected } = state;
+  const hasSponsorsLink = board.sponsors.length > 0 || currentKind === "sponsors";
+  const linkKinds: OutingPageKind[] = hasSponsorsLink ? ["board", "sponsors", "tv"] : ["board", "tv"];
+  return (
+    <div className="flex min-h-dvh flex-col">
+      <header className="bg-header px-1 text-on-header sm:px-0">
+        <div className="page-column">
+          <div className="flex items-center justify-between py-3 text-detail">
+            <Wordmark />
+            <StatusLabel state={state} />
+          </div>
+          <h1 className="font-title text-3xl wrap-anywhere md:mt-3 md:text-5xl md:leading-tight">{board.name}</h1>
+          <p className="mt-1 text-detail wrap-anywhere text-on-header-muted md:text-body">
+            {joinDetails(board.courseName, FORMAT_LABELS[board.format], formatCount(board.players.length, "player"))}
+          </p>
+          <nav className="mt-2 flex gap-6 text-detail font-semibold md:mt-4">
+            {linkKinds.map((kind) => (
+              <a
+                key={kind}
+                href={getOutingPath(kind, shareToken)}
+                aria-current={kind === currentKind ? "page" : undefined}
+                className="flex min-h-touch items-center border-y-3 border-transparent text-on-header-muted hover:text-on-header aria-[current]:border-b-accent aria-[current]:text-on-header"
+              >
+                {OUTING_PAGE_NAMES[kind]}
+              </a>
+            ))}
+          </nav>
+        </div>
+      </header>
+      <main className="page-column flex-1 py-3 md:py-6">
+        {!isConnected && (
+          <div className="sticky top-2 z-10 mb-2 md:mb-3">
+            <Banner tone="warning" iconPath={mdiCloudOffOutline} message="Reconnecting. Showing the last update." />
+          </div>
+        )}
+        {children}
+      </main>
+      {footer}
+    </div>
+  );
+}

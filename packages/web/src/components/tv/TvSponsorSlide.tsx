@@ -1,0 +1,39 @@
+import type { BoardView } from "@turncard/lib/scoring/standings";
+import { formatList } from "@turncard/lib/text/names";
+import type { PublicSponsor } from "@turncard/lib/web/publicBoard";
+import type { ReactNode } from "react";
+import { describeLeader } from "../../board/describeLeader";
+import type { OutingState } from "../../board/outingState";
+import { StatusLabel } from "../layout/StatusLabel";
+import { SponsorCard } from "../sponsors/SponsorCard";
+
+interface TvSponsorSlideProps {
+  state: OutingState;
+  view: BoardView;
+  sponsor: PublicSponsor;
+}
+
+export function TvSponsorSlide({ state, view, sponsor }: TvSponsorSlideProps): ReactNode {
+  const leader = describeLeader(state.leaderboard[view], state.round.isFinished);
+  return (
+    <section aria-label="Top sponsor" className="flex h-full flex-col bg-paper motion-safe:animate-fade-in">
+      <SponsorCard sponsor={sponsor} hasHeading className="flex-1 text-5xl" />
+      <div className="flex h-24 shrink-0 bg-header">
+        <div className="flex min-w-0 flex-1 items-center gap-6 px-12 text-heading">
+          <h1 className="truncate font-title text-4xl leading-tight">{state.board.name}</h1>
+          <StatusLabel state={state} />
+        </div>
+        {leader && (
+          <section
+            aria-label="First place"
+            className="flex max-w-1/2 items-center gap-5 bg-accent pr-12 pl-8 text-on-accent"
+          >
+            <h2 className="shrink-0 font-overline text-lg">{leader.heading}</h2>
+            <p className="truncate font-title text-3xl leading-tight">{formatList(leader.names)}</p>
+            <p className="font-number text-6xl">{leader.score}</p>
+          </section>
+        )}
+      </div>
+    </section>
+  );
+}
