@@ -68,14 +68,19 @@ async function writeClaim(
 /** Links the guest to the user, or files a request when `approval` is "required". A retry completes a partial link. */
 export async function submitClaim(key: ClaimKey, approval: Approval): Promise<Claim> {
   const { groupId, guestId, userId } = key;
-  const [guestEntries, userEntries] = await Promise.all([readMemberEntries([guestId]), readUserEntries(groupId, userId)]);
+  const [guestEntries, userEntries] = await Promise.all([
+    readMemberEntries([guestId]),
+    readUserEntries(groupId, userId),
+  ]);
   const ownEntries = userEntries.filter((entry) => !guestEntries.some(({ id }) => id === entry.id));
   if (hasSharedOuting(guestEntries, ownEntries)) {
     throw new RequestError("claimConflict", `guest ${guestId} and user ${userId} have entries in one outing`);
   }
 
   const entryIds = guestEntries.map((entry) => entry.id);
-  const claim = await runGroupTransaction(groupId, (transaction) => writeClaim(transaction, key, { approval, entryIds }));
+  const claim = await runGroupTransaction(groupId, (transaction) =>
+    writeClaim(transaction, key, { approval, entryIds }),
+  );
   if (claim.status === "linked") await transferHistoryToUser(claim);
   return claim;
 }

@@ -18,7 +18,11 @@ import { transferHistoryToGuest } from "./transferHistory";
  * For a user whose member is the claimed guest. One who is a captain or has other rounds or claims gets a member of
  * their own; otherwise the claim was their only connection to the group, and their access ends with it.
  */
-async function separateUserFromGuest(transaction: Transaction, claim: Claim, userEntries: readonly Entry[]): Promise<void> {
+async function separateUserFromGuest(
+  transaction: Transaction,
+  claim: Claim,
+  userEntries: readonly Entry[],
+): Promise<void> {
   const { groupId, userId } = claim;
   const group = await readGroup(groupId, transaction);
   const user = await readUser(userId, transaction);
@@ -48,7 +52,12 @@ async function writeUndo(transaction: Transaction, key: ClaimKey, userEntries: r
   const undoneClaim: Claim = { ...claim, status: "undone", updatedAt: Date.now() };
   const { guestName } = claim;
   transaction.set(getClaimReference(key), undoneClaim);
-  transaction.update(guestReference, { userId: null, mergedIntoMemberId: null, name: guestName, nameKey: getNameKey(guestName) });
+  transaction.update(guestReference, {
+    userId: null,
+    mergedIntoMemberId: null,
+    name: guestName,
+    nameKey: getNameKey(guestName),
+  });
   return undoneClaim;
 }
 

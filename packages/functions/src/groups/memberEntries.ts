@@ -23,7 +23,10 @@ export function readMemberEntries(memberIds: readonly string[]): Promise<Entry[]
 }
 
 /** Sets `identity` on each of `entries`, in open and finished outings alike, and refreshes their results and boards. */
-export async function updateEntryIdentities(entries: readonly Entry[], identity: Partial<EntryIdentity>): Promise<void> {
+export async function updateEntryIdentities(
+  entries: readonly Entry[],
+  identity: Partial<EntryIdentity>,
+): Promise<void> {
   async function updateEntry({ id: entryId, outingId }: Entry): Promise<void> {
     await runOutingTransaction(outingId, async (transaction) => {
       const outing = await findDocument(getOutingReference(outingId), transaction);

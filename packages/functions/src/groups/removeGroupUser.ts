@@ -1,9 +1,9 @@
 import { removeGroupUserCallable } from "@turncard/lib/callables/groups";
 import { isClaimRefused } from "@turncard/lib/claims/claimRules";
 import { getRolesAfterDeparture } from "@turncard/lib/groups/departure";
+import type { Group } from "@turncard/lib/schema/group";
 import { OUTING_COLLECTION } from "@turncard/lib/schema/outing";
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
-import type { Group } from "@turncard/lib/schema/group";
 import { readGroup, requireCaptain } from "../access/roles";
 import { implementCallable } from "../callables/implementCallable";
 import { getClaimReference, readGroupClaims } from "../claims/claimDocuments";

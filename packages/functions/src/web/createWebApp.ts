@@ -24,7 +24,7 @@ const COMMON_HEADERS = {
   "X-Content-Type-Options": "nosniff",
 };
 
-interface WebAppOptions extends WebServices {
+interface WebAppOptions extends Pick<WebServices, "webDirectory" | "getWebUrl"> {
   findSharedBoard(shareToken: string): Promise<BoardState | null>;
 }
 

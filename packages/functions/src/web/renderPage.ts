@@ -25,7 +25,7 @@ function describePage(page: PageData): { title: string; description: string } {
 
 /** Fills the built `index.html` with the base path of `webUrl`, the link preview's tags and the page's data. */
 export function renderPage(template: string, page: PageData, webUrl: string): string {
-  const baseUrl = new URL(webUrl.replace(/\/*$/, "/"));
+  const baseUrl = new URL(`${webUrl}/`);
   const { title, description } = describePage(page);
   // An unescaped `<` could close the script element.
   const json = JSON.stringify(page).replaceAll("<", "\\u003c");

@@ -1,20 +1,34 @@
 import path from "node:path";
+import { trimEnd } from "es-toolkit";
 import { defineString } from "firebase-functions/params";
 
+/** The methods read deployment parameters, which have values only while a request is handled. */
 export interface WebServices {
   /** The output of the `@turncard/web` build. */
   webDirectory: string;
-  /** Returns the base address of the public pages, including any path prefix. Call it only while handling a request. */
+  /** Returns the base address of the public pages, with any path prefix and no trailing slash. */
   getWebUrl(): string;
+  /** Returns whether `url` is the base address of these functions. */
+  isFunctionsUrl(url: string): boolean;
 }
 
 export function getWebDirectory(bundleDirectory: string): string {
   return path.join(bundleDirectory, "web");
 }
 
-export function createProductionWebServices(bundleDirectory: string): WebServices {
-  const webUrl = defineString("WEB_URL", {
-    description: "The base address of the public pages, equal to the app's EXPO_PUBLIC_WEB_URL",
+function defineUrlParameter(name: string): () => string {
+  const parameter = defineString(name, {
+    description: `The value of the app's EXPO_PUBLIC_${name}`,
+    input: { text: { validationRegex: /^https:\/\/\S+$/, validationErrorMessage: `${name} must start with https://` } },
   });
-  return { webDirectory: getWebDirectory(bundleDirectory), getWebUrl: () => webUrl.value() };
+  return () => trimEnd(parameter.value(), "/");
+}
+
+export function createProductionWebServices(bundleDirectory: string): WebServices {
+  const getFunctionsUrl = defineUrlParameter("FUNCTIONS_URL");
+  return {
+    webDirectory: getWebDirectory(bundleDirectory),
+    getWebUrl: defineUrlParameter("WEB_URL"),
+    isFunctionsUrl: (url) => url === getFunctionsUrl(),
+  };
 }

@@ -16,3 +16,9 @@ export const sponsorListSchema = z
   .array(sponsorSchema)
   .max(LIMITS.sponsorsPerOuting, SPONSOR_ERRORS.sponsorLimit)
   .refine((sponsors) => new Set(sponsors.map(({ id }) => id)).size === sponsors.length, "A sponsor is listed twice.");
+
+/** Replaces the item that has `sponsor.id`, keeping its index, or appends `sponsor`. */
+export function upsertSponsor(sponsors: readonly Sponsor[], sponsor: Sponsor): Sponsor[] {
+  if (!sponsors.some(({ id }) => id === sponsor.id)) return [...sponsors, sponsor];
+  return sponsors.map((listedSponsor) => (listedSponsor.id === sponsor.id ? sponsor : listedSponsor));
+}

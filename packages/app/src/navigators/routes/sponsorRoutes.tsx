@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
+import { RootStack } from "@/navigators/rootStack";
+import { SponsorsScreen } from "@/screens/sponsors/SponsorsScreen";
 
 export type SponsorRoutes = {
   Sponsors: { outingId: string };
 };
 
-// SLOT(web): follow renderCoreRoutes.
 export function renderSponsorRoutes(): ReactNode {
-  return null;
+  return <RootStack.Screen name="Sponsors" component={SponsorsScreen} />;
 }
