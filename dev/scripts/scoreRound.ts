@@ -1,5 +1,9 @@
 // Usage: npm run -s score-round -- FILE...
+import { sumBalanceItems } from "@turncard/lib/games/gameResult";
+import { computeMoney } from "@turncard/lib/games/money";
 import { computeLeaderboard, type Standing } from "@turncard/lib/scoring/standings";
+import { computeTransfers } from "@turncard/lib/settlement/transfers";
+import { convertToGameRecords } from "../rounds/convertToGameRecords";
 import { convertToRound, type RoundFile, readRoundFile } from "../rounds/roundFile";
 
 function indexByPlayerName(
@@ -12,10 +16,21 @@ function indexByPlayerName(
   );
 }
 
-// SLOT(games): add balanceCents and transfers.
 function scoreRound(roundFile: RoundFile): object {
-  const { gross, net } = computeLeaderboard(convertToRound(roundFile));
-  return { gross: indexByPlayerName(gross), net: indexByPlayerName(net) };
+  const round = convertToRound(roundFile);
+  const { gross, net } = computeLeaderboard(round);
+  const centsByName = sumBalanceItems(computeMoney(round, roundFile, convertToGameRecords(roundFile)).balanceItems);
+  const balances = round.players.map(({ name }) => ({ id: name, balanceCents: centsByName.get(name) ?? 0 }));
+  return {
+    gross: indexByPlayerName(gross),
+    net: indexByPlayerName(net),
+    balanceCents: Object.fromEntries(balances.map(({ id, balanceCents }) => [id, balanceCents])),
+    transfers: computeTransfers(balances).map(({ fromId, toId, amountCents }) => ({
+      from: fromId,
+      to: toId,
+      amountCents,
+    })),
+  };
 }
 
 const filePaths = process.argv.slice(2);

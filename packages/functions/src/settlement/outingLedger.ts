@@ -1,13 +1,46 @@
+import { type GameRecords, resolveGameDocuments } from "@turncard/lib/games/gameRecords";
+import { computeMoney, hasMoney } from "@turncard/lib/games/money";
 import type { Entry } from "@turncard/lib/schema/entry";
+import { getJunkEventCollection } from "@turncard/lib/schema/junkEvent";
 import type { Outing } from "@turncard/lib/schema/outing";
+import { getWolfPickCollection } from "@turncard/lib/schema/wolfPick";
 import type { Round } from "@turncard/lib/scoring/round";
+import { createAccounts } from "@turncard/lib/settlement/accounts";
 import type { Transaction } from "firebase-admin/firestore";
+import { openCollection, readDocuments } from "../database/documents";
+import { getLedgerReference } from "./ledgerDocuments";
+import { reconcileLedger } from "./writeLedger";
 
-// SLOT(games): reads junk events and wolf picks, then writes. Called by finishOuting after its own reads.
-export async function writeOutingLedger(
-  _transaction: Transaction,
-  _finished: { outing: Outing; entries: readonly Entry[]; round: Round },
-): Promise<void> {}
+interface FinishedOuting {
+  outing: Outing;
+  /** In roster order. */
+  entries: readonly Entry[];
+  round: Round;
+}
 
-// SLOT(games): write only. Called by reopenOuting. Payments stay.
-export function deleteOutingLedger(_transaction: Transaction, _outingId: string): void {}
+async function readGameRecords(transaction: Transaction, { outing, entries }: FinishedOuting): Promise<GameRecords> {
+  const [junkDocuments, wolfDocuments] = await Promise.all([
+    readDocuments(openCollection(getJunkEventCollection(outing.id)), transaction),
+    readDocuments(openCollection(getWolfPickCollection(outing.id)), transaction),
+  ]);
+  const { junkEventByKey, wolfPickByKey } = resolveGameDocuments({ junkDocuments, wolfDocuments }, entries);
+  return { junkEvents: [...junkEventByKey.values()], wolfPicks: [...wolfPickByKey.values()] };
+}
+
+/** Computes and stores the final money. It reads and then writes, so the caller's other reads come first. */
+export async function writeOutingLedger(transaction: Transaction, finished: FinishedOuting): Promise<void> {
+  const { outing, entries, round } = finished;
+  const { id, groupId, tripId } = outing;
+  const { balanceItems } = computeMoney(round, outing, await readGameRecords(transaction, finished));
+  const accounts = hasMoney(outing) ? createAccounts(entries, balanceItems) : [];
+  await reconcileLedger(
+    transaction,
+    { scope: { kind: "outing", id }, groupId, tripId, days: [], accounts, transfers: [] },
+    { entries },
+  );
+}
+
+/** Payments stay, so the next ledger holds only the difference. */
+export function deleteOutingLedger(transaction: Transaction, outingId: string): void {
+  transaction.delete(getLedgerReference({ kind: "outing", id: outingId }));
+}

@@ -1,1 +1,5 @@
-export const GAME_ERRORS = {} as const; // SLOT(games)
+export const GAME_ERRORS = {
+  settlementNotFinal: "These amounts aren't final any more. Settle up once a captain finishes the outing.",
+  transferChanged: "That payment has changed. Check the new amount and try again.",
+  notPaymentParty: "Only the two players in a payment can mark it, or a captain for a guest.",
+} as const;

@@ -4,7 +4,7 @@ import { STANDARD_FOURSOME_SIZE } from "../scoring/foursomes";
 import type { RoundPlayer } from "../scoring/round";
 import { GAME_LABELS } from "../text/labels";
 
-export const MIN_WOLF_PLAYER_COUNT = 3;
+const MIN_WOLF_PLAYER_COUNT = 3;
 
 type TeamConfig = Pick<GameConfig, "format" | "game">;
 type RatedPlayer = Pick<RoundPlayer, "foursome" | "playingHandicap" | "isInMoney">;
@@ -20,6 +20,11 @@ function isBestBall({ format, game }: TeamConfig): boolean {
   return format === "bestBall" || game?.type === "bestBall";
 }
 
+/** Returns whether the whole field plays one game, rather than each foursome its own. */
+export function isFieldGame(gameType: GameType): boolean {
+  return gameType === "skins" || gameType === "bestBall" || gameType === "scramble" || gameType === "stableford";
+}
+
 export function isMatchGame(gameType: GameType | undefined): boolean {
   return gameType === "nassau" || gameType === "matchPlay";
 }
@@ -33,7 +38,7 @@ export function hasTeams(config: TeamConfig): boolean {
 export function findEqualTeams<Player extends Pick<RoundPlayer, "team">>(
   players: readonly Player[],
 ): [Player[], Player[]] | null {
-  if (players.some((player) => player.team === null)) return null;
+  if (players.length === 0 || players.some((player) => player.team === null)) return null;
   const firstTeam = players.filter((player) => player.team === players[0]?.team);
   const secondTeam = players.filter((player) => player.team !== players[0]?.team);
   const isOneTeam = secondTeam.every((player) => player.team === secondTeam[0]?.team);
@@ -70,13 +75,16 @@ export function proposeTeams(players: readonly RatedPlayer[], config: TeamConfig
 function findUnmetRequirement(gameType: GameType, players: readonly AssignedPlayer[]): string | null {
   if (gameType === "vegas") return findEqualTeams(players)?.[0].length === 2 ? null : "two teams of two";
   if (gameType === "wolf") return players.length >= MIN_WOLF_PLAYER_COUNT ? null : "at least three players";
-  if (gameType === "rabbit" || isMatchGame(gameType)) return players.length >= 2 ? null : "at least two players";
-  return null;
+  return players.length >= 2 ? null : "at least two players";
+}
+
+export function canPlayGame(gameType: GameType, players: readonly AssignedPlayer[]): boolean {
+  return findUnmetRequirement(gameType, players) === null;
 }
 
 /** Returns the foursomes that cannot play the outing's money game, in foursome order. */
 export function findSitOuts(players: readonly AssignedPlayer[], { game }: Pick<GameConfig, "game">): SitOut[] {
-  if (!game) return [];
+  if (!game || isFieldGame(game.type)) return [];
   return Object.entries(groupBy(players, (player) => player.foursome)).flatMap(([foursome, foursomePlayers]) => {
     const moneyPlayers = foursomePlayers.filter((player) => player.isInMoney);
     const requirement = findUnmetRequirement(game.type, moneyPlayers);

@@ -1,0 +1,25 @@
+import type { Game } from "../schema/gameConfig";
+import type { Hole } from "../scoring/holes";
+import { groupPlayers, type RoundPlayer } from "../scoring/round";
+import { type Contest, getPlayerResult, mapHoles } from "./contest";
+import type { GameResult } from "./gameResult";
+import { awardPot, createNetSide } from "./pot";
+
+/** Unlike `findLowNet`, this counts a pickup's number. */
+function findBestNet(team: readonly RoundPlayer[], hole: Hole, contest: Contest): number | null {
+  let bestNet: number | null = null;
+  for (const player of team) {
+    const result = getPlayerResult(player, hole, contest);
+    if (result && (bestNet === null || result.net < bestNet)) bestNet = result.net;
+  }
+  return bestNet;
+}
+
+/** The team with the lowest sum of best nets takes the pot. A player with no team competes alone. */
+export function computeBestBall(contest: Contest, { stakeCents }: Game): GameResult {
+  const sides = groupPlayers(contest.players, (player) => player.team ?? player.entryId).map((team) => {
+    const bestNets = mapHoles(contest, (hole) => findBestNet(team, hole, contest));
+    return createNetSide(team, bestNets, contest);
+  });
+  return awardPot(contest, sides, { stakeCents, caption: "The team's best net score on each hole." });
+}

@@ -1,0 +1,148 @@
+import type { Hole } from "../scoring/holes";
+import type { RoundPlayer } from "../scoring/round";
+import { formatMoney } from "../text/money";
+import { formatHoles } from "../text/scores";
+import { type Contest, getEntryIds, type HoleValues, joinNames } from "./contest";
+
+export interface Payout {
+  winnerIds: readonly string[];
+  loserIds: readonly string[];
+  /** Received by each winner. */
+  winCents: number;
+  /** Paid by each loser. */
+  lossCents: number;
+}
+
+/** The per-hole numbers behind a line that spans several holes. */
+export interface LineCard {
+  /** What the numbers are. */
+  caption: string;
+  holes: readonly Hole[];
+  rows: readonly { name: string; values: HoleValues }[];
+}
+
+/** One row of a game: a hole, a bet or a position. */
+export interface GameLine {
+  /** "4", "3–9" or "T2". */
+  marker: string;
+  title: string;
+  detail: string;
+  /** True while scores that are still to come can change it. */
+  isProvisional: boolean;
+  payout?: Payout;
+  /** Shown where there is no payout, such as "36 pts". */
+  value?: string;
+  /** The players of a position or a match. */
+  entryIds?: readonly string[];
+  /** Groups the lines of one match. */
+  section?: string;
+  isPress?: boolean;
+  card?: LineCard;
+}
+
+export interface HoleLine extends GameLine {
+  hole: number;
+}
+
+/** One part of a player's balance. */
+export interface BalanceItem {
+  entryId: string;
+  label: string;
+  amountCents: number;
+}
+
+/** The state of one game, or of the junk, in one contest. */
+export interface GameResult {
+  /** One line, for the leaderboard's band. */
+  status: string;
+  lines: GameLine[];
+  /** The amounts sum to zero. */
+  balanceItems: BalanceItem[];
+}
+
+/** Returns the payout in which every other player of `contest` pays each of `winners` `cents`. */
+export function collectFromOthers(winners: readonly RoundPlayer[], { players }: Contest, cents: number): Payout {
+  const losers = players.filter((player) => !winners.includes(player));
+  return {
+    winnerIds: getEntryIds(winners),
+    loserIds: getEntryIds(losers),
+    winCents: cents * losers.length,
+    lossCents: cents * winners.length,
+  };
+}
+
+export function createHoleLine(
+  hole: Hole,
+  { title, detail, payout, value, isProvisional = false }: Pick<GameLine, "title" | "detail"> & Partial<GameLine>,
+): HoleLine {
+  return { hole: hole.number, marker: String(hole.number), title, detail, payout, value, isProvisional };
+}
+
+export function itemizePayout(payout: Payout, winLabel: string, lossLabel: string = winLabel): BalanceItem[] {
+  return [
+    ...payout.winnerIds.map((entryId) => ({ entryId, label: winLabel, amountCents: payout.winCents })),
+    ...payout.loserIds.map((entryId) => ({ entryId, label: lossLabel, amountCents: -payout.lossCents })),
+  ];
+}
+
+type HoleTotals = Map<string, { holes: number[]; amountCents: number }>;
+
+function addToTotals(totals: HoleTotals, entryIds: readonly string[], hole: number, amountCents: number): void {
+  for (const entryId of entryIds) {
+    const total = totals.get(entryId) ?? { holes: [], amountCents: 0 };
+    if (!total.holes.includes(hole)) total.holes.push(hole);
+    total.amountCents += amountCents;
+    totals.set(entryId, total);
+  }
+}
+
+function itemizeTotals(totals: HoleTotals, labelPrefix: string): BalanceItem[] {
+  return [...totals].map(([entryId, { holes, amountCents }]) => ({
+    entryId,
+    label: `${labelPrefix} ${formatHoles(holes).toLowerCase()}`,
+    amountCents,
+  }));
+}
+
+/** Returns up to two items a player, which name the holes that they won and the holes that they paid on. */
+export function itemizeHoleLines(lines: readonly HoleLine[], label: string): BalanceItem[] {
+  const wins: HoleTotals = new Map();
+  const losses: HoleTotals = new Map();
+  for (const { hole, payout } of [...lines].sort((first, second) => first.hole - second.hole)) {
+    if (!payout) continue;
+    addToTotals(wins, payout.winnerIds, hole, payout.winCents);
+    addToTotals(losses, payout.loserIds, hole, -payout.lossCents);
+  }
+  return [...itemizeTotals(wins, `${label} · up on`), ...itemizeTotals(losses, `${label} · down on`)];
+}
+
+export function sumBalanceItems(items: readonly BalanceItem[]): Map<string, number> {
+  const centsByEntryId = new Map<string, number>();
+  for (const { entryId, amountCents } of items) {
+    centsByEntryId.set(entryId, (centsByEntryId.get(entryId) ?? 0) + amountCents);
+  }
+  return centsByEntryId;
+}
+
+/** Returns "Maya 5, Dev 3", highest count first. */
+export function formatTally(countByPlayer: ReadonlyMap<RoundPlayer, number>, maxPlayerCount: number): string {
+  return [...countByPlayer]
+    .sort((first, second) => second[1] - first[1])
+    .slice(0, maxPlayerCount)
+    .map(([player, count]) => `${player.name} ${count}`)
+    .join(", ");
+}
+
+/** Returns "Maya up $15" for the players with the highest balance, or "All even". */
+export function describeMoneyLeader({ players }: Contest, items: readonly BalanceItem[]): string {
+  const centsByEntryId = sumBalanceItems(items);
+  const highestCents = Math.max(0, ...centsByEntryId.values());
+  if (highestCents === 0) return "All even";
+  const leaders = players.filter((player) => centsByEntryId.get(player.entryId) === highestCents);
+  return `${joinNames(leaders)} up ${formatMoney(highestCents)}`;
+}
+
+/** Returns "9" or "3–9": the first and last of `holes`. */
+export function formatHoleSpan(holes: readonly Hole[]): string {
+  return holes.length === 1 ? `${holes[0]?.number}` : `${holes[0]?.number}–${holes[holes.length - 1]?.number}`;
+}

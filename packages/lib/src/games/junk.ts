@@ -1,0 +1,102 @@
+import type { JunkBet, JunkType } from "../schema/gameConfig";
+import type { JunkEvent } from "../schema/junkEvent";
+import type { ScoreValue } from "../schema/score";
+import type { Hole } from "../scoring/holes";
+import { getScore, type RoundPlayer } from "../scoring/round";
+import { JUNK_LABELS } from "../text/labels";
+import { joinDetails } from "../text/phrases";
+import { type Contest, isHoleDecided } from "./contest";
+import {
+  collectFromOthers,
+  createHoleLine,
+  formatTally,
+  type GameResult,
+  itemizeHoleLines,
+  itemizePayout,
+} from "./gameResult";
+
+/** The name of one event, where `JUNK_LABELS` names the bet. */
+export const JUNK_EVENT_LABELS: Record<JunkType, string> = {
+  greenie: "Greenie",
+  sandie: "Sandie",
+  barkie: "Barkie",
+  snake: "Snake",
+};
+
+interface Award {
+  hole: Hole;
+  player: RoundPlayer;
+}
+
+export function isJunkOfferedOnHole(type: JunkType, hole: Hole): boolean {
+  return type !== "greenie" || hole.par === 3;
+}
+
+/** A snake needs any score. The others need gross par or better, which a pickup is not. */
+export function canEarnJunk(type: JunkType, hole: Hole, score: ScoreValue): boolean {
+  if (type === "snake") return score !== null;
+  return isJunkOfferedOnHole(type, hole) && typeof score === "number" && score <= hole.par;
+}
+
+/** Returns the events of `type` that the scores support, in play order and then tee order. */
+function findAwards({ holes, players }: Contest, type: JunkType, events: readonly JunkEvent[]): Award[] {
+  const awards: Award[] = [];
+  for (const event of events) {
+    if (event.type !== type || event.isRetracted) continue;
+    const hole = holes.find(({ number }) => number === event.hole);
+    const player = players.find(({ entryId }) => entryId === event.entryId);
+    if (hole && player && canEarnJunk(type, hole, getScore(player, hole))) awards.push({ hole, player });
+  }
+  return awards.sort(
+    (first, second) =>
+      holes.indexOf(first.hole) - holes.indexOf(second.hole) ||
+      players.indexOf(first.player) - players.indexOf(second.player),
+  );
+}
+
+function computeBonus(contest: Contest, { type, valueCents }: JunkBet, awards: readonly Award[]): GameResult {
+  const lines = awards.map(({ hole, player }) =>
+    createHoleLine(hole, {
+      title: player.name,
+      detail: JUNK_EVENT_LABELS[type],
+      payout: collectFromOthers([player], contest, valueCents),
+    }),
+  );
+  const countByPlayer = new Map<RoundPlayer, number>();
+  for (const { player } of awards) countByPlayer.set(player, (countByPlayer.get(player) ?? 0) + 1);
+  return {
+    status: `${JUNK_LABELS[type]}: ${formatTally(countByPlayer, contest.players.length)}`,
+    lines,
+    balanceItems: itemizeHoleLines(lines, JUNK_LABELS[type]),
+  };
+}
+
+function computeSnake(contest: Contest, { valueCents }: JunkBet, { hole, player: holder }: Award): GameResult {
+  const { players, holes } = contest;
+  const others = players.filter((player) => player !== holder);
+  const payout = collectFromOthers(others, contest, valueCents);
+  const isProvisional = !holes.every((countedHole) => isHoleDecided(players, countedHole));
+  const detail = isProvisional ? "Has the snake until the next three-putt" : "Left holding the snake";
+  const label = `Snake · ${holder.name}'s three-putt on hole ${hole.number}`;
+  return {
+    status: `Snake: ${holder.name}`,
+    lines: [createHoleLine(hole, { title: holder.name, detail, payout, isProvisional })],
+    balanceItems: itemizePayout(payout, label),
+  };
+}
+
+/** Combines every junk bet of one foursome. Its `status` is empty until some junk is earned. */
+export function computeJunk(contest: Contest, bets: readonly JunkBet[], events: readonly JunkEvent[]): GameResult {
+  const ownEvents = events.filter((event) => event.foursome === contest.foursome);
+  const results = bets.flatMap((bet) => {
+    const awards = findAwards(contest, bet.type, ownEvents);
+    const lastAward = awards[awards.length - 1];
+    if (!lastAward) return [];
+    return bet.type === "snake" ? computeSnake(contest, bet, lastAward) : computeBonus(contest, bet, awards);
+  });
+  return {
+    status: joinDetails(...results.map((result) => result.status)),
+    lines: results.flatMap((result) => result.lines),
+    balanceItems: results.flatMap((result) => result.balanceItems),
+  };
+}

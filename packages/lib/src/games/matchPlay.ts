@@ -1,0 +1,16 @@
+import type { Game } from "../schema/gameConfig";
+import type { Contest } from "./contest";
+import type { GameResult } from "./gameResult";
+import { createBetLine, createMatches, describeBet, describeRoundRobin, itemizeBet, playBet } from "./matches";
+
+/** Each match is one bet over all the holes. */
+export function computeMatchPlay(contest: Contest, { stakeCents }: Game): GameResult {
+  const bets = createMatches(contest).map((match) => playBet(match, contest.holes));
+  const balanceItems = bets.flatMap((bet) => itemizeBet(bet, stakeCents, bet.match.title));
+  const onlyBet = bets.length === 1 ? bets[0] : undefined;
+  return {
+    status: onlyBet ? describeBet(onlyBet) : describeRoundRobin(contest, bets.length, balanceItems),
+    lines: bets.map((bet) => createBetLine(bet, stakeCents, { title: bet.match.title })),
+    balanceItems,
+  };
+}

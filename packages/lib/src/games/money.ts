@@ -1,0 +1,75 @@
+import type { Game, GameConfig, GameType } from "../schema/gameConfig";
+import type { WolfPick } from "../schema/wolfPick";
+import type { Round } from "../scoring/round";
+import { computeBestBall } from "./bestBall";
+import { type Contest, createFieldContest, createFoursomeContests } from "./contest";
+import type { GameRecords } from "./gameRecords";
+import type { BalanceItem, GameResult } from "./gameResult";
+import { computeJunk } from "./junk";
+import { computeMatchPlay } from "./matchPlay";
+import { computeNassau } from "./nassau";
+import { computeRabbit } from "./rabbit";
+import { computeScramble, createScrambleContest } from "./scramble";
+import { computeSkins } from "./skins";
+import { computeStableford } from "./stableford";
+import { canPlayGame, isFieldGame } from "./teams";
+import { computeVegas } from "./vegas";
+import { computeWolf } from "./wolf";
+
+type GameEngine = (contest: Contest, game: Game, wolfPicks: readonly WolfPick[]) => GameResult;
+
+const ENGINE_BY_GAME_TYPE: Record<GameType, GameEngine> = {
+  skins: computeSkins,
+  nassau: computeNassau,
+  matchPlay: computeMatchPlay,
+  bestBall: computeBestBall,
+  scramble: computeScramble,
+  stableford: computeStableford,
+  wolf: computeWolf,
+  vegas: computeVegas,
+  rabbit: computeRabbit,
+};
+
+/** Keyed by `Contest.foursome`. A contest that cannot be played has no result. */
+export type ResultsByFoursome = ReadonlyMap<number | null, GameResult>;
+
+export interface Money {
+  gameResults: ResultsByFoursome;
+  junkResults: ResultsByFoursome;
+  /** The game's items, then the junk's. Provisional until the round is finished. */
+  balanceItems: BalanceItem[];
+}
+
+export function hasMoney({ game, junk }: Pick<GameConfig, "game" | "junk">): boolean {
+  return game !== null || junk.length > 0;
+}
+
+/** Derives an outing's money from its scores. The phone calls it for live state and the server for the ledger. */
+export function computeMoney(
+  round: Round,
+  { game, junk }: Pick<GameConfig, "game" | "junk">,
+  records: GameRecords,
+): Money {
+  const foursomeContests = createFoursomeContests(round);
+  const gameResults = new Map<number | null, GameResult>();
+  const junkResults = new Map<number | null, GameResult>();
+
+  if (game) {
+    const createContest = game.type === "scramble" ? createScrambleContest : createFieldContest;
+    for (const contest of isFieldGame(game.type) ? [createContest(round)] : foursomeContests) {
+      if (!canPlayGame(game.type, contest.players)) continue;
+      gameResults.set(contest.foursome, ENGINE_BY_GAME_TYPE[game.type](contest, game, records.wolfPicks));
+    }
+  }
+  for (const contest of foursomeContests) {
+    if (contest.players.length > 1) junkResults.set(contest.foursome, computeJunk(contest, junk, records.junkEvents));
+  }
+
+  const balanceItems = [...gameResults.values(), ...junkResults.values()].flatMap((result) => result.balanceItems);
+  return { gameResults, junkResults, balanceItems };
+}
+
+/** Returns the result of the contest that `foursome` plays in: the field's or its own. */
+export function findResult(results: ResultsByFoursome, foursome: number | undefined): GameResult | undefined {
+  return results.get(null) ?? results.get(foursome ?? null);
+}

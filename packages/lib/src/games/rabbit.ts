@@ -1,0 +1,68 @@
+import { chunk } from "es-toolkit";
+import type { Game } from "../schema/gameConfig";
+import { HOLES_PER_NINE, type Hole } from "../scoring/holes";
+import type { RoundPlayer } from "../scoring/round";
+import { formatMoney } from "../text/money";
+import { joinDetails } from "../text/phrases";
+import { type Contest, findLowNet, findSoleWinner, isHoleDecided } from "./contest";
+import {
+  collectFromOthers,
+  createHoleLine,
+  formatHoleSpan,
+  type GameLine,
+  type GameResult,
+  itemizePayout,
+} from "./gameResult";
+
+interface Chase {
+  holder: RoundPlayer | undefined;
+  /** A line for each hole on which the rabbit was caught or freed. */
+  lines: GameLine[];
+}
+
+function chaseRabbit(holes: readonly Hole[], contest: Contest): Chase {
+  const chase: Chase = { holder: undefined, lines: [] };
+  for (const hole of holes) {
+    const lowNet = findLowNet(contest.players, hole, contest);
+    const winner = findSoleWinner(lowNet);
+    if (!winner || winner === chase.holder) continue;
+    const title = `${winner.name} ${chase.holder ? "set it free" : "caught it"}`;
+    chase.lines.push(createHoleLine(hole, { title, detail: `Won the hole with net ${lowNet.net}` }));
+    chase.holder = chase.holder ? undefined : winner;
+  }
+  return chase;
+}
+
+function describeHolder({ holder }: Chase, isProvisional: boolean): string {
+  if (!holder) return isProvisional ? "The rabbit is loose" : "The rabbit got away";
+  return `${holder.name} ${isProvisional ? "has" : "kept"} the rabbit`;
+}
+
+/** The holder after each nine played collects the stake. A stake that nobody collects moves to the next nine. */
+export function computeRabbit(contest: Contest, { stakeCents }: Game): GameResult {
+  const result: GameResult = { status: "The rabbit is loose", lines: [], balanceItems: [] };
+  let carriedCents = 0;
+  chunk(contest.scheduledHoles, HOLES_PER_NINE).forEach((nineHoles, nineIndex) => {
+    const holes = nineHoles.filter((hole) => contest.holes.includes(hole));
+    const decidedHoles = holes.filter((hole) => isHoleDecided(contest.players, hole));
+    if (decidedHoles.length === 0) return;
+
+    const section = nineIndex === 0 ? "First nine" : "Second nine";
+    const chase = chaseRabbit(decidedHoles, contest);
+    const isProvisional = decidedHoles.length < holes.length;
+    const nineCents = stakeCents + carriedCents;
+    const payout = chase.holder && collectFromOthers([chase.holder], contest, nineCents);
+    const title = describeHolder(chase, isProvisional);
+    const detail = joinDetails(
+      `Worth ${formatMoney(nineCents)} a player`,
+      carriedCents > 0 && "First nine carried over",
+    );
+    const summary = { marker: formatHoleSpan(holes), title, detail, isProvisional, payout };
+
+    result.status = joinDetails(title, section);
+    result.lines.push(...[...chase.lines, summary].map((line) => ({ ...line, section })));
+    if (payout) result.balanceItems.push(...itemizePayout(payout, joinDetails(section, title)));
+    carriedCents = payout ? 0 : nineCents;
+  });
+  return result;
+}

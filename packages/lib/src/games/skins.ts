@@ -1,0 +1,95 @@
+import type { Game } from "../schema/gameConfig";
+import type { Hole } from "../scoring/holes";
+import { getScore, type RoundPlayer } from "../scoring/round";
+import { formatCount, joinDetails } from "../text/phrases";
+import { type Contest, findLowNet, findSoleWinner, isHoleDecided, joinNames, type LowNet } from "./contest";
+import {
+  collectFromOthers,
+  createHoleLine,
+  formatTally,
+  type GameResult,
+  type HoleLine,
+  itemizeHoleLines,
+} from "./gameResult";
+import { splitPot } from "./pot";
+
+const MAX_NAMED_PLAYER_COUNT = 2;
+
+interface SkinsHole {
+  hole: Hole;
+  lowNet: LowNet;
+  winner: RoundPlayer | undefined;
+  /** This hole's skin and those carried to it. */
+  skinCount: number;
+  isProvisional: boolean;
+}
+
+function playSkins(contest: Contest): SkinsHole[] {
+  const { players, holes, hasPendingPlayers } = contest;
+  const skinsHoles: SkinsHole[] = [];
+  let carry: SkinsHole | undefined;
+  for (const hole of holes) {
+    if (players.every((player) => getScore(player, hole) === null)) continue;
+    const lowNet = findLowNet(players, hole, contest);
+    const skinsHole: SkinsHole = {
+      hole,
+      lowNet,
+      winner: findSoleWinner(lowNet),
+      skinCount: 1 + (carry?.skinCount ?? 0),
+      isProvisional: hasPendingPlayers || !isHoleDecided(players, hole) || carry?.isProvisional === true,
+    };
+    skinsHoles.push(skinsHole);
+    carry = skinsHole.winner ? undefined : skinsHole;
+  }
+  return skinsHoles;
+}
+
+function describeTie({ players, net }: LowNet): string {
+  if (players.length === 0) return "Nobody holed out";
+  return `${players.length > MAX_NAMED_PLAYER_COUNT ? players.length : joinNames(players)} tied at net ${net}`;
+}
+
+function createSkinsLine(skinsHole: SkinsHole, contest: Contest, game: Game): HoleLine {
+  const { hole, lowNet, winner, skinCount, isProvisional } = skinsHole;
+  const skins = formatCount(skinCount, "skin");
+  if (!winner) {
+    const title = `${skins} ${isProvisional ? "carrying" : "carried"}`;
+    return createHoleLine(hole, { title, detail: describeTie(lowNet), isProvisional });
+  }
+  const outcome = `${isProvisional ? "Leading" : "Won"} with net ${lowNet.net}`;
+  if (game.payout === "pot") {
+    return createHoleLine(hole, { title: winner.name, detail: outcome, value: skins, isProvisional });
+  }
+  const payout = collectFromOthers([winner], contest, skinCount * game.stakeCents);
+  return createHoleLine(hole, { title: winner.name, detail: joinDetails(skins, outcome), payout, isProvisional });
+}
+
+function describeCarry(lastHole: SkinsHole | undefined, { holes }: Contest): string | undefined {
+  if (!lastHole || lastHole.winner) return undefined;
+  const nextHole = holes[holes.indexOf(lastHole.hole) + 1];
+  return `${lastHole.skinCount} ${nextHole ? `carrying to ${nextHole.number}` : "unclaimed"}`;
+}
+
+/** The lowest unique net wins a hole's skin. Ties carry, and carries left at the end expire. */
+export function computeSkins(contest: Contest, game: Game): GameResult {
+  const skinsHoles = playSkins(contest);
+  const lines = skinsHoles.map((skinsHole) => createSkinsLine(skinsHole, contest, game));
+  const skinCountByPlayer = new Map<RoundPlayer, number>();
+  for (const { winner, skinCount } of skinsHoles) {
+    if (winner) skinCountByPlayer.set(winner, (skinCountByPlayer.get(winner) ?? 0) + skinCount);
+  }
+  const potShares = contest.players.flatMap((player) => {
+    const weight = skinCountByPlayer.get(player);
+    return weight ? { entryId: player.entryId, weight, label: `Share for ${formatCount(weight, "skin")}` } : [];
+  });
+
+  return {
+    status: joinDetails(
+      formatTally(skinCountByPlayer, MAX_NAMED_PLAYER_COUNT) || "No skins won",
+      describeCarry(skinsHoles[skinsHoles.length - 1], contest),
+    ),
+    lines,
+    balanceItems:
+      game.payout === "pot" ? splitPot(contest, game.stakeCents, potShares) : itemizeHoleLines(lines, "Skins"),
+  };
+}
