@@ -1,8 +1,8 @@
 import type { Entry } from "@turncard/lib/schema/entry";
-import { OUTING_COLLECTION, type Outing } from "@turncard/lib/schema/outing";
-import type { ScoresByEntryId } from "@turncard/lib/sync/resolveScores";
+import type { Outing } from "@turncard/lib/schema/outing";
+import { resolveScores, type ScoresByEntryId } from "@turncard/lib/sync/resolveScores";
 import { openCollection, readDocuments } from "../database/documents";
-import { readEntries, readScores } from "../outings/outingDocuments";
+import { BOARD_COLLECTION, decodeBoard } from "./boardDocument";
 
 export interface BoardState {
   outing: Outing;
@@ -10,9 +10,10 @@ export interface BoardState {
   scoresByEntryId: ScoresByEntryId;
 }
 
-// SLOT(day): keep the signature, and read the one board document instead.
+/** Returns the outing that `shareToken` names, in one document read; null when there is none. */
 export async function findSharedBoard(shareToken: string): Promise<BoardState | null> {
-  const [outing] = await readDocuments(openCollection(OUTING_COLLECTION).where("shareToken", "==", shareToken));
-  if (!outing) return null;
-  return { outing, entries: await readEntries(outing.id), scoresByEntryId: await readScores(outing.id) };
+  const [document] = await readDocuments(openCollection(BOARD_COLLECTION).where("shareToken", "==", shareToken));
+  if (!document) return null;
+  const { outing, entries, scoreDocuments } = decodeBoard(document);
+  return { outing, entries, scoresByEntryId: resolveScores(scoreDocuments) };
 }
