@@ -12,7 +12,7 @@ import {
   runOutingTransaction,
 } from "./outingDocuments";
 import { writeOutingResult } from "./outingResults";
-import { getResultScope, refreshOutingDependents } from "./refreshOutingDependents";
+import { refreshOutingDependents } from "./refreshOutingDependents";
 
 function selectRainIgnoredHoles(round: Round): number[] {
   const ignoredHoles = findRainIgnoredHoles(round);
@@ -44,6 +44,6 @@ export const finishOuting = implementCallable(finishOutingCallable, async ({ out
     return finished;
   });
 
-  await refreshOutingDependents(getResultScope(outing, entries));
+  await refreshOutingDependents(outing, entries);
   return null;
 });

@@ -3,7 +3,7 @@ import { implementCallable } from "../callables/implementCallable";
 import { deleteOutingLedger } from "../settlement/outingLedger";
 import { getOutingReference, readEntries, readOutingAsCaptain, runOutingTransaction } from "./outingDocuments";
 import { getOutingResultReference } from "./outingResults";
-import { getResultScope, refreshOutingDependents } from "./refreshOutingDependents";
+import { refreshOutingDependents } from "./refreshOutingDependents";
 
 /** Removes the result and the ledger. Recorded payments stay. Idempotent. */
 export const reopenOuting = implementCallable(reopenOutingCallable, async ({ outingId }, { userId }) => {
@@ -15,6 +15,6 @@ export const reopenOuting = implementCallable(reopenOutingCallable, async ({ out
     return outing;
   });
 
-  await refreshOutingDependents(getResultScope(outing, await readEntries(outingId)));
+  await refreshOutingDependents(outing, await readEntries(outingId));
   return null;
 });

@@ -17,8 +17,6 @@ export const guestFormSchema = z.object({
 
 export const playerFormSchema = guestFormSchema.extend({
   playingHandicapOverride: handicapTextSchema.pipe(playingHandicapSchema.nullable()),
-  team: z.int().nullable(),
-  isInMoney: z.boolean(),
 });
 export type PlayerFormOutput = z.output<typeof playerFormSchema>;
 

@@ -52,7 +52,7 @@ function readHeadedRow(cells: readonly string[], columns: Header["columns"]): Pl
   const [name, lastName] = [getCell("name"), getCell("lastName")];
   return {
     name:
-      name && name.includes(lastName)
+      name !== "" && name.includes(lastName)
         ? reorderLastNameFirst(name)
         : `${name || getCell("firstName")} ${lastName}`.trim(),
     handicapIndex: getCell("handicapIndex"),

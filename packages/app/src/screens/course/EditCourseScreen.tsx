@@ -18,7 +18,7 @@ import { Keyboard, type ScrollView } from "react-native";
 import { FieldColumns } from "@/components/common/FieldColumns";
 import { CourseCardGrid } from "@/components/course/CourseCardGrid";
 import { CourseKeypad } from "@/components/course/CourseKeypad";
-import { PasteCardSheet } from "@/components/course/PasteCardSheet";
+import { PasteCardForm } from "@/components/course/PasteCardForm";
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
 import { useIsKeyboardVisible } from "@/hooks/useIsKeyboardVisible";
 import type { RootScreenProps } from "@/navigators/rootStack";
@@ -31,6 +31,7 @@ import { Screen } from "@/ui/Screen";
 import { ScreenBody } from "@/ui/ScreenBody";
 import { ScreenHeader } from "@/ui/ScreenHeader";
 import { SegmentedControl } from "@/ui/SegmentedControl";
+import { Sheet } from "@/ui/Sheet";
 import { Stack } from "@/ui/Stack";
 
 const HOLE_COUNT_OPTIONS = [HOLES_PER_COURSE, HOLES_PER_NINE].map((value) => ({ value, label: `${value} holes` }));
@@ -112,7 +113,11 @@ export function EditCourseScreen({ navigation }: RootScreenProps<"EditCourse">):
         </Row>
         <CourseCardGrid card={card} selectedCell={selectedCell} onSelectCell={selectCell} />
       </ScreenBody>
-      {isPasting && <PasteCardSheet onPaste={pasteHoles} onClose={() => setIsPasting(false)} />}
+      {isPasting && (
+        <Sheet title="Paste a scorecard" onClose={() => setIsPasting(false)}>
+          <PasteCardForm onPaste={pasteHoles} />
+        </Sheet>
+      )}
     </Screen>
   );
 }

@@ -2,21 +2,19 @@ import type { CourseHoles } from "@turncard/lib/courses/courseCard";
 import { parseCourseHoles } from "@turncard/lib/courses/parseCourseHoles";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/ui/Button";
-import { Sheet } from "@/ui/Sheet";
 import { TextField } from "@/ui/TextField";
 
-interface PasteCardSheetProps {
+interface PasteCardFormProps {
   onPaste(holes: CourseHoles): void;
-  onClose(): void;
 }
 
-export function PasteCardSheet({ onPaste, onClose }: PasteCardSheetProps): ReactNode {
+export function PasteCardForm({ onPaste }: PasteCardFormProps): ReactNode {
   const [text, setText] = useState("");
   const holes = parseCourseHoles(text);
   const hasHoles = holes.pars.length > 0 || holes.strokeIndexes.length > 0;
 
   return (
-    <Sheet title="Paste a scorecard" onClose={onClose}>
+    <>
       <TextField
         label="Scorecard rows"
         placeholder={"Par 4 5 3 4 4 4 3 5 4 …\nHCP 7 13 17 1 5 9 15 11 3 …"}
@@ -33,6 +31,6 @@ export function PasteCardSheet({ onPaste, onClose }: PasteCardSheetProps): React
         autoCorrect={false}
       />
       <Button label="Fill the card" isDisabled={!hasHoles} onPress={() => onPaste(holes)} />
-    </Sheet>
+    </>
   );
 }

@@ -1,0 +1,50 @@
+import { usePreventRemove } from "@react-navigation/native";
+import type { Group } from "@turncard/lib/schema/group";
+import { type ReactNode, useState } from "react";
+import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
+import { useOutingDraft } from "@/hooks/useOutingDraft";
+import { useRootNavigation } from "@/navigators/rootStack";
+import { CourseStep } from "./CourseStep";
+import { GameStep } from "./GameStep";
+import { PlayersStep } from "./PlayersStep";
+import { StepIndicator } from "./StepIndicator";
+
+const STEPS = ["Course", "Game", "Players"] as const;
+
+interface CreateOutingStepsProps {
+  /** The groups that the user captains. */
+  groups: readonly Group[];
+  initialGroupId: string | null;
+}
+
+export function CreateOutingSteps({ groups, initialGroupId }: CreateOutingStepsProps): ReactNode {
+  const navigation = useRootNavigation();
+  const draft = useOutingDraft(initialGroupId);
+  const [step, setStep] = useState<(typeof STEPS)[number]>("Course");
+  const stepIndex = STEPS.indexOf(step);
+  const previousStep = STEPS[stepIndex - 1];
+
+  useDiscardConfirmation(!previousStep && draft.hasInput);
+  usePreventRemove(previousStep !== undefined, ({ data: { action } }) => {
+    if (previousStep && (action.type === "GO_BACK" || action.type === "POP")) setStep(previousStep);
+    else navigation.dispatch(action);
+  });
+
+  return (
+    <>
+      <StepIndicator steps={STEPS} stepIndex={stepIndex} />
+      {step === "Course" && (
+        <CourseStep
+          draft={draft}
+          groups={groups}
+          onNext={() => setStep("Game")}
+          onRepeated={() => setStep("Players")}
+        />
+      )}
+      {step === "Game" && <GameStep draft={draft} onNext={() => setStep("Players")} />}
+      {step === "Players" && (
+        <PlayersStep draft={draft} onCreated={(outingId) => navigation.replace("Invite", { outingId, isNew: true })} />
+      )}
+    </>
+  );
+}

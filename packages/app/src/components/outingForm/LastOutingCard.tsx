@@ -1,0 +1,36 @@
+import type { Entry } from "@turncard/lib/schema/entry";
+import type { Outing } from "@turncard/lib/schema/outing";
+import { maxBy } from "es-toolkit";
+import type { ReactNode } from "react";
+import { getEntriesSource, getGroupOutingsSource } from "@/api/outingSources";
+import { useLiveData } from "@/hooks/useLiveData";
+import { Button } from "@/ui/Button";
+import { OutingSummaryCard } from "./OutingSummaryCard";
+
+/** Outings are listed by date, and several can share one. */
+const RECENT_OUTING_COUNT = 3;
+
+interface LastOutingCardProps {
+  groupId: string;
+  onRepeat(outing: Outing, entries: readonly Entry[]): void;
+}
+
+/** Offers to repeat the outing that was created last. Renders nothing when there is none. */
+export function LastOutingCard({ groupId, onRepeat }: LastOutingCardProps): ReactNode {
+  const recentOutings = useLiveData(getGroupOutingsSource(groupId, RECENT_OUTING_COUNT)).value ?? [];
+  const outing = maxBy(recentOutings, ({ createdAt }) => createdAt);
+  const { value: entries, isOffline } = useLiveData(outing ? getEntriesSource(outing.id) : null);
+  if (!outing || (isOffline && !entries)) return null;
+  return (
+    <OutingSummaryCard details={outing} playerCount={outing.playerCount}>
+      <Button
+        label="Same as last time"
+        icon="repeat"
+        variant="accent"
+        isCompact
+        isPending={!entries}
+        onPress={() => entries && onRepeat(outing, entries)}
+      />
+    </OutingSummaryCard>
+  );
+}

@@ -1,0 +1,84 @@
+import { formatHandicapIndex } from "@turncard/lib/handicap/handicapText";
+import { type ListedPlayer, parsePlayerList } from "@turncard/lib/roster/parsePlayerList";
+import { canBeLastNameFirst } from "@turncard/lib/roster/readPlayerLines";
+import { formatCount, joinDetails } from "@turncard/lib/text/phrases";
+import { EMPTY_VALUE } from "@turncard/lib/text/scores";
+import { type ReactNode, useMemo, useState } from "react";
+import { ExpandableList } from "@/components/common/ExpandableList";
+import { useAction } from "@/hooks/useAction";
+import { Button } from "@/ui/Button";
+import { ErrorBanner } from "@/ui/ErrorBanner";
+import { ListGroup } from "@/ui/ListGroup";
+import { ListRow } from "@/ui/ListRow";
+import { SwitchRow } from "@/ui/SwitchRow";
+import { Text } from "@/ui/Text";
+import { TextField } from "@/ui/TextField";
+
+interface PasteListFormProps {
+  onAdd(players: ListedPlayer[]): Promise<void>;
+}
+
+function renderPlayer({ name, handicapIndex, email, foursome }: ListedPlayer): ReactNode {
+  return (
+    <ListRow
+      key={name}
+      title={name}
+      subtitle={joinDetails(foursome !== null && `Foursome ${foursome}`, email)}
+      trailing={
+        <Text variant="numberSmall" color="muted">
+          {handicapIndex === null ? EMPTY_VALUE : formatHandicapIndex(handicapIndex)}
+        </Text>
+      }
+    />
+  );
+}
+
+/** Previews how a pasted list was read before anyone is added. */
+export function PasteListForm({ onAdd }: PasteListFormProps): ReactNode {
+  const [text, setText] = useState("");
+  const [isLastNameFirst, setIsLastNameFirst] = useState(false);
+  const isAmbiguous = canBeLastNameFirst(text);
+  const { players, errorMessages } = useMemo(
+    () => parsePlayerList(text, { isLastNameFirst: isAmbiguous && isLastNameFirst }),
+    [text, isAmbiguous, isLastNameFirst],
+  );
+  const add = useAction(() => onAdd(players));
+  const [firstError, ...otherErrors] = errorMessages;
+
+  return (
+    <>
+      <TextField
+        label="Players"
+        placeholder={"Sam Whitlock 12.4\nCal Foster +1\nJo Lindqvist"}
+        hint="From a text or a spreadsheet. Handicaps, emails and foursomes are optional."
+        errorMessage={
+          otherErrors.length > 0 ? `${firstError} ${otherErrors.length} more to fix after this.` : firstError
+        }
+        value={text}
+        onChangeText={setText}
+        multiline
+        numberOfLines={4}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {isAmbiguous && (
+        <ListGroup>
+          <SwitchRow
+            title="Last names come first"
+            subtitle="Reads “Whitlock, Sam” as one player."
+            isOn={isLastNameFirst}
+            onChange={setIsLastNameFirst}
+          />
+        </ListGroup>
+      )}
+      <ErrorBanner message={add.errorMessage} />
+      <Button
+        label={players.length > 0 ? `Add ${formatCount(players.length, "player")}` : "Add players"}
+        isDisabled={players.length === 0 || firstError !== undefined}
+        isPending={add.isPending}
+        onPress={add.run}
+      />
+      {players.length > 0 && <ExpandableList items={players} collapsedCount={8} renderItem={renderPlayer} />}
+    </>
+  );
+}
