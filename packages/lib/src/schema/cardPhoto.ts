@@ -7,7 +7,7 @@ export const CARD_READ_TIMEOUT_MS = 60_000;
 /** Longer than the timeout, so that the queue's automatic retry of a timed-out request starts no second read. */
 const CARD_READ_EXPIRY_MS = CARD_READ_TIMEOUT_MS + 15_000;
 
-export const cardStatusSchema = z.enum(["uploaded", "read", "needsReview", "confirmed", "failed"]);
+const cardStatusSchema = z.enum(["uploaded", "read", "needsReview", "confirmed", "failed"]);
 
 /** One photo of a foursome's paper card. Its image's address is derived from the outing's id and its own. */
 export const cardPhotoSchema = z.object({

@@ -10,6 +10,10 @@ export type MediaKey = z.infer<typeof cardMediaKeySchema> | z.infer<typeof logoM
 /** The longer side of a stored image, in pixels. */
 export const MAX_IMAGE_SIDE_BY_KIND = { card: 2400, logo: 800 } as const;
 
+export function getCardMediaKey({ outingId, cardId }: { outingId: string; cardId: string }): MediaKey {
+  return { kind: "card", outingId, id: cardId };
+}
+
 /** Returns the image's path under the `media` function. */
 export function getMediaPath(key: MediaKey): string {
   return key.kind === "card" ? `cards/${key.outingId}/${key.id}` : `logos/${key.id}`;

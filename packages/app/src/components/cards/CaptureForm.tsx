@@ -1,0 +1,120 @@
+import type { FoursomeProgress } from "@turncard/lib/scoring/foursomes";
+import type { ReactNode } from "react";
+import { FoursomePicker } from "@/components/scoring/FoursomePicker";
+import { useAction } from "@/hooks/useAction";
+import { useOpenOuting } from "@/hooks/useOpenOuting";
+import { useScanActions } from "@/hooks/useScanActions";
+import { useServices } from "@/hooks/useServices";
+import { useRootNavigation } from "@/navigators/rootStack";
+import type { ImageSource } from "@/services/cardServices";
+import type { OutingState } from "@/stores/outingState";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { EmptyState } from "@/ui/EmptyState";
+import { ErrorBanner } from "@/ui/ErrorBanner";
+import { ListGroup } from "@/ui/ListGroup";
+import { ListRow } from "@/ui/ListRow";
+import { ScreenBody } from "@/ui/ScreenBody";
+import { Text } from "@/ui/Text";
+import { showToast } from "@/ui/Toast";
+import { FramingIllustration } from "./FramingIllustration";
+
+interface CaptureFormProps {
+  state: OutingState;
+  foursome: FoursomeProgress;
+  onSelectFoursome(foursome: number): void;
+}
+
+export function CaptureForm({ state, foursome: { foursome }, onSelectFoursome }: CaptureFormProps): ReactNode {
+  const outingId = state.outing.id;
+  const navigation = useRootNavigation();
+  const openOuting = useOpenOuting();
+  const { imagePicker } = useServices();
+  const { startScan } = useScanActions();
+  const openSettings = useAction(imagePicker.openSettings, showToast);
+
+  const capture = useAction(async (source: ImageSource) => {
+    const uri = await imagePicker.pickImage(source, "card");
+    if (uri === null) return;
+    const cardId = await startScan({ outingId, foursome, uri });
+    navigation.replace("Review", { outingId, cardId });
+  });
+
+  const galleryButton = (
+    <Button
+      variant="plain"
+      icon="image-outline"
+      label="Choose from library"
+      isDisabled={capture.isPending}
+      onPress={() => capture.run("gallery")}
+    />
+  );
+
+  async function handleOpenSettings(): Promise<void> {
+    await openSettings.run();
+    capture.clearError();
+  }
+
+  if (capture.errorCode === "cameraDenied") {
+    return (
+      <ScreenBody
+        footer={
+          <>
+            <Button icon="cog-outline" label="Open Settings" onPress={handleOpenSettings} />
+            <Button
+              variant="secondary"
+              icon="pencil-outline"
+              label="Use Manual Card"
+              onPress={() => openOuting(outingId, { screen: "Score", params: { foursome } })}
+            />
+            {galleryButton}
+          </>
+        }
+      >
+        <EmptyState icon="camera-off-outline" title="The camera is off" message={capture.errorMessage ?? undefined} />
+      </ScreenBody>
+    );
+  }
+
+  return (
+    <ScreenBody
+      footer={
+        <>
+          <ErrorBanner message={capture.errorMessage} />
+          <Button
+            icon="camera-outline"
+            label="Take photo"
+            isPending={capture.isPending}
+            onPress={() => capture.run("camera")}
+          />
+          {galleryButton}
+        </>
+      }
+    >
+      {state.isCaptain && state.foursomes.length > 1 && (
+        <FoursomePicker foursomes={state.foursomes} selectedFoursome={foursome} onSelect={onSelectFoursome} />
+      )}
+      <Card background="header" gap={0.5}>
+        <FramingIllustration />
+        <Text variant="heading" color="onHeader" align="center">
+          Fill the frame with the card
+        </Text>
+        <Text variant="detail" color="onHeaderMuted" align="center">
+          One photo posts everyone's scores, for one nine or both.
+        </Text>
+      </Card>
+      <ListGroup>
+        <ListRow
+          icon="white-balance-sunny"
+          title="Lay it flat in good light"
+          subtitle="Keep your shadow off the scores."
+        />
+        <ListRow
+          icon="table-large"
+          title="Include the names and pars"
+          subtitle="They show which row and hole is which."
+        />
+      </ListGroup>
+    </ScreenBody>
+  );
+}
