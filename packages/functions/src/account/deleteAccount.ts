@@ -12,6 +12,8 @@ import { findDocument, openCollection, readDocument, readDocuments } from "../da
 import { getMemberReference, readUserGroups } from "../groups/groupDocuments";
 import { readMemberEntries, refreshMemberDependents, updateEntryIdentities } from "../groups/memberEntries";
 import { removeUserFromGroup } from "../groups/removeGroupUser";
+import { deleteUserPhotos } from "../media/deleteMedia";
+import { deleteUserMessages } from "../messages/deleteUserMessages";
 
 /** Erases the name and email of `member` and of every guest that was merged into it. */
 async function eraseMemberIdentity({ groupId, id }: Member): Promise<void> {
@@ -52,6 +54,8 @@ async function deleteSharedData({ id: userId, email }: User): Promise<void> {
     ...claims.map((claim) => getClaimReference(claim).delete()),
     ...guestEmails.map(({ groupId, id }) => getGuestEmailReference(groupId, id).delete()),
     getSignInCodeReference(email).delete(),
+    deleteUserPhotos(userId),
+    deleteUserMessages(userId),
   ]);
 }
 

@@ -18,9 +18,10 @@ export async function requestClaim(claimant: Claimant, guest: Member): Promise<C
 export const claimGuest = implementCallable(claimGuestCallable, async ({ groupId, guestId }, { userId }) => {
   const [user, guest] = await Promise.all([readUser(userId), readDocument(getMemberReference(groupId, guestId))]);
   const claimant = await readClaimant(user);
-  const isOffered = guest.nameKey === user.signUpNameKey || isVerifiedGuest(claimant, guest);
+  const isMatch = guest.nameKey === user.signUpNameKey || isVerifiedGuest(claimant, guest);
+  const isOffered = isMatch && !claimant.hiddenGuestIds.includes(guestId);
   if (!isOffered && guest.userId !== userId) {
-    throw new RequestError("claimNotOffered", `guest ${guestId} has neither the name nor the email of user ${userId}`);
+    throw new RequestError("claimNotOffered", `guest ${guestId} is not offered to user ${userId}`);
   }
   return requestClaim(claimant, guest);
 });

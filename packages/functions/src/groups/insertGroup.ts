@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { LIMITS } from "@turncard/lib/limits";
 import { GROUP_COLLECTION, type Group } from "@turncard/lib/schema/group";
 import type { User } from "@turncard/lib/schema/user";
@@ -5,13 +6,13 @@ import { minBy } from "es-toolkit";
 import type { Transaction } from "firebase-admin/firestore";
 import { openCollection, readDocuments } from "../database/documents";
 import { runTransaction } from "../database/transactions";
+import { getGroupReference } from "./groupDocuments";
 import { addUserMember } from "./members";
 
 /** Creates a group whose only member is its captain. */
-export function insertGroup(transaction: Transaction, name: string, captain: User): Group {
-  const reference = openCollection(GROUP_COLLECTION).doc();
-  const group = { id: reference.id, name, captainIds: [captain.id], userIds: [captain.id], createdAt: Date.now() };
-  transaction.create(reference, group);
+export function insertGroup(transaction: Transaction, name: string, captain: User, id: string = randomUUID()): Group {
+  const group = { id, name, captainIds: [captain.id], userIds: [captain.id], createdAt: Date.now() };
+  transaction.create(getGroupReference(id), group);
   addUserMember(transaction, group.id, captain);
   return group;
 }

@@ -1,7 +1,10 @@
 import { z } from "zod";
+import { guestFormSchema } from "../roster/playerForm";
 import { handicapIndexSchema } from "../schema/entry";
 import { idSchema } from "../schema/primitives";
 import { defineCallable } from "./defineCallable";
+
+export const seedFormSchema = z.object({ seedIndex: guestFormSchema.shape.handicapIndex });
 
 export const seedHandicapCallable = defineCallable({
   name: "seedHandicap",

@@ -22,7 +22,6 @@ export function collectHandicapCards(results: readonly OutingResult[]): Map<stri
       holeRange,
       courseName: course.name,
       rating: getRating(result),
-      isRated: course.rating !== null,
       slope: course.slope ?? STANDARD_SLOPE,
     };
     for (const { memberId, entryId, grossStrokes } of result.players.filter((player) => player.isComplete)) {

@@ -20,6 +20,13 @@ export function formatDifferentialFormula(cards: readonly HandicapCard[]): strin
     .join(" + ");
 }
 
+/** Returns "(11.0 + 12.4) ÷ 2" for the counted `rounds`, or the differential alone when only one counts. */
+export function formatIndexFormula(rounds: readonly HistoryRound[]): string {
+  const terms = rounds.filter((round) => round.isCounted).map((round) => formatDifferential(round.differential));
+  const total = terms.join(" + ");
+  return terms.length === 1 ? total : `(${total}) ÷ ${terms.length}`;
+}
+
 /** Returns "Best 8 of the last 20 rounds". */
 export function describeCountedRounds(rounds: readonly HistoryRound[]): string {
   if (rounds.length === 0) return "No rounds yet";

@@ -27,10 +27,14 @@ export function computeHandicapIndex(rounds: readonly RatedRound[]): number | nu
   return Math.min(divideAndRound(totalTenths, countedRounds.length) / 10, MAX_HANDICAP_INDEX);
 }
 
+export function isSeedApplicable(roundCount: number): boolean {
+  return roundCount < ROUND_COUNT_TO_REPLACE_SEED;
+}
+
 export function computeGroupHandicap(
   rounds: readonly RatedRound[],
   seedIndex: number | null,
 ): Pick<GroupHandicap, "index" | "seedIndex" | "isSeeded" | "roundCount"> {
-  const isSeeded = seedIndex !== null && rounds.length < ROUND_COUNT_TO_REPLACE_SEED;
+  const isSeeded = seedIndex !== null && isSeedApplicable(rounds.length);
   return { index: isSeeded ? seedIndex : computeHandicapIndex(rounds), seedIndex, isSeeded, roundCount: rounds.length };
 }

@@ -1,3 +1,5 @@
+import { EMPTY_VALUE } from "../text/scores";
+
 const HANDICAP_PATTERN = /^([+\-−]?)\s*(\d{1,2})(?:[.,](\d?)0*)?$/;
 
 /**
@@ -18,6 +20,10 @@ export function parseHandicap(text: string): number | null {
 /** Returns "12.4" or, for a plus handicap, "+2.0". */
 export function formatHandicapIndex(handicapIndex: number): string {
   return `${handicapIndex < 0 ? "+" : ""}${Math.abs(handicapIndex).toFixed(1)}`;
+}
+
+export function formatOptionalIndex(handicapIndex: number | null): string {
+  return handicapIndex === null ? EMPTY_VALUE : formatHandicapIndex(handicapIndex);
 }
 
 /** Returns "12" or, for a plus handicap, "+2". */

@@ -48,3 +48,7 @@ export function isCurrentMember({ mergedIntoMemberId, nameKey }: Member): boolea
 export function isUnclaimedGuest(member: Member): boolean {
   return member.userId === null && isCurrentMember(member);
 }
+
+export function isCaptainMember({ userId }: Member, { captainIds }: Group): boolean {
+  return userId !== null && captainIds.includes(userId);
+}

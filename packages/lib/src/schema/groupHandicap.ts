@@ -27,3 +27,12 @@ export function createEmptyGroupHandicap(memberId: string, isSim: boolean): Grou
   const id = getGroupHandicapId(memberId, isSim);
   return { id, memberId, isSim, index: null, seedIndex: null, isSeeded: false, roundCount: 0 };
 }
+
+export function selectGroupHandicap(
+  handicaps: readonly GroupHandicap[],
+  memberId: string,
+  isSim: boolean,
+): GroupHandicap {
+  const id = getGroupHandicapId(memberId, isSim);
+  return handicaps.find((handicap) => handicap.id === id) ?? createEmptyGroupHandicap(memberId, isSim);
+}

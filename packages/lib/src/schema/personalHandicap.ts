@@ -13,9 +13,8 @@ export const handicapCardSchema = z.object({
   outingCreatedAt: timestampSchema,
   holeRange: holeRangeSchema,
   grossStrokes: z.int(),
-  /** The rating of the holes played, or their par when `isRated` is false. */
+  /** The rating of the holes played, or their par when the course has none. */
   rating: z.number(),
-  isRated: z.boolean(),
   slope: z.int(),
 });
 export type HandicapCard = z.infer<typeof handicapCardSchema>;

@@ -1,0 +1,50 @@
+import type { Group } from "@turncard/lib/schema/group";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native-unistyles";
+import { getGroupOutingsSource } from "@/api/outingSources";
+import { OutingRow } from "@/components/outing/OutingRow";
+import { useLiveData } from "@/hooks/useLiveData";
+import { useSession } from "@/hooks/useSession";
+import { useRootNavigation } from "@/navigators/rootStack";
+import { Badge } from "@/ui/Badge";
+import { Card } from "@/ui/Card";
+import { Icon } from "@/ui/Icon";
+import { Row } from "@/ui/Row";
+import { Text } from "@/ui/Text";
+import { Touchable } from "@/ui/Touchable";
+import { GroupStats } from "./GroupStats";
+
+interface GroupCardProps {
+  group: Group;
+}
+
+/** A group's name and numbers, over its latest outing. */
+export function GroupCard({ group }: GroupCardProps): ReactNode {
+  const navigation = useRootNavigation();
+  const { userId } = useSession();
+  const [latestOuting] = useLiveData(getGroupOutingsSource(group.id, 1)).value ?? [];
+  return (
+    <Card padding={0}>
+      <Touchable
+        aria-label={group.name}
+        onPress={() => navigation.navigate("Group", { groupId: group.id })}
+        style={styles.summary}
+      >
+        <Row>
+          <Text variant="heading" color="onHeader" numberOfLines={2} style={styles.name}>
+            {group.name}
+          </Text>
+          {group.captainIds.includes(userId) && <Badge tone="onHeader" label="Captain" />}
+          <Icon name="chevron-right" color="onHeaderMuted" />
+        </Row>
+        <GroupStats groupId={group.id} />
+      </Touchable>
+      {latestOuting && <OutingRow outing={latestOuting} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  summary: { gap: theme.getSpacing(1.5), padding: theme.getSpacing(2), backgroundColor: theme.colors.header },
+  name: { flex: 1 },
+}));
