@@ -1,6 +1,6 @@
 import { finishOutingCallable } from "@turncard/lib/callables/outings";
 import { RequestError } from "@turncard/lib/errors/RequestError";
-import { findRainIgnoredHoles } from "@turncard/lib/outings/missingScores";
+import { findRainIgnoredHoles } from "@turncard/lib/outings/cardProgress";
 import { createRound, type Round } from "@turncard/lib/scoring/round";
 import { implementCallable } from "../callables/implementCallable";
 import { writeOutingLedger } from "../settlement/outingLedger";

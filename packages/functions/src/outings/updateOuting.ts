@@ -1,6 +1,6 @@
 import { updateOutingCallable } from "@turncard/lib/callables/outings";
 import { RequestError } from "@turncard/lib/errors/RequestError";
-import { getStartedEntryIds } from "@turncard/lib/outings/missingScores";
+import { getStartedEntryIds } from "@turncard/lib/outings/cardProgress";
 import { applyDetailsChange } from "@turncard/lib/roster/entryChanges";
 import { listHoleNumbers } from "@turncard/lib/roster/foursomeArrangement";
 import type { Outing, OutingDetails } from "@turncard/lib/schema/outing";

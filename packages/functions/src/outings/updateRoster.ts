@@ -1,6 +1,6 @@
 import { type EntryChange, type RosterChanges, updateRosterCallable } from "@turncard/lib/callables/outings";
 import { RequestError } from "@turncard/lib/errors/RequestError";
-import { getStartedEntryIds } from "@turncard/lib/outings/missingScores";
+import { getStartedEntryIds } from "@turncard/lib/outings/cardProgress";
 import { applyEntryChange } from "@turncard/lib/roster/entryChanges";
 import { createPlayerLookup, toRosterPlayers } from "@turncard/lib/roster/rosterPlayer";
 import type { Entry } from "@turncard/lib/schema/entry";

@@ -7,4 +7,5 @@ export const OUTING_ERRORS = {
   noCommonHoles: "There is no hole that everyone finished. Fill in scores or withdraw a player first.",
   scoredHolesExcluded: "That would leave out holes that already have scores. Clear those scores first.",
   formatLocked: "Scores are in, so this outing can't change to or from a scramble.",
+  unsentWrites: "This phone has updates that haven't sent yet. Find some signal, then finish.",
 } as const;

@@ -5,6 +5,7 @@ import type { OutingDraft } from "@/hooks/useOutingDraft";
 import { Button } from "@/ui/Button";
 import { ErrorBanner } from "@/ui/ErrorBanner";
 import { ScreenBody } from "@/ui/ScreenBody";
+import { Section } from "@/ui/Section";
 import { GameConfigField } from "./GameConfigField";
 
 interface GameStepProps {
@@ -32,7 +33,9 @@ export function GameStep({ draft, onNext }: GameStepProps): ReactNode {
           onChange={(seasonId) => updateFields({ seasonId })}
         />
       )}
-      <SponsorFields sponsors={draft.sponsors} onChange={(sponsors) => updateFields({ sponsors })} />
+      <Section title="Sponsors">
+        <SponsorFields sponsors={draft.sponsors} onChange={(sponsors) => updateFields({ sponsors })} />
+      </Section>
     </ScreenBody>
   );
 }

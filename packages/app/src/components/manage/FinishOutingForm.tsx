@@ -1,0 +1,116 @@
+import { finishOutingCallable } from "@turncard/lib/callables/outings";
+import { RequestError } from "@turncard/lib/errors/RequestError";
+import { hasMoney } from "@turncard/lib/games/money";
+import { computeCardProgress, findRainIgnoredHoles } from "@turncard/lib/outings/cardProgress";
+import { formatCount } from "@turncard/lib/text/phrases";
+import { formatHoles } from "@turncard/lib/text/scores";
+import { type ReactNode, useEffect, useState } from "react";
+import { UnconfirmedScans } from "@/components/cards/UnconfirmedScans";
+import { MissingWolfPicks } from "@/components/games/MissingWolfPicks";
+import { useAction } from "@/hooks/useAction";
+import { useOpenOuting } from "@/hooks/useOpenOuting";
+import { useSession } from "@/hooks/useSession";
+import type { OutingState } from "@/stores/outingState";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { ErrorBanner } from "@/ui/ErrorBanner";
+import { playSuccessHaptic } from "@/ui/haptics";
+import { ListGroup } from "@/ui/ListGroup";
+import { RadioRow } from "@/ui/RadioRow";
+import { ScreenBody } from "@/ui/ScreenBody";
+import { Section } from "@/ui/Section";
+import { Text } from "@/ui/Text";
+import { MissingScores } from "./MissingScores";
+import { UnsentWrites } from "./UnsentWrites";
+
+interface FinishOutingFormProps {
+  state: OutingState;
+}
+
+function describeReadiness({ phase }: OutingState, incompleteCount: number): string {
+  if (phase === "beforePlay") return "Nobody has a score yet";
+  return incompleteCount === 0
+    ? "Every card is in"
+    : `${formatCount(incompleteCount, "card is", "cards are")} missing holes`;
+}
+
+export function FinishOutingForm({ state }: FinishOutingFormProps): ReactNode {
+  const { outing, round } = state;
+  const { callFunction, writeQueue } = useSession();
+  const openOuting = useOpenOuting();
+  const [isRainSelected, setIsRainSelected] = useState(false);
+  useEffect(() => writeQueue.startFlush(), [writeQueue]);
+
+  const cards = computeCardProgress(round);
+  const incompleteCards = cards.filter((card) => card.status === "incomplete");
+  const missingCards = [...incompleteCards, ...cards.filter((card) => card.status === "notStarted")];
+  const rainIgnoredHoles = findRainIgnoredHoles(round);
+  const commonHoleCount = round.holes.length - rainIgnoredHoles.length;
+  const isRainFinish = isRainSelected && incompleteCards.length > 0;
+
+  const finish = useAction(async () => {
+    await writeQueue.flushWrites();
+    if (writeQueue.store.getState().writes.some(({ scopeId, state }) => scopeId === outing.id && state === "pending")) {
+      throw new RequestError("unsentWrites", `outing ${outing.id} has pending writes after a flush`);
+    }
+    await callFunction(finishOutingCallable, { outingId: outing.id, isRainFinish });
+    playSuccessHaptic();
+    openOuting(outing.id);
+  });
+  const footer = (
+    <>
+      <ErrorBanner message={finish.errorMessage} />
+      <Button
+        label={isRainFinish ? `Finish on ${formatCount(commonHoleCount, "hole")}` : "Finish and post results"}
+        icon="flag-checkered"
+        isPending={finish.isPending}
+        onPress={finish.run}
+      />
+    </>
+  );
+
+  return (
+    <ScreenBody footer={footer}>
+      <Card background="header" gap={0.5}>
+        <Text variant="heading" color="onHeader">
+          {describeReadiness(state, incompleteCards.length)}
+        </Text>
+        <Text variant="detail" color="onHeaderMuted">
+          Finishing locks the scores{hasMoney(outing) && ", works out who pays whom"} and updates handicaps. You can
+          reopen it to fix a mistake.
+        </Text>
+      </Card>
+      <UnsentWrites outing={outing} />
+      <UnconfirmedScans state={state} />
+      {incompleteCards.length > 0 && (
+        <Section title="What counts">
+          <ListGroup>
+            <RadioRow
+              title={`All ${round.holes.length} holes`}
+              subtitle={
+                hasMoney(outing)
+                  ? "A missing score is a pickup in the bets."
+                  : "Players are ranked on the holes they scored."
+              }
+              isSelected={!isRainFinish}
+              onPress={() => setIsRainSelected(false)}
+            />
+            <RadioRow
+              title="Only holes everyone finished"
+              subtitle={
+                commonHoleCount === 0
+                  ? "No hole has a score from everyone yet."
+                  : `For rain or darkness. ${formatHoles(rainIgnoredHoles)} won't count.`
+              }
+              isSelected={isRainFinish}
+              isDisabled={commonHoleCount === 0}
+              onPress={() => setIsRainSelected(true)}
+            />
+          </ListGroup>
+        </Section>
+      )}
+      {missingCards.length > 0 && <MissingScores outing={outing} cards={missingCards} />}
+      <MissingWolfPicks state={state} />
+    </ScreenBody>
+  );
+}
