@@ -15,9 +15,9 @@ import { PAR_FOUR_COURSE } from "@turncard/lib/testing/buildRound";
 import { chunk, range, sortBy } from "es-toolkit";
 import { FieldValue, getFirestore, type QueryDocumentSnapshot, Timestamp } from "firebase-admin/firestore";
 import { describe, expect, test } from "vitest";
-import { createAccount } from "../../dev/fixtures/accounts";
 import { createRandom } from "../../dev/fixtures/generatePlayers";
-import { createTestOuting, joinGuestSpot, readEntryByName } from "../../dev/fixtures/outings";
+import { createSharedOuting, type SharedOuting } from "../../dev/fixtures/messages";
+import { readEntryByName } from "../../dev/fixtures/outings";
 import { readPushes } from "../../dev/fixtures/pushes";
 import { DEVELOPMENT_SERVICES } from "../../dev/fixtures/server";
 
@@ -25,14 +25,9 @@ import { DEVELOPMENT_SERVICES } from "../../dev/fixtures/server";
 const POLL_OPTIONS = { timeout: 30_000 };
 
 /** Maya keeps the scores and Sam receives the alerts. Every hole is a par 4. */
-async function createOuting(
-  guestNames: string[] = [],
-): Promise<{ outing: Outing; maya: User; sam: User; mayaEntry: Entry }> {
-  const [maya, sam] = await Promise.all([createAccount("Maya Ortiz"), createAccount("Sam Whitlock")]);
-  const players = ["Maya Ortiz", "Sam Whitlock", ...guestNames];
-  const outing = await createTestOuting({ captain: maya, players, details: { course: PAR_FOUR_COURSE } });
-  await joinGuestSpot(outing, sam);
-  return { outing, maya, sam, mayaEntry: await readEntryByName(outing, "Maya Ortiz") };
+async function createOuting(guestNames: string[] = []): Promise<SharedOuting & { mayaEntry: Entry }> {
+  const sharedOuting = await createSharedOuting(guestNames, { course: PAR_FOUR_COURSE });
+  return { ...sharedOuting, mayaEntry: await readEntryByName(sharedOuting.outing, "Maya Ortiz") };
 }
 
 /** Writes each entry's front nine as `ownerId`, and returns the snapshots that the events carry. */

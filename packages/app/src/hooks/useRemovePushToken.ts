@@ -1,6 +1,6 @@
 import { delay } from "es-toolkit";
 import { deletePushToken } from "@/api/pushTokens";
-import { getPushTokenStore } from "@/stores/pushStores";
+import { getPushStore } from "@/stores/pushStores";
 import { useServices } from "./useServices";
 import { useSession } from "./useSession";
 
@@ -14,7 +14,7 @@ export function useRemovePushToken(): () => Promise<void> {
   const { firebase, pushGateway } = useServices();
   const session = useSession();
   return async () => {
-    const { token } = getPushTokenStore(session).getState();
+    const { token } = getPushStore(session).getState();
     if (token === null) return;
     const removal = Promise.allSettled([deletePushToken(firebase, session.userId, token), pushGateway.unregister()]);
     await Promise.race([removal, delay(REMOVAL_TIMEOUT_MS)]);

@@ -6,7 +6,16 @@ import { defineUserStore } from "./defineUserStore";
 /** `permission` is undefined until the system has reported it. */
 export const usePushPermissionStore = create<{ permission?: PushPermission }>(() => ({}));
 
-/** The token that this phone last saved for the account. */
-export const getPushTokenStore = defineUserStore("pushToken", z.object({ token: z.string().nullable() }), {
+const pushStateSchema = z.object({
+  /** The token that this phone last saved for the account. */
+  token: z.string().nullable(),
+  hasRequestedPermission: z.boolean(),
+  /** The outing in which the user closed the banner about blocked notifications. */
+  dismissedOutingId: z.string().nullable(),
+});
+
+export const getPushStore = defineUserStore("push", pushStateSchema, {
   token: null,
+  hasRequestedPermission: false,
+  dismissedOutingId: null,
 });

@@ -1,6 +1,23 @@
-import type { ReactNode } from "react";
+import type { AlertTarget } from "@turncard/lib/schema/alerts";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { useOpenOuting } from "@/hooks/useOpenOuting";
+import { usePushRegistration, useTrackPushPermission } from "@/hooks/usePushRegistration";
+import { useServices } from "@/hooks/useServices";
+import { useRootNavigation } from "@/navigators/rootStack";
 
-// SLOT(day)
+/** Registers this phone for alerts and opens the screen of a tapped one. Rendered once, inside the root navigator. */
 export function AlertListener(): ReactNode {
+  const { pushGateway } = useServices();
+  const navigation = useRootNavigation();
+  const openOuting = useOpenOuting();
+  useTrackPushPermission();
+  usePushRegistration();
+
+  const openTarget = useEffectEvent((target: AlertTarget) => {
+    if (target.kind === "outing") openOuting(target.outingId);
+    else navigation.navigate("Ladder", { groupId: target.groupId, ladderId: target.ladderId });
+  });
+  useEffect(() => pushGateway.onReceive((target) => openTarget(target)), [pushGateway]);
+
   return null;
 }

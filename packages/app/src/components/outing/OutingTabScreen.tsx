@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { LoadBoundary } from "@/components/common/LoadBoundary";
+import { BeerCartBanner } from "@/components/messages/BeerCartBanner";
 import { useOutingState } from "@/hooks/useOutingState";
 import type { OutingState } from "@/stores/outingState";
 import { Screen } from "@/ui/Screen";
@@ -21,6 +22,7 @@ export function OutingTabScreen({ outingId, title, renderHeader, children }: Out
     <Screen>
       {(data.value && renderHeader?.(data.value)) ?? <OutingHeader state={data.value} title={title} />}
       {data.value && <SyncBanner outingId={outingId} isOffline={data.isOffline} />}
+      {data.value && <BeerCartBanner outing={data.value.outing} />}
       <LoadBoundary data={data}>{children}</LoadBoundary>
     </Screen>
   );
