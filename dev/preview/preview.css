@@ -27,3 +27,19 @@
     border-radius: 24px;
   }
 }
+
+.watch {
+  display: grid;
+  justify-items: center;
+  gap: 12px;
+  width: 260px;
+  font: 15px system-ui;
+}
+
+.watch section {
+  display: flex;
+  overflow: clip;
+  margin: 12px;
+  border-radius: 50%;
+  box-shadow: 0 0 0 10px #2a2f2c;
+}

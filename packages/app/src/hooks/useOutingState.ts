@@ -6,13 +6,13 @@ import { combineLiveData, type LiveData, mapLiveData, useLiveData } from "./useL
 import { useSession } from "./useSession";
 
 /** Subscribes to an outing. The value keeps its identity until a document or this phone's queue changes. */
-export function useOutingState(outingId: string): LiveData<OutingState> {
+export function useOutingState(outingId: string | null): LiveData<OutingState> {
   const { userId, writeQueue } = useSession();
   const { writes } = useStore(writeQueue.store);
-  const outing = useLiveData(getOutingSource(outingId));
+  const outing = useLiveData(outingId ? getOutingSource(outingId) : null);
   const group = useLiveData(outing.value ? getGroupSource(outing.value.groupId) : null);
-  const entries = useLiveData(getEntriesSource(outingId));
-  const scoreDocuments = useLiveData(getScoresSource(outingId));
+  const entries = useLiveData(outingId ? getEntriesSource(outingId) : null);
+  const scoreDocuments = useLiveData(outingId ? getScoresSource(outingId) : null);
 
   const documents = combineLiveData({ outing, group, entries, scoreDocuments });
   return mapLiveData(documents, (values) => getOutingState({ ...values, userId, writes }));

@@ -1,6 +1,5 @@
-import { PICKUP, type ScoreSource, type ScoreValue } from "@turncard/lib/schema/score";
-import { joinDetails } from "@turncard/lib/text/phrases";
-import { scoreWrite } from "@/api/writes/scoreWrite";
+import type { ScoreSource, ScoreValue } from "@turncard/lib/schema/score";
+import { createScoreWrite } from "@/api/writes/scoreWrite";
 import type { OutingState } from "@/stores/outingState";
 import { useSession } from "./useSession";
 
@@ -18,11 +17,6 @@ interface ScoreOrigin {
   savedAt?: number;
 }
 
-function describeScore(score: ScoreValue): string {
-  if (score === null) return "Cleared";
-  return score === PICKUP ? "Picked up" : `Score ${score}`;
-}
-
 /** Returns a function that queues scores. They show at once; it resolves when they are stored on this phone. */
 export function useSaveScores({
   outing,
@@ -35,9 +29,9 @@ export function useSaveScores({
       entryIds.map((entryId) => {
         const baseUpdatedAt = syncedScores.get(entryId)?.[hole - 1]?.updatedAt ?? 0;
         const playerName = entries.find((entry) => entry.id === entryId)?.displayName;
-        return scoreWrite.createWrite(
+        return createScoreWrite(
           { outingId: outing.id, entryId, hole, score, source, cardId, savedAt, baseUpdatedAt },
-          joinDetails(playerName, `Hole ${hole}`, describeScore(score)),
+          playerName,
         );
       }),
     );

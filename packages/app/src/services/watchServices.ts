@@ -1,1 +1,6 @@
-export type WatchServices = Record<never, never>; // SLOT(watch): types only
+import type { WatchTransport } from "@turncard/lib/watch/protocol";
+
+export interface WatchServices {
+  /** Null on a phone that has no supported watch. */
+  watchTransport: WatchTransport | null;
+}

@@ -20,6 +20,11 @@ export function getFoursomeCapacity(format: Format): number {
   return format === "scramble" ? LIMITS.playersPerScrambleTeam : LIMITS.playersPerFoursome;
 }
 
+/** Returns the hole after the latest completed one. A skipped hole is next only once the last hole is completed. */
+export function findNextHole<Item>(playOrder: readonly Item[], isCompletedByIndex: readonly boolean[]): Item | null {
+  return playOrder[isCompletedByIndex.lastIndexOf(true) + 1] ?? playOrder[isCompletedByIndex.indexOf(false)] ?? null;
+}
+
 function computeProgress(players: [RoundPlayer, ...RoundPlayer[]], { holes, format }: Round): FoursomeProgress {
   const playOrder = getPlayOrder(holes, players[0].startHole);
   const startedPlayers = players.filter((player) => !player.isWithdrawn && hasStarted(player, holes));
@@ -28,15 +33,12 @@ function computeProgress(players: [RoundPlayer, ...RoundPlayer[]], { holes, form
   const isCompletedByIndex = playOrder.map(
     (hole) => startedPlayers.filter((player) => getScore(player, hole) !== null).length >= requiredScoreCount,
   );
-  // A skipped hole becomes current only after the last hole in play order is completed.
-  const currentHole =
-    playOrder[isCompletedByIndex.lastIndexOf(true) + 1] ?? playOrder[isCompletedByIndex.indexOf(false)] ?? null;
   return {
     foursome: players[0].foursome,
     players,
     playOrder,
     completedHoles: playOrder.filter((_, index) => isCompletedByIndex[index]).map((hole) => hole.number),
-    currentHole,
+    currentHole: findNextHole(playOrder, isCompletedByIndex),
   };
 }
 

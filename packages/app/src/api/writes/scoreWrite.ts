@@ -1,6 +1,8 @@
-import { getScoreCollection, getScoreDocumentId } from "@turncard/lib/schema/score";
+import { getScoreCollection, getScoreDocumentId, PICKUP, type ScoreValue } from "@turncard/lib/schema/score";
 import { getNine } from "@turncard/lib/scoring/holes";
-import { mergeScoreChanges, scoreChangeSchema } from "@turncard/lib/sync/scoreChanges";
+import { mergeScoreChanges, type ScoreChange, scoreChangeSchema } from "@turncard/lib/sync/scoreChanges";
+import type { NewWrite } from "@turncard/lib/sync/writeQueue";
+import { joinDetails } from "@turncard/lib/text/phrases";
 import { doc, serverTimestamp } from "firebase/firestore";
 import { defineWriteKind } from "./defineWriteKind";
 import { runScorerTransaction } from "./runScorerTransaction";
@@ -31,3 +33,13 @@ export const scoreWrite = defineWriteKind({
     });
   },
 });
+
+function describeScore(score: ScoreValue): string {
+  if (score === null) return "Cleared";
+  return score === PICKUP ? "Picked up" : `Score ${score}`;
+}
+
+/** `label` starts the write's description, as in "Sam Whitlock · Hole 4 · Score 5". */
+export function createScoreWrite(change: ScoreChange, label: string | undefined): NewWrite {
+  return scoreWrite.createWrite(change, joinDetails(label, `Hole ${change.hole}`, describeScore(change.score)));
+}
