@@ -17,7 +17,7 @@ export function RootTabs(): ReactNode {
   return (
     <>
       <AlertListener />
-      <WatchBridge />{" "}
+      <WatchBridge />
       <Tabs.Navigator {...TAB_NAVIGATOR_PROPS} backBehavior="firstRoute">
         <Tabs.Screen name="Home" component={HomeScreen} options={createTabOptions("Home", "golf")} />
         <Tabs.Screen

@@ -13,6 +13,7 @@ import { addUserMember, findUserMember, requireMemberCapacity } from "../groups/
 import { readHandicapIndexes } from "../handicaps/readHandicapIndexes";
 import { readEntries, readOuting, runOutingTransaction } from "../outings/outingDocuments";
 import { buildEntry, getNextRosterIndex, writeRoster } from "../outings/roster";
+import { refreshTrip } from "../trips/refreshTrip";
 import { findGuestSpots, requireJoinable, requireUnreservedName } from "./joinChecks";
 import { resolveJoinCode } from "./joinCodes";
 
@@ -96,6 +97,7 @@ export const joinOuting = implementCallable(joinOutingCallable, async ({ code, d
   await runOutingTransaction(outingId, (transaction) =>
     writeUserEntry(transaction, { outingId, user, displayName, spot }),
   );
-  await refreshBoard(outingId);
+  const { tripId } = await readOuting(outingId);
+  await Promise.all([refreshBoard(outingId), tripId !== null && refreshTrip(tripId)]);
   return { outingId };
 });

@@ -1,4 +1,5 @@
 import type { BoardView } from "@turncard/lib/scoring/standings";
+import { BOARD_VIEW_LABELS } from "@turncard/lib/text/standings";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -6,8 +7,6 @@ import { useServices } from "@/hooks/useServices";
 import { Row } from "@/ui/Row";
 import { SegmentedControl } from "@/ui/SegmentedControl";
 import { Stack } from "@/ui/Stack";
-
-export const BOARD_VIEW_LABELS: Record<BoardView, string> = { gross: "Gross", net: "Net" };
 
 const BOARD_VIEWS: BoardView[] = ["gross", "net"];
 const PAGE_OPTIONS = BOARD_VIEWS.map((view, index) => ({ value: index, label: BOARD_VIEW_LABELS[view] }));

@@ -1,13 +1,14 @@
 import { type BoardView, findStanding, type Standing } from "@turncard/lib/scoring/standings";
 import { getNameKey } from "@turncard/lib/text/names";
 import { describeFoursomeAndStrokes } from "@turncard/lib/text/scores";
+import { BOARD_VIEW_LABELS, getColumnHeadings } from "@turncard/lib/text/standings";
 import { type ReactNode, useCallback, useMemo, useState } from "react";
 import { useRootNavigation } from "@/navigators/rootStack";
 import type { OutingState } from "@/stores/outingState";
 import { EmptyState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
 import { TextField } from "@/ui/TextField";
-import { BOARD_VIEW_LABELS, BoardViewPager } from "./BoardViewPager";
+import { BoardViewPager } from "./BoardViewPager";
 import { FoursomeList } from "./FoursomeList";
 import { FoursomesToggle } from "./FoursomesToggle";
 import { PhaseBanner } from "./PhaseBanner";
@@ -51,8 +52,7 @@ export function OutingBoard({ state }: OutingBoardProps): ReactNode {
     return (
       <StandingTable
         label={`${BOARD_VIEW_LABELS[view]} leaderboard`}
-        nameHeading={outing.format === "bestBall" || outing.format === "scramble" ? "Team" : "Player"}
-        scoreHeading={outing.format === "stableford" ? "Pts" : BOARD_VIEW_LABELS[view]}
+        {...getColumnHeadings(outing.format, view)}
         standings={leaderboard[view].filter(({ entryIds }) =>
           entryIds.some((entryId) => matchingEntryIds.has(entryId)),
         )}
