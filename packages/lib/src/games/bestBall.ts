@@ -21,5 +21,5 @@ export function computeBestBall(contest: Contest, { stakeCents }: Game): GameRes
     const bestNets = mapHoles(contest, (hole) => findBestNet(team, hole, contest));
     return createNetSide(team, bestNets, contest);
   });
-  return awardPot(contest, sides, { stakeCents, caption: "The team's best net score on each hole." });
+  return awardPot(contest, sides, { stakeCents, rowName: "Net", caption: "The team's best net score on each hole." });
 }

@@ -147,7 +147,11 @@ export function createBetLine(
     entryIds: match.entryIds,
     section,
     isPress,
-    card: { caption: "Net scores, with strokes off the lowest handicap in the match.", holes, rows: match.sides },
+    card: {
+      caption: "Net scores after match strokes. Holes won are marked, and counted on the right.",
+      holes,
+      rows: match.sides,
+    },
   };
 }
 

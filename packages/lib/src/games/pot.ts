@@ -55,12 +55,17 @@ export function createNetSide(players: readonly RoundPlayer[], values: HoleValue
 
 interface PotOptions {
   stakeCents: number;
-  /** Says what `PotSide.values` holds. */
+  /** `rowName` and `caption` say what `PotSide.values` holds. */
+  rowName: string;
   caption: string;
 }
 
 /** Ranks `sides` and splits the pot equally among the players of the best side, or of all sides tied for best. */
-export function awardPot(contest: Contest, sides: readonly PotSide[], { stakeCents, caption }: PotOptions): GameResult {
+export function awardPot(
+  contest: Contest,
+  sides: readonly PotSide[],
+  { stakeCents, rowName, caption }: PotOptions,
+): GameResult {
   const { players, holes } = contest;
   const isProvisional = contest.hasPendingPlayers || !holes.every((hole) => isHoleDecided(players, hole));
   const rankedSides = [...sides].sort((first, second) => first.rankingValue - second.rankingValue);
@@ -77,17 +82,16 @@ export function awardPot(contest: Contest, sides: readonly PotSide[], { stakeCen
   return {
     status: joinDetails(`${isTied ? bestSides.length : joinNames(winners)} ${outcome}`, potText),
     lines: rankedSides.map((side) => {
-      const name = joinNames(side.players);
       const thru = holes.filter((hole) => getHoleValue(side.values, hole) !== null).length;
       const potNote = isProvisional ? "Leading" : `${isTied ? "Shares" : "Takes"} the ${potText}`;
       return {
         marker: positionByValue.get(side.rankingValue)?.label ?? "",
-        title: name,
+        title: joinNames(side.players),
         detail: joinDetails(bestSides.includes(side) && potNote, `Thru ${thru}`),
         isProvisional,
         value: side.totalText,
         entryIds: getEntryIds(side.players),
-        card: { caption, holes, rows: [{ name, values: side.values }] },
+        card: { caption, holes, rows: [{ name: rowName, values: side.values }] },
       };
     }),
     balanceItems: splitPot(contest, stakeCents, shares),

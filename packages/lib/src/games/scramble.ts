@@ -23,5 +23,5 @@ export function computeScramble(contest: Contest, { stakeCents }: Game): GameRes
     const nets = mapHoles(contest, (hole) => getPlayerResult(team[0], hole, contest)?.net ?? null);
     return createNetSide(team, nets, contest);
   });
-  return awardPot(contest, sides, { stakeCents, caption: "The team's net score on each hole." });
+  return awardPot(contest, sides, { stakeCents, rowName: "Net", caption: "The team's net score on each hole." });
 }

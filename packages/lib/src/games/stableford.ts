@@ -16,5 +16,5 @@ export function computeStableford(contest: Contest, { stakeCents }: Game): GameR
     const totalPoints = sumBy(values, (points) => points ?? 0);
     return { players: [player], values, rankingValue: -totalPoints, totalText: formatCount(totalPoints, "pt") };
   });
-  return awardPot(contest, sides, { stakeCents, caption: "Points on each hole, after strokes." });
+  return awardPot(contest, sides, { stakeCents, rowName: "Points", caption: "Points on each hole, after strokes." });
 }

@@ -4,6 +4,8 @@ import type { QueuedWrite } from "./writeQueue";
 /** The payload of a queued junk event or wolf pick. */
 export interface RecordChange<Value> {
   outingId: string;
+  /** A player of the foursome, whose entry explains a denied write. */
+  entryId: string;
   value: Value;
   savedAt: number;
   baseUpdatedAt: number;

@@ -1,12 +1,13 @@
+import type { GuideTopic } from "@turncard/lib/guide/guidePages";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
-import { type RootRoutes, useRootNavigation } from "@/navigators/rootStack";
+import { useRootNavigation } from "@/navigators/rootStack";
 import { IconButton } from "@/ui/IconButton";
 import { Row } from "@/ui/Row";
 import { Stack } from "@/ui/Stack";
 
 interface GuidedOptionProps {
-  topic: RootRoutes["GuidePage"]["topic"];
+  topic: GuideTopic;
   label: string;
   /** A radio or switch row. */
   control: ReactNode;

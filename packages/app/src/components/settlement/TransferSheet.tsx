@@ -1,0 +1,45 @@
+import { markPaidCallable, undoPaymentCallable } from "@turncard/lib/callables/settlement";
+import type { EventScope } from "@turncard/lib/schema/eventScope";
+import { formatMoney } from "@turncard/lib/text/money";
+import type { ReactNode } from "react";
+import { useAction } from "@/hooks/useAction";
+import { useSession } from "@/hooks/useSession";
+import { Button } from "@/ui/Button";
+import { ErrorBanner } from "@/ui/ErrorBanner";
+import { playSuccessHaptic } from "@/ui/haptics";
+import { Sheet } from "@/ui/Sheet";
+import { AmountCard } from "./AmountCard";
+import type { ListedTransfer } from "./TransferList";
+
+interface TransferSheetProps {
+  scope: EventScope;
+  item: ListedTransfer;
+  onClose(): void;
+}
+
+/** Marks one transfer as paid, or undoes that. */
+export function TransferSheet({ scope, item: { transfer, payer, payee }, onClose }: TransferSheetProps): ReactNode {
+  const { callFunction } = useSession();
+  const { paymentId } = transfer;
+  const isPaid = paymentId !== null;
+  const toggle = useAction(async () => {
+    if (isPaid) await callFunction(undoPaymentCallable, { scope, paymentId });
+    else await callFunction(markPaidCallable, { scope, transfer });
+    playSuccessHaptic();
+    onClose();
+  });
+
+  return (
+    <Sheet title={isPaid ? "Paid" : "Not paid yet"} onClose={onClose}>
+      <AmountCard label={`${payer.name} to ${payee.name}`} amount={formatMoney(transfer.amountCents)} />
+      <ErrorBanner message={toggle.errorMessage} />
+      <Button
+        variant={isPaid ? "secondary" : "primary"}
+        icon={isPaid ? "undo" : "check"}
+        label={isPaid ? "Mark as not paid" : "Mark as paid"}
+        isPending={toggle.isPending}
+        onPress={toggle.run}
+      />
+    </Sheet>
+  );
+}
