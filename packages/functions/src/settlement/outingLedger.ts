@@ -1,4 +1,4 @@
-import { type GameRecords, resolveGameDocuments } from "@turncard/lib/games/gameRecords";
+import { type GameRecords, resolveGameRecords } from "@turncard/lib/games/gameRecords";
 import { computeMoney, hasMoney } from "@turncard/lib/games/money";
 import type { Entry } from "@turncard/lib/schema/entry";
 import { getJunkEventCollection } from "@turncard/lib/schema/junkEvent";
@@ -23,8 +23,7 @@ async function readGameRecords(transaction: Transaction, { outing, entries }: Fi
     readDocuments(openCollection(getJunkEventCollection(outing.id)), transaction),
     readDocuments(openCollection(getWolfPickCollection(outing.id)), transaction),
   ]);
-  const { junkEventByKey, wolfPickByKey } = resolveGameDocuments({ junkDocuments, wolfDocuments }, entries);
-  return { junkEvents: [...junkEventByKey.values()], wolfPicks: [...wolfPickByKey.values()] };
+  return resolveGameRecords({ junkDocuments, wolfDocuments }, entries);
 }
 
 /** Computes and stores the final money. It reads and then writes, so the caller's other reads come first. */

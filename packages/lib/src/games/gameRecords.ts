@@ -22,7 +22,7 @@ export interface ResolvedGameDocuments {
 /** A record counts in its player's current foursome, so moving a player cannot give a foursome two greenies a hole. */
 export function resolveGameDocuments(
   { junkDocuments, wolfDocuments }: GameDocuments,
-  entries: readonly Pick<Entry, "id" | "foursome">[],
+  entries: readonly Entry[],
 ): ResolvedGameDocuments {
   const foursomeByEntryId = new Map<string | undefined, number>(entries.map(({ id, foursome }) => [id, foursome]));
   const junkEvents = junkDocuments.map((event) => ({
@@ -37,4 +37,9 @@ export function resolveGameDocuments(
     junkEventByKey: resolveVersions(junkEvents, getJunkEventKey),
     wolfPickByKey: resolveVersions(wolfPicks, getWolfPickKey),
   };
+}
+
+export function resolveGameRecords(documents: GameDocuments, entries: readonly Entry[]): GameRecords {
+  const { junkEventByKey, wolfPickByKey } = resolveGameDocuments(documents, entries);
+  return { junkEvents: [...junkEventByKey.values()], wolfPicks: [...wolfPickByKey.values()] };
 }

@@ -27,7 +27,7 @@ export function resolveVersions<Document extends Version>(
 /** Overlays this device's queued changes on `syncedByKey`, by the same rule as `applyQueuedScores`. */
 export function applyQueuedChanges<Value>(
   syncedByKey: ReadonlyMap<string, NoInfer<Value> & Version>,
-  writes: readonly QueuedWrite<RecordChange<Value>>[],
+  writes: readonly Pick<QueuedWrite<RecordChange<Value>>, "payload" | "state">[],
   getKey: (value: Value) => string,
 ): Value[] {
   const valueByKey = new Map<string, Value>(syncedByKey);

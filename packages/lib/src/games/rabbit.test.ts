@@ -1,0 +1,35 @@
+import { expect, test } from "vitest";
+import { buildRound, repeatScore } from "../testing/buildRound";
+import { playGame } from "../testing/playGame";
+
+const RABBIT = { type: "rabbit" } as const;
+
+test("pays the holder from every other player", () => {
+  const round = buildRound({ ann: [3, 4], bob: [4, 4], cy: [4, 4] }, { isFinished: true });
+
+  expect(playGame(round, RABBIT).balances).toEqual({ ann: 200, bob: -100, cy: -100 });
+});
+
+test("is freed, not taken, by another player's win", () => {
+  const round = buildRound({ ann: [3, 4], bob: [4, 3] });
+
+  expect(playGame(round, RABBIT).status).toBe("The rabbit is loose · First nine");
+});
+
+test("stays with a holder who wins again", () => {
+  const round = buildRound({ ann: [3, 3], bob: [4, 4] });
+
+  expect(playGame(round, RABBIT).status).toBe("ann has the rabbit · First nine");
+});
+
+test("starts free on the second nine", () => {
+  const round = buildRound({ ann: [3, ...repeatScore(4, 17)], bob: repeatScore(4, 18) });
+
+  expect(playGame(round, RABBIT).balances).toEqual({ ann: 100, bob: -100 });
+});
+
+test("moves the first nine's stake to the second when nobody holds it", () => {
+  const round = buildRound({ ann: [...repeatScore(4, 17), 3], bob: repeatScore(4, 18) });
+
+  expect(playGame(round, RABBIT).balances).toEqual({ ann: 200, bob: -200 });
+});

@@ -1,0 +1,27 @@
+import { type GameResult, sumBalanceItems } from "../games/gameResult";
+import { computeMoney, findResult } from "../games/money";
+import { type Game, gameSchema } from "../schema/gameConfig";
+import type { WolfPick } from "../schema/wolfPick";
+import type { Round } from "../scoring/round";
+
+export interface GameOutcome extends Pick<GameResult, "status" | "lines"> {
+  /** Cents by entry id, for every player. */
+  balances: Record<string, number>;
+}
+
+export function toOutcome({ players }: Round, result: GameResult | undefined): GameOutcome {
+  const { status = "", lines = [], balanceItems = [] } = result ?? {};
+  const centsByEntryId = sumBalanceItems(balanceItems);
+  const balances = Object.fromEntries(players.map(({ entryId }) => [entryId, centsByEntryId.get(entryId) ?? 0]));
+  return { status, lines, balances };
+}
+
+/** Plays `game`, at $1 unless it names a stake, and returns the field's or foursome 1's outcome. */
+export function playGame(
+  round: Round,
+  game: Pick<Game, "type"> & Partial<Game>,
+  wolfPicks: WolfPick[] = [],
+): GameOutcome {
+  const config = { game: gameSchema.parse({ stakeCents: 100, ...game }), junk: [] };
+  return toOutcome(round, findResult(computeMoney(round, config, { junkEvents: [], wolfPicks }).gameResults, 1));
+}
