@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import type { OutingState } from "../board/outingState";
 import { getTvSlide, TV_STEP_DURATION_MS } from "../board/tvRotation";
+import { TvControls } from "../components/tv/TvControls";
 import { TvSponsorSlide } from "../components/tv/TvSponsorSlide";
 import { TvStandingsSlide } from "../components/tv/TvStandingsSlide";
 import { useStepIndex } from "../hooks/useStepIndex";
@@ -21,6 +22,7 @@ export function TvPage({ state }: TvPageProps): ReactNode {
       ) : (
         <TvStandingsSlide state={state} view={view} slide={slide} />
       )}
+      <TvControls shareToken={state.shareToken} view={view} />
     </main>
   );
 }

@@ -28,7 +28,9 @@ export function ScoreMark({ score, par, strokesReceived }: ScoreMarkProps): Reac
           <span key={index} className={`size-1 rounded-full ${strokesReceived > 0 ? "bg-current" : "border"}`} />
         ))}
       </span>
-      <span className={`grid size-5 place-items-center text-detail leading-none ${CLASS_NAME_BY_TO_PAR[toPar]}`}>
+      <span
+        className={`grid size-4.5 place-items-center text-detail leading-none min-[360px]:size-5 ${CLASS_NAME_BY_TO_PAR[toPar]}`}
+      >
         {score ?? EMPTY_VALUE}
       </span>
     </div>

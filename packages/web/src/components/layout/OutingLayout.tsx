@@ -4,7 +4,7 @@ import { formatCount, joinDetails } from "@turncard/lib/text/phrases";
 import { getOutingPath, OUTING_PAGE_NAMES, type OutingPageKind } from "@turncard/lib/web/publicPages";
 import type { ReactNode } from "react";
 import type { OutingState } from "../../board/outingState";
-import { Banner } from "../../ui/Banner";
+import { Icon } from "../../ui/Icon";
 import { Wordmark } from "../../ui/Wordmark";
 import { StatusLabel } from "./StatusLabel";
 
@@ -47,9 +47,13 @@ export function OutingLayout({ state, currentKind, footer, children }: OutingLay
       </header>
       <main className="page-column flex-1 py-3 md:py-6">
         {!isConnected && (
-          <div className="sticky top-2 z-10 mb-2 md:mb-3">
-            <Banner tone="warning" iconPath={mdiCloudOffOutline} message="Reconnecting. Showing the last update." />
-          </div>
+          <p
+            role="status"
+            className="fixed inset-x-0 bottom-16 z-10 mx-auto flex w-fit items-center gap-2 rounded-full bg-text px-4 py-2 text-sm font-semibold text-background"
+          >
+            <Icon path={mdiCloudOffOutline} />
+            Reconnecting. Showing the last update.
+          </p>
         )}
         {children}
       </main>

@@ -26,10 +26,12 @@ export function TvSponsorSlide({ state, view, sponsor }: TvSponsorSlideProps): R
         {leader && (
           <section
             aria-label="First place"
-            className="flex max-w-1/2 items-center gap-5 bg-accent pr-12 pl-8 text-on-accent"
+            className="flex max-w-1/2 items-center gap-8 bg-accent pr-12 pl-8 text-on-accent"
           >
-            <h2 className="shrink-0 font-overline text-lg">{leader.heading}</h2>
-            <p className="truncate font-title text-3xl leading-tight">{formatList(leader.names)}</p>
+            <div className="min-w-0">
+              <h2 className="font-overline text-base">{leader.heading}</h2>
+              <p className="truncate font-title text-3xl leading-tight">{formatList(leader.names)}</p>
+            </div>
             <p className="font-number text-6xl">{leader.score}</p>
           </section>
         )}

@@ -17,7 +17,7 @@ export function TvStandingRow({ standing }: TvStandingRowProps): ReactNode {
         <span className="col-span-2 text-right font-number text-2xl text-on-header-muted">Foursome {foursome}</span>
       ) : (
         <>
-          <StandingScore standing={standing} className="text-[2.6rem]" />
+          <StandingScore standing={standing} className="text-[2.6rem] leading-none" />
           <span className="text-right font-number text-2xl text-on-header-muted">
             {!isComplete && "Thru "}
             {formatThru(standing)}

@@ -1,4 +1,4 @@
-import { mdiGolfTee } from "@mdi/js";
+import { mdiBullhornOutline, mdiGolfTee } from "@mdi/js";
 import type { BoardView } from "@turncard/lib/scoring/standings";
 import { joinDetails } from "@turncard/lib/text/phrases";
 import { BOARD_VIEW_LABELS } from "@turncard/lib/text/standings";
@@ -12,6 +12,8 @@ import { StatusLabel } from "../layout/StatusLabel";
 import { SponsorCard } from "../sponsors/SponsorCard";
 import { TvStandingRow } from "./TvStandingRow";
 
+const MAX_LARGE_TITLE_LENGTH = 34;
+
 interface TvStandingsSlideProps {
   state: OutingState;
   view: BoardView;
@@ -23,10 +25,11 @@ export function TvStandingsSlide({ state, view, slide }: TvStandingsSlideProps):
   const { pageIndex, pageCount, sponsor } = slide;
   const standings = leaderboard[view].slice(pageIndex * TV_ROWS_PER_PAGE, (pageIndex + 1) * TV_ROWS_PER_PAGE);
   const hasLeader = leaderboard[view].some(({ rank }) => rank === 1);
+  const titleClassName = board.name.length > MAX_LARGE_TITLE_LENGTH ? "text-[1.7rem]" : "text-[2.75rem]";
   return (
     <div className="grid h-full grid-cols-[minmax(0,1fr)_20.5rem] grid-rows-1 gap-9 px-12 py-8">
       <div className="flex flex-col">
-        <h1 className="shrink-0 truncate font-title text-[2.75rem] leading-tight">{board.name}</h1>
+        <h1 className={`shrink-0 truncate font-title leading-14 ${titleClassName}`}>{board.name}</h1>
         <div className="mb-4 flex items-center gap-5 text-heading text-on-header-muted">
           <StatusLabel state={state} />
           <span className="flex-1 truncate">
@@ -55,6 +58,12 @@ export function TvStandingsSlide({ state, view, slide }: TvStandingsSlideProps):
             ))}
           </ol>
         )}
+        {board.notice !== null && (
+          <p className="mt-3 flex items-center gap-3 px-5 text-heading leading-tight text-accent">
+            <Icon path={mdiBullhornOutline} />
+            <span className="line-clamp-2 wrap-anywhere">{board.notice}</span>
+          </p>
+        )}
       </div>
       <div className="flex flex-col gap-4 text-base">
         {hasLeader ? (
@@ -67,7 +76,7 @@ export function TvStandingsSlide({ state, view, slide }: TvStandingsSlideProps):
             </p>
           </div>
         )}
-        <FollowCard shareToken={shareToken} className="bg-on-header/7" />
+        <FollowCard shareToken={shareToken} className={`bg-on-header/7 ${sponsor ? "" : "flex-col text-heading"}`} />
         {sponsor && <SponsorCard key={sponsor.name} sponsor={sponsor} hasHeading className="h-42 shrink-0" />}
       </div>
     </div>

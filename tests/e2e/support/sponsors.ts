@@ -1,0 +1,17 @@
+import type { Page } from "@playwright/test";
+import { renderLogo } from "../../../dev/fixtures/sponsors";
+import { findButton, openCurrentOuting, tapButton, tapTab } from "./actions";
+
+/** Opens the current outing's sponsors from Home, as a captain. */
+export async function openSponsors(phone: Page): Promise<void> {
+  await openCurrentOuting(phone);
+  await tapTab(phone, "Manage");
+  await tapButton(phone, /^Sponsors/);
+}
+
+/** Picks a logo 780 pixels wide in the open sponsor form, and waits for its upload. */
+export async function chooseLogo(phone: Page): Promise<void> {
+  const [fileChooser] = await Promise.all([phone.waitForEvent("filechooser"), tapButton(phone, "Choose logo")]);
+  await fileChooser.setFiles({ name: "logo.png", mimeType: "image/png", buffer: await renderLogo("wide") });
+  await findButton(phone, "Change logo").waitFor();
+}
