@@ -1,0 +1,38 @@
+import { z } from "zod";
+import type { CollectionDefinition } from "./collection";
+import { eventSchema } from "./eventScope";
+import { linkedMemberSchema } from "./linkedMember";
+import { messageSchema } from "./message";
+import { calendarDateSchema, idSchema, timestampSchema } from "./primitives";
+
+export const tripDaySchema = z.object({
+  id: idSchema,
+  courseName: z.string().nullable(),
+  date: calendarDateSchema.nullable(),
+  status: z.enum(["penciled", "open", "finished"]),
+  /** Null while penciled. Once set, `courseName`, `date` and `status` are copies of the outing's. */
+  outingId: idSchema.nullable(),
+});
+export type TripDay = z.infer<typeof tripDaySchema>;
+
+const tripPlayerSchema = linkedMemberSchema.extend({
+  /** The outdoor index for every day: entered by a captain, or frozen from the group handicap when a day opens. */
+  handicapIndex: z.number().nullable(),
+});
+export type TripPlayer = z.infer<typeof tripPlayerSchema>;
+
+const tripSchema = eventSchema.extend({
+  code: z.string(),
+  /** In play order. */
+  days: z.array(tripDaySchema),
+  players: z.array(tripPlayerSchema),
+  notice: messageSchema.nullable(),
+  createdBy: idSchema,
+  createdAt: timestampSchema,
+});
+export type Trip = z.infer<typeof tripSchema>;
+
+export const TRIP_COLLECTION: CollectionDefinition<Trip> = { path: "trips", schema: tripSchema };
+
+/** The name of a trip until a captain renames it. */
+export const DEFAULT_TRIP_NAME = "Golf trip";
