@@ -1,2 +1,14 @@
-// SLOT(trips): idempotent; called after an attached outing is finished, reopened or deleted.
-export async function refreshSeason(_groupId: string, _seasonId: string): Promise<void> {}
+import { computeSeasonTotals } from "@turncard/lib/competitions/seasonStandings";
+import { findDocument } from "../database/documents";
+import { readMemberIndex } from "../groups/readMemberIndex";
+import { readSeasonResults, runSeasonTransaction } from "./seasonDocuments";
+
+/** Rebuilds the totals that the season stores, so that a phone shows its standings from one document. Idempotent. */
+export function refreshSeason(groupId: string, seasonId: string): Promise<void> {
+  return runSeasonTransaction({ groupId, seasonId }, async (transaction, reference) => {
+    const season = await findDocument(reference, transaction);
+    if (!season) return;
+    const results = await readSeasonResults(transaction, season);
+    transaction.update(reference, computeSeasonTotals(results, await readMemberIndex(groupId, transaction)));
+  });
+}

@@ -41,7 +41,7 @@ const seasonRoundSchema = playerResultSchema.extend({
   outingName: z.string(),
   courseName: z.string(),
   date: calendarDateSchema,
-  isCounted: z.boolean(),
+  isFullRound: z.boolean(),
 });
 export type SeasonRound = z.infer<typeof seasonRoundSchema>;
 

@@ -16,6 +16,10 @@ export const tripDaySchema = z.object({
 export type TripDay = z.infer<typeof tripDaySchema>;
 
 const tripPlayerSchema = linkedMemberSchema.extend({
+  /** The member that the player's entries name. It differs from `memberId` once that guest is merged into a member. */
+  entryMemberId: idSchema,
+  /** True when the player chose `name` on joining, so that it does not follow the member's name. */
+  hasCustomName: z.boolean(),
   /** The outdoor index for every day: entered by a captain, or frozen from the group handicap when a day opens. */
   handicapIndex: z.number().nullable(),
 });

@@ -1,0 +1,78 @@
+import { compact, sumBy } from "es-toolkit";
+import type { PlayerResult } from "../schema/outingResult";
+import type { TripPlayer } from "../schema/trip";
+import type { BoardView } from "../scoring/standings";
+import { markFullRounds } from "./fullRounds";
+import { type Ranking, rankPlayers } from "./rankPlayers";
+
+/** More than any difference in total to-par, so that missed days order the board before scores do. */
+const MISSED_DAY_WEIGHT = 100_000;
+
+/** An opened day with individual scores, which excludes a scramble. */
+export interface ScoredDay {
+  /** 1-based, among all of the trip's days. */
+  dayNumber: number;
+  outingId: string;
+  isFinished: boolean;
+  players: readonly PlayerResult[];
+}
+
+export interface TripStanding extends Ranking {
+  /** The member id. */
+  id: string;
+  userId: string | null;
+  name: string;
+  /** Parallel to the scored days; null where the player has no score. */
+  dayToPars: (number | null)[];
+  /** Null before the player's first score. */
+  toPar: number | null;
+  holeCount: number;
+  /** Finished days without a full round. */
+  missedDayCount: number;
+  /** Holes scored in the round being played; null between rounds. */
+  liveThru: number | null;
+}
+
+export type TripLeaderboard = Record<BoardView, TripStanding[]>;
+
+type DayRound = ReturnType<typeof markFullRounds>[number] | undefined;
+
+function computeTotal(
+  player: TripPlayer,
+  rounds: readonly DayRound[],
+  days: readonly ScoredDay[],
+  view: BoardView,
+): Omit<TripStanding, keyof Ranking> {
+  const dayToPars = rounds.map((round) => (view === "gross" ? round?.grossToPar : round?.netToPar) ?? null);
+  const holeCount = sumBy(compact(rounds), (round) => round.thru);
+  const openRounds = compact(rounds.filter((_, index) => !days[index]?.isFinished));
+  return {
+    id: player.entryMemberId,
+    userId: player.userId,
+    name: player.name,
+    dayToPars,
+    toPar: holeCount === 0 ? null : sumBy(dayToPars, (toPar) => toPar ?? 0),
+    holeCount,
+    missedDayCount: days.filter((day, index) => day.isFinished && !rounds[index]?.isFullRound).length,
+    liveThru: openRounds.filter((round) => !round.isComplete && !round.isWithdrawn).pop()?.thru ?? null,
+  };
+}
+
+/** Sums to-par over `days`. A player who missed more finished days ranks below one who missed fewer. */
+export function computeTripLeaderboard(players: readonly TripPlayer[], days: readonly ScoredDay[]): TripLeaderboard {
+  const roundMaps = days.map((day) => new Map(markFullRounds(day.players).map((round) => [round.memberId, round])));
+
+  function rankView(view: BoardView): TripStanding[] {
+    const totals = players.map((player) => {
+      const rounds = roundMaps.map((roundByMemberId) => roundByMemberId.get(player.entryMemberId));
+      return computeTotal(player, rounds, days, view);
+    });
+    return rankPlayers(totals, {
+      isRanked: ({ toPar }) => toPar !== null,
+      getValue: ({ missedDayCount, toPar }) => missedDayCount * MISSED_DAY_WEIGHT + (toPar ?? 0),
+      getHoleCount: ({ holeCount }) => holeCount,
+    });
+  }
+
+  return { gross: rankView("gross"), net: rankView("net") };
+}
