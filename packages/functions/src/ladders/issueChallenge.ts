@@ -3,6 +3,7 @@ import { getRungIndex, requireValidChallenge } from "@turncard/lib/competitions/
 import { RequestError } from "@turncard/lib/errors/RequestError";
 import type { Challenge, Ladder } from "@turncard/lib/schema/ladder";
 import { requireMember } from "../access/roles";
+import { logDroppedAlert } from "../alerts/pushSender";
 import { implementCallable } from "../callables/implementCallable";
 import { findDocument } from "../database/documents";
 import type { FunctionServices } from "../services";
@@ -30,7 +31,7 @@ async function sendCallout(services: FunctionServices, ladder: Ladder, { rungNum
     [defender.userId],
     `${challenger.name} called you out`,
     `Rung ${rungNumber} of ${ladder.name} is on the line.`,
-    { groupId: ladder.groupId, ladderId: ladder.id },
+    { kind: "ladder", groupId: ladder.groupId, ladderId: ladder.id },
   );
 }
 
@@ -58,6 +59,6 @@ export const issueChallenge = implementCallable(issueChallengeCallable, async (r
     transaction.create(reference, challenge);
     return { ladder, challenge };
   });
-  if (issued) await sendCallout(services, issued.ladder, issued.challenge);
+  if (issued) await sendCallout(services, issued.ladder, issued.challenge).catch(logDroppedAlert);
   return null;
 });

@@ -6,7 +6,7 @@ import { calendarDateSchema, createNameSchema, idSchema } from "../schema/primit
 import { cleanName } from "../text/names";
 import { defineCallable } from "./defineCallable";
 import { displayNameSchema, joinCodeSchema } from "./join";
-import { newPlayerSchema } from "./outings";
+import { newPlayerListSchema, newPlayerSchema } from "./outings";
 
 const tripKeySchema = z.object({ tripId: idSchema });
 
@@ -74,22 +74,17 @@ export const removeTripDayCallable = defineCallable({
   responseSchema: z.null(),
 });
 
-const dayPlayerSchema = newPlayerSchema
-  .pick({ foursome: true, startHole: true, team: true })
-  .extend({ memberId: idSchema });
-export type DayPlayer = z.infer<typeof dayPlayerSchema>;
-
 export const openTripDayCallable = defineCallable({
   name: "openTripDay",
   requestSchema: tripDayKeySchema.extend({
     details: outingDetailsSchema,
-    /** The trip's players who are not listed sit the day out. */
-    players: z.array(dayPlayerSchema).min(1).max(LIMITS.playersPerOuting),
+    /** The trip's players who are not listed sit the day out. A listed player who is not on the trip joins it. */
+    players: newPlayerListSchema,
   }),
   responseSchema: z.object({ outingId: idSchema }),
 });
 
-const newTripPlayerSchema = newPlayerSchema.pick({ name: true, memberId: true, email: true, handicapIndex: true });
+const newTripPlayerSchema = newPlayerSchema.pick({ name: true, isCaller: true, memberId: true, email: true, handicapIndex: true });
 export type NewTripPlayer = z.infer<typeof newTripPlayerSchema>;
 
 /** Skips the players who are already on the trip. */

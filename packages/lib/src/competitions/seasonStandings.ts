@@ -1,5 +1,6 @@
 import { groupBy, sumBy } from "es-toolkit";
 import type { ErrorCode } from "../errors/errorMessages";
+import { divideAndRound } from "../handicap/rounding";
 import type { OutingDetails } from "../schema/outing";
 import type { OutingResult } from "../schema/outingResult";
 import type { Season, SeasonPlayer } from "../schema/season";
@@ -56,7 +57,7 @@ export function getRequiredRoundCount(finishedOutingCount: number): number {
 export function rankSeason({ finishedOutingCount, players }: SeasonTotals, view: BoardView): SeasonStanding[] {
   const standings = players.map(({ memberId, grossToPar, netToPar, ...player }) => {
     const toPar = view === "gross" ? grossToPar : netToPar;
-    const averageTenths = Math.floor((toPar * HOLES_PER_COURSE * 10) / player.holeCount + 0.5);
+    const averageTenths = divideAndRound(toPar * HOLES_PER_COURSE * 10, player.holeCount);
     return { ...player, id: memberId, averageToPar: averageTenths / 10 };
   });
   return rankPlayers(standings, {

@@ -1,19 +1,21 @@
-import { compact, uniq } from "es-toolkit";
+import { uniqBy } from "es-toolkit";
+import type { Entry } from "../schema/entry";
 import type { Member } from "../schema/group";
+import type { HoleRange } from "../schema/outing";
 import type { TripPlayer } from "../schema/trip";
+import { STANDARD_FOURSOME_SIZE } from "../scoring/foursomes";
+import { getFirstHoleNumber } from "../scoring/holes";
+import { getNameKey } from "../text/names";
 import { linkMember, type MemberById, resolveLinks, resolveMember } from "./linkedMembers";
 
 export function createTripPlayer(member: Member, handicapIndex: number | null = null): TripPlayer {
   return { ...linkMember(member), entryMemberId: member.id, hasCustomName: false, handicapIndex };
 }
 
-/**
- * Returns `players` with their members' current accounts and names, followed by the members in `enteredMemberIds` who
- * joined a day without joining the trip.
- */
+/** Returns `players` with their members' current accounts and names, then anyone else who has one of the days' `entries`. */
 export function reconcileTripPlayers(
   players: readonly TripPlayer[],
-  enteredMemberIds: readonly string[],
+  entries: readonly Pick<Entry, "memberId" | "handicapIndex">[],
   memberById: MemberById,
 ): TripPlayer[] {
   const listedPlayers = resolveLinks(players, memberById).map(({ link: player, member }) => {
@@ -22,8 +24,36 @@ export function reconcileTripPlayers(
     const name = hasCustomName ? player.name : member.name;
     return { ...player, entryMemberId: member.id, userId: member.userId, hasCustomName, name };
   });
-  const listedMemberIds = new Set(listedPlayers.map((player) => player.entryMemberId));
-  const enteredMembers = uniq(compact(enteredMemberIds.map((memberId) => resolveMember(memberById, memberId))));
-  const unlistedMembers = enteredMembers.filter((member) => !listedMemberIds.has(member.id));
-  return [...listedPlayers, ...unlistedMembers.map((member) => createTripPlayer(member))];
+  const enteredPlayers = entries.flatMap(({ memberId, handicapIndex }) => {
+    const member = resolveMember(memberById, memberId);
+    return member ? createTripPlayer(member, handicapIndex) : [];
+  });
+  return uniqBy([...listedPlayers, ...enteredPlayers], (player) => player.entryMemberId);
+}
+
+/** Gives each player without an index the one in `indexByMemberId`. An index that is set never changes. */
+export function freezeHandicapIndexes(
+  players: readonly TripPlayer[],
+  indexByMemberId: ReadonlyMap<string, number>,
+): TripPlayer[] {
+  return players.map((player) => ({
+    ...player,
+    handicapIndex: player.handicapIndex ?? indexByMemberId.get(player.entryMemberId) ?? null,
+  }));
+}
+
+export function findGuestPlayers(players: readonly TripPlayer[], nameKey: string): TripPlayer[] {
+  return players.filter((player) => player.userId === null && getNameKey(player.name) === nameKey);
+}
+
+/** Returns where a late joiner plays: in the last foursome when it is short of four, otherwise in a new one. */
+export function selectLateFoursome(
+  entries: readonly Pick<Entry, "foursome" | "startHole">[],
+  holeRange: HoleRange,
+): Pick<Entry, "foursome" | "startHole"> {
+  const lastFoursome = Math.max(0, ...entries.map((entry) => entry.foursome));
+  const partners = entries.filter((entry) => entry.foursome === lastFoursome);
+  return partners[0] && partners.length < STANDARD_FOURSOME_SIZE
+    ? { foursome: lastFoursome, startHole: partners[0].startHole }
+    : { foursome: lastFoursome + 1, startHole: getFirstHoleNumber(holeRange) };
 }

@@ -2,6 +2,7 @@ import { LIMITS } from "../limits";
 
 export const COMPETITION_ERRORS = {
   tripFull: `That trip is full. The limit is ${LIMITS.playersPerOuting} players.`,
+  tripSpotTaken: "That spot on the trip is no longer free. Join as a new player instead.",
   tripDayLimit: `A trip can have up to ${LIMITS.daysPerTrip} days.`,
   tripDayOpened: "That day has been opened. Change or delete it from its Manage tab.",
   tripHasOpenedDays: "This trip has rounds in it. Delete each opened day from its Manage tab first.",

@@ -1,0 +1,125 @@
+import { joinTripCallable } from "@turncard/lib/callables/trips";
+import { createTripPlayer, findGuestPlayers, selectLateFoursome } from "@turncard/lib/competitions/tripRoster";
+import { RequestError } from "@turncard/lib/errors/RequestError";
+import type { Entry } from "@turncard/lib/schema/entry";
+import type { Member } from "@turncard/lib/schema/group";
+import type { Trip, TripPlayer } from "@turncard/lib/schema/trip";
+import type { User } from "@turncard/lib/schema/user";
+import { getNameKey } from "@turncard/lib/text/names";
+import type { Transaction } from "firebase-admin/firestore";
+import { readUser } from "../access/roles";
+import { refreshBoard } from "../board/refreshBoard";
+import { implementCallable } from "../callables/implementCallable";
+import { claimGuestWithCode } from "../claims/claimGuestWithCode";
+import { addUserMember, findUserMember, requireMemberCapacity } from "../groups/members";
+import { readHandicapIndexes } from "../handicaps/readHandicapIndexes";
+import { resolveJoinCode } from "../join/joinCodes";
+import { buildEntry, getNextRosterIndex, writeRoster } from "../outings/roster";
+import {
+  type DayRoster,
+  readDayRosters,
+  readTrip,
+  requireTripCapacity,
+  runTripTransaction,
+  writeTripPlayers,
+} from "./tripDocuments";
+
+interface JoinRequest {
+  tripId: string;
+  user: User;
+  displayName: string;
+  guestMemberId: string | null;
+}
+
+type EntryIdentity = Pick<Entry, "memberId" | "userId" | "displayName">;
+
+function hasJoined(trip: Trip, user: User): boolean {
+  return trip.players.some((player) => player.userId === user.id);
+}
+
+/** Returns the guest whose spot the request takes, if any. Refuses a spot or a name that belongs to someone else. */
+function findRequestedGuest(trip: Trip, { user, displayName, guestMemberId }: JoinRequest): TripPlayer | undefined {
+  const nameKey = getNameKey(displayName);
+  if (nameKey !== user.signUpNameKey && findGuestPlayers(trip.players, nameKey).length > 0) {
+    throw new RequestError("nameReserved", `displayName "${displayName}" belongs to a guest of trip ${trip.id}`);
+  }
+  if (guestMemberId === null) return undefined;
+  const guest = findGuestPlayers(trip.players, user.signUpNameKey).find((player) => player.entryMemberId === guestMemberId);
+  if (!guest) throw new RequestError("tripSpotTaken", `member ${guestMemberId} is not a guest spot for user ${user.id}`);
+  return guest;
+}
+
+async function readIndex(transaction: Transaction, member: Member | undefined, isSim: boolean): Promise<number | null> {
+  if (!member) return null;
+  const indexByMemberId = await readHandicapIndexes(transaction, { groupId: member.groupId, isSim }, [member.id]);
+  return indexByMemberId.get(member.id) ?? null;
+}
+
+function takeGuestEntry({ entries }: DayRoster, guest: TripPlayer, identity: EntryIdentity): Entry[] {
+  return entries.map((entry) => (entry.memberId === guest.entryMemberId ? { ...entry, ...identity } : entry));
+}
+
+function addLateEntry({ outing, entries }: DayRoster, identity: EntryIdentity, handicapIndex: number | null): Entry[] {
+  const spot = { ...selectLateFoursome(entries, outing.holeRange), rosterIndex: getNextRosterIndex(entries) };
+  return [...entries, buildEntry(outing, { ...identity, ...spot, handicapIndex })];
+}
+
+/** Adds the user to the roster and to each open day, and returns the outing ids of those days. */
+async function writeJoinedPlayer(transaction: Transaction, request: JoinRequest): Promise<string[]> {
+  const { tripId, user, displayName } = request;
+  const trip = await readTrip(tripId, transaction);
+  if (hasJoined(trip, user)) {
+    // A claim that took effect has already linked the spot, which leaves only the name to set.
+    const isRenamed = (player: TripPlayer): boolean => player.userId === user.id && player.name !== displayName;
+    const players = trip.players.map((player) =>
+      isRenamed(player) ? { ...player, name: displayName, hasCustomName: true } : player,
+    );
+    writeTripPlayers(transaction, trip, players);
+    return [];
+  }
+  const guest = findRequestedGuest(trip, request);
+  if (!guest) requireTripCapacity(trip.players.length + 1);
+
+  const rosters = await readDayRosters(transaction, tripId);
+  const existingMember = await findUserMember(trip.groupId, user.id, transaction);
+  if (!existingMember) await requireMemberCapacity(trip.groupId, 1, transaction);
+  // Before the first day opens there is no index to freeze yet.
+  const outdoorIndex = rosters.length > 0 ? await readIndex(transaction, existingMember, false) : null;
+  const simIndex = await readIndex(transaction, existingMember, true);
+  const member = existingMember ?? addUserMember(transaction, trip.groupId, user);
+
+  const player = createTripPlayer(member, guest?.handicapIndex ?? outdoorIndex);
+  writeTripPlayers(transaction, trip, [
+    ...trip.players.filter((candidate) => candidate !== guest),
+    { ...player, name: displayName, hasCustomName: displayName !== member.name },
+  ]);
+
+  const identity = { memberId: member.id, userId: user.id, displayName };
+  const openRosters = rosters.filter(({ outing }) => outing.status === "open");
+  for (const roster of openRosters) {
+    const entries = guest
+      ? takeGuestEntry(roster, guest, identity)
+      : addLateEntry(roster, identity, roster.outing.isSim ? simIndex : outdoorIndex);
+    writeRoster(transaction, roster.outing, roster.entries, entries);
+  }
+  return openRosters.map(({ outing }) => outing.id);
+}
+
+/** Claims the guest's earlier rounds, or asks a captain to approve that. The join itself never waits for approval. */
+async function claimGuestHistory(request: JoinRequest): Promise<void> {
+  const trip = await readTrip(request.tripId);
+  const guest = hasJoined(trip, request.user) ? undefined : findRequestedGuest(trip, request);
+  if (guest) await claimGuestWithCode({ user: request.user, groupId: trip.groupId, memberId: guest.entryMemberId });
+}
+
+/** Idempotent: a user who is already on the trip gets no second spot. */
+export const joinTrip = implementCallable(joinTripCallable, async ({ code, ...choices }, { userId }) => {
+  const [{ kind, targetId: tripId }, user] = await Promise.all([resolveJoinCode(code, userId), readUser(userId)]);
+  if (kind !== "trip") throw new RequestError("unknownCode", `join code ${code} has kind ${kind}, expected trip`);
+
+  const request = { ...choices, tripId, user };
+  await claimGuestHistory(request);
+  const outingIds = await runTripTransaction(tripId, (transaction) => writeJoinedPlayer(transaction, request));
+  await Promise.all(outingIds.map((outingId) => refreshBoard(outingId)));
+  return null;
+});
