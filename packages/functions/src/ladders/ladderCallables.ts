@@ -4,5 +4,14 @@ import { issueChallenge } from "./issueChallenge";
 import { createLadder, crownChampion, deleteLadder, joinLadder, relaunchLadder, updateLadder } from "./manageLadder";
 
 export const LADDER_CALLABLES: CallableImplementation[] = [
-  createLadder, updateLadder, deleteLadder, joinLadder, crownChampion, relaunchLadder, issueChallenge, reportMatch, correctMatch, voidChallenge,
+  createLadder,
+  updateLadder,
+  deleteLadder,
+  joinLadder,
+  crownChampion,
+  relaunchLadder,
+  issueChallenge,
+  reportMatch,
+  correctMatch,
+  voidChallenge,
 ];

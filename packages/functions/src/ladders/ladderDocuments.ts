@@ -29,7 +29,11 @@ export function runLadderTransaction<Result>(
   update: (ladderTransaction: LadderTransaction) => Result | Promise<Result>,
 ): Promise<Result> {
   const reference = getLadderReference(key);
-  const openChallengeQuery = openCollection(getChallengeCollection(key.groupId, key.ladderId)).where("status", "==", "issued");
+  const openChallengeQuery = openCollection(getChallengeCollection(key.groupId, key.ladderId)).where(
+    "status",
+    "==",
+    "issued",
+  );
   return runTransaction(reference.path, async (transaction) => {
     const group = await readGroup(key.groupId, transaction);
     const ladder = await readDocument(reference, transaction);
@@ -43,7 +47,10 @@ export function requireActiveLadder(ladder: Ladder): void {
 }
 
 /** Writes `changes` and voids each open challenge that they leave unplayable. */
-export function writeLadder({ transaction, ladder, openChallenges }: LadderTransaction, changes: Partial<Ladder>): void {
+export function writeLadder(
+  { transaction, ladder, openChallenges }: LadderTransaction,
+  changes: Partial<Ladder>,
+): void {
   const changedLadder = { ...ladder, ...changes };
   transaction.set(getLadderReference({ groupId: ladder.groupId, ladderId: ladder.id }), changedLadder);
   for (const challenge of openChallenges) {

@@ -17,7 +17,9 @@ interface NewEntriesInput {
   callerId: string;
 }
 
-function findPlayerMember(player: NewPlayer, members: readonly Member[], callerId: string): Member | undefined {
+type MemberQuery = Pick<NewPlayer, "name" | "isCaller" | "memberId">;
+
+function findPlayerMember(player: MemberQuery, members: readonly Member[], callerId: string): Member | undefined {
   if (!player.isCaller && player.memberId === null) {
     const nameKey = getNameKey(player.name);
     const namesakes = members.filter((member) => member.nameKey === nameKey);
@@ -26,6 +28,17 @@ function findPlayerMember(player: NewPlayer, members: readonly Member[], callerI
   const member = members.find(({ id, userId }) => (player.isCaller ? userId === callerId : id === player.memberId));
   if (!member) throw new RequestError("notFound", `memberId ${player.memberId} is not in the group`);
   return member;
+}
+
+/** Returns each player's member, or undefined for a new guest, and checks that the group has room for the guests. */
+export async function findPlayerMembers(
+  transaction: Transaction,
+  { groupId, players, callerId }: { groupId: string; players: readonly MemberQuery[]; callerId: string },
+): Promise<(Member | undefined)[]> {
+  const members = await readMembers(groupId, transaction);
+  const playerMembers = players.map((player) => findPlayerMember(player, members, callerId));
+  await requireMemberCapacity(groupId, playerMembers.filter((member) => !member).length, transaction);
+  return playerMembers;
 }
 
 /**
@@ -37,10 +50,8 @@ export async function createPlayerEntries(
   { outing, storedEntries, players, callerId }: NewEntriesInput,
 ): Promise<Entry[]> {
   const { groupId } = outing;
-  const members = await readMembers(groupId, transaction);
-  const playerMembers = players.map((player) => findPlayerMember(player, members, callerId));
+  const playerMembers = await findPlayerMembers(transaction, { groupId, players, callerId });
   const memberIds = playerMembers.flatMap((member) => member?.id ?? []);
-  await requireMemberCapacity(groupId, players.length - memberIds.length, transaction);
   const indexByMemberId = await readHandicapIndexes(transaction, outing, memberIds);
   const firstRosterIndex = getNextRosterIndex(storedEntries);
 

@@ -7,15 +7,19 @@ import { implementCallable } from "../callables/implementCallable";
 import { readDocument } from "../database/documents";
 import { getSeasonReference, readSeasonResults } from "./seasonDocuments";
 
-export const listSeasonRounds = implementCallable(listSeasonRoundsCallable, async ({ memberId, ...key }, { userId }) => {
-  requireMember(await readGroup(key.groupId), userId);
-  const season = await readDocument(getSeasonReference(key));
-  const results = await getFirestore().runTransaction((transaction) => readSeasonResults(transaction, season), {
-    readOnly: true,
-  });
-  return orderBy(results, ["date", "outingCreatedAt"], ["desc"]).flatMap(({ id, outingName, course, date, players }) =>
-    markFullRounds(players)
-      .filter((round) => round.memberId === memberId)
-      .map((round) => ({ ...round, outingId: id, outingName, courseName: course.name, date })),
-  );
-});
+export const listSeasonRounds = implementCallable(
+  listSeasonRoundsCallable,
+  async ({ memberId, ...key }, { userId }) => {
+    requireMember(await readGroup(key.groupId), userId);
+    const season = await readDocument(getSeasonReference(key));
+    const results = await getFirestore().runTransaction((transaction) => readSeasonResults(transaction, season), {
+      readOnly: true,
+    });
+    return orderBy(results, ["date", "outingCreatedAt"], ["desc"]).flatMap(
+      ({ id, outingName, course, date, players }) =>
+        markFullRounds(players)
+          .filter((round) => round.memberId === memberId)
+          .map((round) => ({ ...round, outingId: id, outingName, courseName: course.name, date })),
+    );
+  },
+);

@@ -3,4 +3,10 @@ import { listSeasonRounds } from "./listSeasonRounds";
 import { createSeason, deleteSeason, updateSeason } from "./manageSeason";
 import { setOutingSeason } from "./setOutingSeason";
 
-export const SEASON_CALLABLES: CallableImplementation[] = [createSeason, updateSeason, deleteSeason, setOutingSeason, listSeasonRounds];
+export const SEASON_CALLABLES: CallableImplementation[] = [
+  createSeason,
+  updateSeason,
+  deleteSeason,
+  setOutingSeason,
+  listSeasonRounds,
+];

@@ -20,9 +20,14 @@ export function runSeasonTransaction<Result>(
 }
 
 /** A phone chooses `seasonId`, so it is unique only within `groupId`. */
-export async function readSeasonOutingIds(transaction: Transaction, { groupId, seasonId }: SeasonKey): Promise<string[]> {
+export async function readSeasonOutingIds(
+  transaction: Transaction,
+  { groupId, seasonId }: SeasonKey,
+): Promise<string[]> {
   const outings = getFirestore().collection(OUTING_COLLECTION.path);
-  const snapshot = await transaction.get(outings.where("groupId", "==", groupId).where("seasonId", "==", seasonId).select());
+  const snapshot = await transaction.get(
+    outings.where("groupId", "==", groupId).where("seasonId", "==", seasonId).select(),
+  );
   return snapshot.docs.map((document) => document.id);
 }
 

@@ -8,7 +8,8 @@ import { RequestError } from "@turncard/lib/errors/RequestError";
 import { uniqBy } from "es-toolkit";
 import { implementCallable } from "../callables/implementCallable";
 import { addGuestMember } from "../groups/members";
-import { findPlayerMembers, saveGuestEmail } from "../outings/createPlayerEntries";
+import { findPlayerMembers } from "../outings/createPlayerEntries";
+import { writeGuestDetails } from "../outings/guestDetails";
 import { editTripAsCaptain, readDayRosters, requireTripCapacity, writeTripPlayers } from "./tripDocuments";
 
 export const addTripPlayers = implementCallable(addTripPlayersCallable, ({ tripId, players }, { userId }) =>
@@ -16,7 +17,7 @@ export const addTripPlayers = implementCallable(addTripPlayersCallable, ({ tripI
     const members = await findPlayerMembers(transaction, { groupId: trip.groupId, players, callerId: userId });
     const addedPlayers = players.map(({ name, email, handicapIndex }, index) => {
       const member = members[index] ?? addGuestMember(transaction, trip.groupId, name);
-      saveGuestEmail(transaction, member, email);
+      if (email !== null) writeGuestDetails(transaction, member, { email });
       return createTripPlayer(member, handicapIndex);
     });
     const tripPlayers = uniqBy([...trip.players, ...addedPlayers], (player) => player.entryMemberId);
@@ -27,15 +28,19 @@ export const addTripPlayers = implementCallable(addTripPlayersCallable, ({ tripI
 );
 
 /** Applies to the days that open from now on. An opened day keeps its strokes. */
-export const setTripHandicap = implementCallable(setTripHandicapCallable, ({ tripId, memberId, handicapIndex }, { userId }) =>
-  editTripAsCaptain(tripId, userId, (transaction, trip) => {
-    if (trip.players.every((player) => player.memberId !== memberId)) {
-      throw new RequestError("notFound", `member ${memberId} is not on trip ${tripId}`);
-    }
-    const players = trip.players.map((player) => (player.memberId === memberId ? { ...player, handicapIndex } : player));
-    writeTripPlayers(transaction, trip, players);
-    return null;
-  }),
+export const setTripHandicap = implementCallable(
+  setTripHandicapCallable,
+  ({ tripId, memberId, handicapIndex }, { userId }) =>
+    editTripAsCaptain(tripId, userId, (transaction, trip) => {
+      if (trip.players.every((player) => player.memberId !== memberId)) {
+        throw new RequestError("notFound", `member ${memberId} is not on trip ${tripId}`);
+      }
+      const players = trip.players.map((player) =>
+        player.memberId === memberId ? { ...player, handicapIndex } : player,
+      );
+      writeTripPlayers(transaction, trip, players);
+      return null;
+    }),
 );
 
 export const removeTripPlayer = implementCallable(removeTripPlayerCallable, ({ tripId, memberId }, { userId }) =>
@@ -45,7 +50,11 @@ export const removeTripPlayer = implementCallable(removeTripPlayerCallable, ({ t
     if (entries.some((entry) => entry.memberId === removedPlayer?.entryMemberId)) {
       throw new RequestError("tripPlayerEntered", `member ${memberId} has an entry in a day of trip ${tripId}`);
     }
-    writeTripPlayers(transaction, trip, trip.players.filter((player) => player !== removedPlayer));
+    writeTripPlayers(
+      transaction,
+      trip,
+      trip.players.filter((player) => player !== removedPlayer),
+    );
     return null;
   }),
 );

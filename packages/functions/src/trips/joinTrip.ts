@@ -44,8 +44,11 @@ function findRequestedGuest(trip: Trip, { user, displayName, guestMemberId }: Jo
     throw new RequestError("nameReserved", `displayName "${displayName}" belongs to a guest of trip ${trip.id}`);
   }
   if (guestMemberId === null) return undefined;
-  const guest = findGuestPlayers(trip.players, user.signUpNameKey).find((player) => player.entryMemberId === guestMemberId);
-  if (!guest) throw new RequestError("tripSpotTaken", `member ${guestMemberId} is not a guest spot for user ${user.id}`);
+  const guest = findGuestPlayers(trip.players, user.signUpNameKey).find(
+    (player) => player.entryMemberId === guestMemberId,
+  );
+  if (!guest)
+    throw new RequestError("tripSpotTaken", `member ${guestMemberId} is not a guest spot for user ${user.id}`);
   return guest;
 }
 

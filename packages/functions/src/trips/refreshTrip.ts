@@ -6,7 +6,13 @@ import { readGroup } from "../access/roles";
 import { findDocument } from "../database/documents";
 import { readMemberIndex } from "../groups/readMemberIndex";
 import { writeTripLedger } from "../settlement/tripLedger";
-import { type DayRoster, getTripReference, readDayRosters, runTripTransaction, writeTripPlayers } from "./tripDocuments";
+import {
+  type DayRoster,
+  getTripReference,
+  readDayRosters,
+  runTripTransaction,
+  writeTripPlayers,
+} from "./tripDocuments";
 
 /** A day whose outing was deleted is penciled again. */
 function reconcileDay(day: TripDay, rosters: readonly DayRoster[]): TripDay {

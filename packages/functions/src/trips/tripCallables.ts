@@ -6,5 +6,15 @@ import { createTrip, deleteTrip, renameTrip } from "./manageTrip";
 import { openTripDay } from "./openTripDay";
 
 export const TRIP_CALLABLES: CallableImplementation[] = [
-  createTrip, renameTrip, deleteTrip, joinTrip, saveTripDay, moveTripDay, removeTripDay, openTripDay, addTripPlayers, setTripHandicap, removeTripPlayer,
+  createTrip,
+  renameTrip,
+  deleteTrip,
+  joinTrip,
+  saveTripDay,
+  moveTripDay,
+  removeTripDay,
+  openTripDay,
+  addTripPlayers,
+  setTripHandicap,
+  removeTripPlayer,
 ];

@@ -84,7 +84,13 @@ export const openTripDayCallable = defineCallable({
   responseSchema: z.object({ outingId: idSchema }),
 });
 
-const newTripPlayerSchema = newPlayerSchema.pick({ name: true, isCaller: true, memberId: true, email: true, handicapIndex: true });
+const newTripPlayerSchema = newPlayerSchema.pick({
+  name: true,
+  isCaller: true,
+  memberId: true,
+  email: true,
+  handicapIndex: true,
+});
 export type NewTripPlayer = z.infer<typeof newTripPlayerSchema>;
 
 /** Skips the players who are already on the trip. */

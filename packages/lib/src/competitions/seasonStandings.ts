@@ -34,7 +34,9 @@ export function computeSeasonTotals(
   memberById: MemberById,
 ): SeasonTotals {
   const playedResults = results.filter((result) => result.players.length > 0);
-  const fullRounds = playedResults.flatMap(({ players }) => markFullRounds(players)).filter((round) => round.isFullRound);
+  const fullRounds = playedResults
+    .flatMap(({ players }) => markFullRounds(players))
+    .filter((round) => round.isFullRound);
   const roundsByMemberId = groupBy(fullRounds, (round) => round.memberId);
   const players = linkMemberIds(Object.keys(roundsByMemberId), memberById).map((member) => {
     const rounds = roundsByMemberId[member.memberId] ?? [];
