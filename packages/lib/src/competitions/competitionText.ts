@@ -1,4 +1,5 @@
-import type { Challenge, Ladder } from "../schema/ladder";
+import { format } from "date-fns/format";
+import type { Challenge, Champion, Ladder } from "../schema/ladder";
 import { getFirstName } from "../text/names";
 import { formatCount, joinDetails, MINUS_SIGN } from "../text/phrases";
 import { includesMember, type MatchRecord } from "./ladderRules";
@@ -77,4 +78,27 @@ export function describeLadderStanding(
       ? `${getFirstNameAt(ownIndex + 1)} called you out`
       : `You called out ${getFirstNameAt(ownIndex - 1)}`,
   );
+}
+
+/** Returns a match history's two lines, such as "Sam beat Dev" and "Took rung 3". */
+export function describeMatch(
+  { challengerId, defenderId, rungNumber, result }: Challenge,
+  getMemberName: (memberId: string) => string,
+): { headline: string; effect: string } {
+  const challenger = getMemberName(challengerId);
+  const defender = getMemberName(defenderId);
+  switch (result?.outcome) {
+    case "challengerWon":
+      return { headline: `${challenger} beat ${defender}`, effect: `Took rung ${rungNumber}` };
+    case "defenderWon":
+      return { headline: `${defender} beat ${challenger}`, effect: `Held rung ${rungNumber}` };
+    case "tie":
+      return { headline: `${challenger} tied ${defender}`, effect: "Rungs unchanged" };
+    default:
+      return { headline: `${challenger} vs ${defender}`, effect: `For rung ${rungNumber}` };
+  }
+}
+
+export function formatCrownDate({ crownedAt }: Champion): string {
+  return format(crownedAt, "MMMM yyyy");
 }

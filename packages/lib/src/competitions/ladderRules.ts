@@ -1,5 +1,5 @@
 import { RequestError } from "../errors/RequestError";
-import type { Challenge, MatchResult } from "../schema/ladder";
+import type { Challenge, Ladder, MatchResult } from "../schema/ladder";
 import type { LinkedMember } from "../schema/linkedMember";
 
 export type Pairing = Pick<Challenge, "challengerId" | "defenderId">;
@@ -25,10 +25,23 @@ export function isAdjacentPairing(rungs: readonly LinkedMember[], { challengerId
 }
 
 /** A player has at most one open challenge, in either role. */
-export function hasConflictingChallenge(openChallenges: readonly Pairing[], pairing: Pairing): boolean {
+function hasConflictingChallenge(openChallenges: readonly Pairing[], pairing: Pairing): boolean {
   return openChallenges.some(
     (challenge) => includesMember(challenge, pairing.challengerId) || includesMember(challenge, pairing.defenderId),
   );
+}
+
+/** Returns every challenge that could be issued now, highest rung first. */
+export function listAvailablePairings(
+  { status, rungs }: Pick<Ladder, "status" | "rungs">,
+  openChallenges: readonly Pairing[],
+): Pairing[] {
+  if (status !== "active") return [];
+  const pairings = rungs.flatMap((defender, index) => {
+    const challenger = rungs[index + 1];
+    return challenger ? { challengerId: challenger.memberId, defenderId: defender.memberId } : [];
+  });
+  return pairings.filter((pairing) => !hasConflictingChallenge(openChallenges, pairing));
 }
 
 export function requireValidChallenge(
@@ -64,7 +77,7 @@ export function applyMatchResult(
 }
 
 /** Returns null for a tie or an unplayed challenge. */
-export function getWinnerId({ challengerId, defenderId, result }: Pairing & Pick<Challenge, "result">): string | null {
+function getWinnerId({ challengerId, defenderId, result }: Pairing & Pick<Challenge, "result">): string | null {
   if (result === null || result.outcome === "tie") return null;
   return result.outcome === "challengerWon" ? challengerId : defenderId;
 }

@@ -28,6 +28,10 @@ export function findSeasonConflict(
   return isSim === season.isSim ? null : "seasonKindMismatch";
 }
 
+export function canAttachOuting(season: Season, outing: Pick<OutingDetails, "isSim" | "format">): boolean {
+  return season.status === "active" && findSeasonConflict(season, outing) === null;
+}
+
 /** Sums each member's full rounds in `results`, the season's finished outings. */
 export function computeSeasonTotals(
   results: readonly Pick<OutingResult, "players">[],

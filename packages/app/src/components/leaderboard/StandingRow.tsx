@@ -1,32 +1,29 @@
-import type { Standing } from "@turncard/lib/scoring/standings";
-import { formatCount } from "@turncard/lib/text/phrases";
-import { describeToPar, EMPTY_VALUE, formatThru } from "@turncard/lib/text/scores";
+import { EMPTY_VALUE } from "@turncard/lib/text/scores";
 import { isEqual } from "es-toolkit";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
-import { ToParText } from "@/ui/ToParText";
 import { Touchable } from "@/ui/Touchable";
-import { columnStyles } from "./standingColumns";
+import { type CellValue, type ColumnFormat, columnStyles, type RankedStanding } from "./standingColumns";
+
+export type StandingCell = ColumnFormat & CellValue;
 
 interface StandingRowProps {
-  standing: Standing;
+  standing: RankedStanding;
   subtitle: string;
+  accessibilityLabel: string;
+  nameLineCount: number;
+  cells: readonly StandingCell[];
+  secondLineCells: readonly StandingCell[];
   isOwn: boolean;
   /** Must keep its identity between renders, or every row renders again. */
-  onPress(standing: Standing): void;
+  onPress(standing: RankedStanding): void;
 }
 
-function describeStanding({ position, name, toPar, points, thru, isComplete }: Standing): string {
-  if (toPar === null) return `${name}, ${position === null ? "no score yet" : "withdrawn"}`;
-  const score = points === null ? describeToPar(toPar) : formatCount(points, "point");
-  return `${position}, ${name}, ${score}, ${isComplete ? "finished" : `thru ${thru}`}`;
-}
-
-function renderMovement(movement: number): ReactNode {
-  if (movement === 0) return null;
+function renderMovement(movement: number | undefined): ReactNode {
+  if (!movement) return null;
   const color = movement > 0 ? "brand" : "muted";
   return (
     <>
@@ -38,44 +35,65 @@ function renderMovement(movement: number): ReactNode {
   );
 }
 
-/** Compared by value, because each score rebuilds every `Standing`. */
+function renderCell({ heading, variant, width, text, color }: StandingCell): ReactNode {
+  return (
+    <Text key={heading} variant={variant} color={color} align="right" style={columnStyles.cell(width)}>
+      {text}
+    </Text>
+  );
+}
+
+function renderLabelledCell({ heading, variant, width, text, color }: StandingCell): ReactNode {
+  return (
+    <View key={heading} style={columnStyles.cell(width)}>
+      <Text variant="tabLabel" color="muted">
+        {heading}
+      </Text>
+      <Text variant={variant} color={color}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** Compared by value, because each score rebuilds every standing. */
 export const StandingRow = memo(function StandingRow({
   standing,
   subtitle,
+  accessibilityLabel,
+  nameLineCount,
+  cells,
+  secondLineCells,
   isOwn,
   onPress,
 }: StandingRowProps): ReactNode {
+  const positionStyle = columnStyles.position(standing.movement !== undefined);
   return (
-    <Touchable
-      aria-label={describeStanding(standing)}
-      onPress={() => onPress(standing)}
-      style={[columnStyles.row, styles.row(isOwn)]}
-    >
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress(standing)} style={styles.row(isOwn)}>
       {standing.rank === 1 && <View style={styles.leaderMark} />}
-      <View style={columnStyles.position}>
-        <Text variant="numberSmall" color={standing.rank === null ? "muted" : "text"} style={styles.positionLabel}>
-          {standing.position ?? EMPTY_VALUE}
-        </Text>
-        {renderMovement(standing.movement)}
+      <View style={columnStyles.row}>
+        <View style={positionStyle}>
+          <Text variant="numberSmall" color={standing.rank === null ? "muted" : "text"} style={styles.positionLabel}>
+            {standing.position ?? EMPTY_VALUE}
+          </Text>
+          {renderMovement(standing.movement)}
+        </View>
+        <View style={columnStyles.name}>
+          <Text variant="bodyStrong" numberOfLines={nameLineCount}>
+            {standing.name}
+          </Text>
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        </View>
+        {cells.map(renderCell)}
       </View>
-      <View style={columnStyles.name}>
-        <Text variant="bodyStrong" numberOfLines={standing.entryIds.length > 1 ? 2 : 1}>
-          {standing.name}
-        </Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {subtitle}
-        </Text>
-      </View>
-      {standing.points === null ? (
-        <ToParText toPar={standing.toPar} align="right" style={columnStyles.score} />
-      ) : (
-        <Text variant="number" align="right" style={columnStyles.score}>
-          {standing.points}
-        </Text>
+      {secondLineCells.length > 0 && (
+        <View style={columnStyles.row}>
+          <View style={positionStyle} />
+          <View style={styles.secondLine}>{secondLineCells.map(renderLabelledCell)}</View>
+        </View>
       )}
-      <Text variant="numberSmall" color="muted" align="right" style={columnStyles.thru}>
-        {formatThru(standing)}
-      </Text>
     </Touchable>
   );
 }, isEqual);
@@ -89,4 +107,11 @@ const styles = StyleSheet.create((theme) => ({
   }),
   leaderMark: { position: "absolute", top: 0, bottom: 0, left: 0, width: 4, backgroundColor: theme.colors.accent },
   positionLabel: { minWidth: theme.getSpacing(3), marginRight: 1 },
+  secondLine: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: theme.getSpacing(1),
+    marginTop: theme.getSpacing(0.75),
+  },
 }));

@@ -1,4 +1,38 @@
+import type { ColorName } from "@turncard/lib/design/tokens";
+import { formatToPar } from "@turncard/lib/text/scores";
 import { StyleSheet } from "react-native-unistyles";
+import { getToParColor } from "@/ui/ToParText";
+import type { TextVariant } from "@/ui/theme";
+
+/** The fields that an outing's, a trip's and a season's standings share. */
+export interface RankedStanding {
+  id: string;
+  name: string;
+  position: string | null;
+  rank: number | null;
+  /** Undefined in a table that shows no movement, whose position column is narrower. */
+  movement?: number;
+}
+
+export interface CellValue {
+  text: string;
+  color: ColorName;
+}
+
+export interface ColumnFormat {
+  heading: string;
+  variant: TextVariant;
+  /** In spacing steps of 8 points. */
+  width: number;
+}
+
+export interface StandingColumn<Standing> extends ColumnFormat {
+  getValue(standing: Standing): CellValue;
+}
+
+export function getToParValue(toPar: number | null): CellValue {
+  return { text: formatToPar(toPar), color: getToParColor(toPar) };
+}
 
 /** Column styles shared by the table's heading and its rows. */
 export const columnStyles = StyleSheet.create((theme, runtime) => ({
@@ -8,8 +42,11 @@ export const columnStyles = StyleSheet.create((theme, runtime) => ({
     gap: theme.getSpacing(0.5),
     paddingHorizontal: theme.getSpacing(1.5),
   },
-  position: { flexDirection: "row", alignItems: "center", minWidth: theme.getSpacing(7) * runtime.fontScale },
+  position: (hasMovement: boolean) => ({
+    flexDirection: "row",
+    alignItems: "center",
+    minWidth: theme.getSpacing(hasMovement ? 7 : 4) * runtime.fontScale,
+  }),
   name: { flex: 1 },
-  score: { minWidth: theme.getSpacing(5) * runtime.fontScale },
-  thru: { minWidth: theme.getSpacing(5) * runtime.fontScale },
+  cell: (width: number) => ({ minWidth: theme.getSpacing(width) * runtime.fontScale }),
 }));
