@@ -61,6 +61,9 @@ export function getOpenChallengesSource({ groupId, ladderId }: LadderKey): LiveS
 /** The played challenges of the ladder's current edition. */
 export function getMatchesSource({ groupId, id, edition }: Ladder): LiveSource<Challenge[]> {
   return createQuerySource(getChallengeCollection(groupId, id), {
-    filters: [["edition", "==", edition], ["status", "==", "played"]],
+    filters: [
+      ["edition", "==", edition],
+      ["status", "==", "played"],
+    ],
   });
 }

@@ -2,7 +2,6 @@ import { joinTripCallable } from "@turncard/lib/callables/trips";
 import { createTripPlayer, findGuestPlayers, selectLateFoursome } from "@turncard/lib/competitions/tripRoster";
 import { RequestError } from "@turncard/lib/errors/RequestError";
 import type { Entry } from "@turncard/lib/schema/entry";
-import type { Member } from "@turncard/lib/schema/group";
 import type { Trip, TripPlayer } from "@turncard/lib/schema/trip";
 import type { User } from "@turncard/lib/schema/user";
 import { getNameKey } from "@turncard/lib/text/names";
@@ -52,12 +51,6 @@ function findRequestedGuest(trip: Trip, { user, displayName, guestMemberId }: Jo
   return guest;
 }
 
-async function readIndex(transaction: Transaction, member: Member | undefined, isSim: boolean): Promise<number | null> {
-  if (!member) return null;
-  const indexByMemberId = await readHandicapIndexes(transaction, { groupId: member.groupId, isSim }, [member.id]);
-  return indexByMemberId.get(member.id) ?? null;
-}
-
 function takeGuestEntry({ entries }: DayRoster, guest: TripPlayer, identity: EntryIdentity): Entry[] {
   return entries.map((entry) => (entry.memberId === guest.entryMemberId ? { ...entry, ...identity } : entry));
 }
@@ -87,11 +80,11 @@ async function writeJoinedPlayer(transaction: Transaction, request: JoinRequest)
   const existingMember = await findUserMember(trip.groupId, user.id, transaction);
   if (!existingMember) await requireMemberCapacity(trip.groupId, 1, transaction);
   // Before the first day opens there is no index to freeze yet.
-  const outdoorIndex = rosters.length > 0 ? await readIndex(transaction, existingMember, false) : null;
-  const simIndex = await readIndex(transaction, existingMember, true);
+  const ratedMemberIds = existingMember && rosters.length > 0 ? [existingMember.id] : [];
+  const indexByMemberId = await readHandicapIndexes(transaction, { ...trip, isSim: false }, ratedMemberIds);
   const member = existingMember ?? addUserMember(transaction, trip.groupId, user);
 
-  const player = createTripPlayer(member, guest?.handicapIndex ?? outdoorIndex);
+  const player = createTripPlayer(member, guest?.handicapIndex ?? indexByMemberId.get(member.id));
   writeTripPlayers(transaction, trip, [
     ...trip.players.filter((candidate) => candidate !== guest),
     { ...player, name: displayName, hasCustomName: displayName !== member.name },
@@ -102,7 +95,7 @@ async function writeJoinedPlayer(transaction: Transaction, request: JoinRequest)
   for (const roster of openRosters) {
     const entries = guest
       ? takeGuestEntry(roster, guest, identity)
-      : addLateEntry(roster, identity, roster.outing.isSim ? simIndex : outdoorIndex);
+      : addLateEntry(roster, identity, player.handicapIndex);
     writeRoster(transaction, roster.outing, roster.entries, entries);
   }
   return openRosters.map(({ outing }) => outing.id);

@@ -16,11 +16,11 @@ import { editTripAsCaptain, getTripDay, getTripReference } from "./tripDocuments
 async function readFrozenPlayers(
   transaction: Transaction,
   trip: Trip,
-  outdoorPlayers: readonly NewPlayer[],
+  dayPlayers: readonly NewPlayer[],
 ): Promise<TripPlayer[]> {
   const memberIds = trip.players.map((player) => player.entryMemberId);
   const indexByMemberId = await readHandicapIndexes(transaction, { groupId: trip.groupId, isSim: false }, memberIds);
-  for (const { memberId, handicapIndex } of outdoorPlayers) {
+  for (const { memberId, handicapIndex } of dayPlayers) {
     if (memberId !== null && handicapIndex !== null) indexByMemberId.set(memberId, handicapIndex);
   }
   return freezeHandicapIndexes(trip.players, indexByMemberId);
@@ -38,7 +38,7 @@ export const openTripDay = implementCallable(openTripDayCallable, async (request
     const day = getTripDay(trip, dayId);
     if (day.outingId !== null) return day.outingId;
 
-    const tripPlayers = await readFrozenPlayers(transaction, trip, details.isSim ? [] : players);
+    const tripPlayers = await readFrozenPlayers(transaction, trip, players);
     const outing = await insertOuting(transaction, {
       id: randomUUID(),
       groupId: trip.groupId,
@@ -47,7 +47,7 @@ export const openTripDay = implementCallable(openTripDayCallable, async (request
       sponsors: [],
       createdBy: userId,
       details,
-      players: details.isSim ? players : players.map((player) => applyFrozenIndex(player, tripPlayers)),
+      players: players.map((player) => applyFrozenIndex(player, tripPlayers)),
     });
     const openedDay: TripDay = { ...day, status: "open", outingId: outing.id };
     transaction.update(getTripReference(tripId), {

@@ -39,10 +39,7 @@ export function refreshTrip(tripId: string): Promise<void> {
     await writeTripLedger(transaction, { tripId, groupId: group.id, days: ledgerDays });
     transaction.update(getTripReference(tripId), { days });
 
-    // A Sim index must not become the index for the trip's outdoor days.
-    const entries = rosters.flatMap(({ outing, entries }) =>
-      entries.map((entry) => (outing.isSim ? { ...entry, handicapIndex: null } : entry)),
-    );
+    const entries = rosters.flatMap((roster) => roster.entries);
     writeTripPlayers(
       transaction,
       { ...trip, participantUserIds: intersection(trip.participantUserIds, group.userIds) },

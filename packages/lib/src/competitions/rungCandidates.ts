@@ -1,5 +1,5 @@
 import { sortBy } from "es-toolkit";
-import type { Member } from "../schema/group";
+import { isCurrentMember, type Member } from "../schema/group";
 import type { GroupHandicap } from "../schema/groupHandicap";
 import type { LinkedMember } from "../schema/linkedMember";
 import { indexMembers, linkMember, resolveMember } from "./linkedMembers";
@@ -14,7 +14,7 @@ export function listRungCandidates(
   const rungMembers = new Set(rungs.map((rung) => resolveMember(memberById, rung.memberId)));
   const outdoorHandicaps = handicaps.filter((handicap) => !handicap.isSim);
   const indexByMemberId = new Map(outdoorHandicaps.map((handicap) => [handicap.memberId, handicap.index]));
-  const otherMembers = members.filter((member) => isListedMember(member) && !rungMembers.has(member));
+  const otherMembers = members.filter((member) => isCurrentMember(member) && !rungMembers.has(member));
   const getIndex = (member: Member): number => indexByMemberId.get(member.id) ?? Number.POSITIVE_INFINITY;
   return [...rungs, ...sortBy(otherMembers, [getIndex, "nameKey"]).map(linkMember)];
 }

@@ -1,6 +1,5 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { compact } from "es-toolkit";
-import { LIMITS } from "../limits";
 import type { TripDay } from "../schema/trip";
 import { formatCalendarDate, parseCalendarDate } from "../text/dates";
 import { formatCount, joinDetails } from "../text/phrases";
@@ -41,16 +40,4 @@ export function describeTripProgress(days: readonly DaySchedule[], now: Date = n
     `${formatCount(days.length, "day")} penciled`,
     firstDate && `Starts ${formatCalendarDate(firstDate, now)}`,
   );
-}
-
-/** Returns the opened day whose game is offered again for the day at `dayIndex`: the nearest before it, or after it. */
-export function findPreviousOpenedDay(days: readonly TripDay[], dayIndex: number): TripDay | undefined {
-  const isOpened = (day: TripDay): boolean => day.outingId !== null;
-  return days.slice(0, dayIndex).filter(isOpened).pop() ?? days.slice(dayIndex + 1).find(isOpened);
-}
-
-/** Returns "Sandhills Trip · Day 2", with the trip's name shortened to keep it within the name limit. */
-export function getDayOutingName(tripName: string, dayNumber: number): string {
-  const suffix = ` · Day ${dayNumber}`;
-  return `${tripName.slice(0, LIMITS.nameLength - suffix.length)}${suffix}`;
 }

@@ -1,8 +1,8 @@
 import { compact, sumBy } from "es-toolkit";
-import type { PlayerResult } from "../schema/outingResult";
-import type { TripPlayer } from "../schema/trip";
+import type { OutingResult, PlayerResult } from "../schema/outingResult";
+import type { TripDay, TripPlayer } from "../schema/trip";
 import type { BoardView } from "../scoring/standings";
-import { markFullRounds } from "./fullRounds";
+import { type MarkedRound, markFullRounds } from "./fullRounds";
 import { type Ranking, rankPlayers } from "./rankPlayers";
 
 /** More than any difference in total to-par, so that missed days order the board before scores do. */
@@ -13,6 +13,7 @@ export interface ScoredDay {
   /** 1-based, among all of the trip's days. */
   dayNumber: number;
   outingId: string;
+  courseName: string;
   isFinished: boolean;
   players: readonly PlayerResult[];
 }
@@ -35,11 +36,18 @@ export interface TripStanding extends Ranking {
 
 export type TripLeaderboard = Record<BoardView, TripStanding[]>;
 
-type DayRound = ReturnType<typeof markFullRounds>[number] | undefined;
+export function listScoredDays(days: readonly TripDay[], results: readonly OutingResult[]): ScoredDay[] {
+  return days.flatMap(({ outingId, status }, index) => {
+    const result = results.find(({ id }) => id === outingId);
+    if (!result || result.format === "scramble") return [];
+    const { id, course, players } = result;
+    return { dayNumber: index + 1, outingId: id, courseName: course.name, isFinished: status === "finished", players };
+  });
+}
 
 function computeTotal(
   player: TripPlayer,
-  rounds: readonly DayRound[],
+  rounds: readonly (MarkedRound | undefined)[],
   days: readonly ScoredDay[],
   view: BoardView,
 ): Omit<TripStanding, keyof Ranking> {

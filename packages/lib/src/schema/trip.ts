@@ -20,7 +20,7 @@ const tripPlayerSchema = linkedMemberSchema.extend({
   entryMemberId: idSchema,
   /** True when the player chose `name` on joining, so that it does not follow the member's name. */
   hasCustomName: z.boolean(),
-  /** The outdoor index for every day: entered by a captain, or frozen from the group handicap when a day opens. */
+  /** The index for every day: entered by a captain, or frozen from the group handicap when a day opens. */
   handicapIndex: z.number().nullable(),
 });
 export type TripPlayer = z.infer<typeof tripPlayerSchema>;

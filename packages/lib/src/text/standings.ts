@@ -27,7 +27,7 @@ export function describeStanding({ position, name, toPar, points, thru, isComple
   return `${position}, ${name}, ${score}, ${isComplete ? "finished" : `thru ${thru}`}`;
 }
 
-function describeWinners(names: readonly string[]): string {
+export function describeWinners(names: readonly string[]): string {
   if (names.length === 0) return "Finished with no scores";
   if (names.length === 1) return `Net winner: ${names[0]}`;
   return names.length > MAX_NAMED_LEADERS

@@ -12,8 +12,20 @@ interface ReorderButtonsProps {
 export function ReorderButtons({ label, index, itemCount, onMove }: ReorderButtonsProps): ReactNode {
   return (
     <>
-      <IconButton icon="arrow-up" color="brand" accessibilityLabel={`Move ${label} up`} isDisabled={index === 0} onPress={() => onMove(index - 1)} />
-      <IconButton icon="arrow-down" color="brand" accessibilityLabel={`Move ${label} down`} isDisabled={index === itemCount - 1} onPress={() => onMove(index + 1)} />
+      <IconButton
+        icon="arrow-up"
+        color="brand"
+        accessibilityLabel={`Move ${label} up`}
+        isDisabled={index === 0}
+        onPress={() => onMove(index - 1)}
+      />
+      <IconButton
+        icon="arrow-down"
+        color="brand"
+        accessibilityLabel={`Move ${label} down`}
+        isDisabled={index === itemCount - 1}
+        onPress={() => onMove(index + 1)}
+      />
     </>
   );
 }

@@ -21,12 +21,25 @@ export function CompetitionSections({ trips, ladders, seasons }: CompetitionSect
   return (
     <>
       {errorCode && (
-        <Banner tone="danger" icon="alert-circle-outline" message="Couldn't load trips, ladders and seasons. Tap to retry." onPress={retry} />
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          message="Couldn't load trips, ladders and seasons. Tap to retry."
+          onPress={retry}
+        />
       )}
-      <ListSection title="Trips">{trips.value?.map((trip) => <TripRow key={trip.id} trip={trip} />)}</ListSection>
+      <ListSection title="Trips">
+        {trips.value?.map((trip) => (
+          <TripRow key={trip.id} trip={trip} />
+        ))}
+      </ListSection>
       <ListSection title="Ladders and seasons">
-        {ladders.value?.map((ladder) => <LadderRow key={ladder.id} ladder={ladder} />)}
-        {seasons.value?.map((season) => <SeasonRow key={season.id} season={season} />)}
+        {ladders.value?.map((ladder) => (
+          <LadderRow key={ladder.id} ladder={ladder} />
+        ))}
+        {seasons.value?.map((season) => (
+          <SeasonRow key={season.id} season={season} />
+        ))}
       </ListSection>
     </>
   );

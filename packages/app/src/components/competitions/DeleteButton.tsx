@@ -28,7 +28,15 @@ export function DeleteButton({ noun, consequence, onDelete }: DeleteButtonProps)
     navigation.popTo("Root");
   }, showToast);
 
-  return <Button variant="danger" label={`Delete ${noun}`} isPending={deletion.isPending} onPress={deletion.run} style={styles.button} />;
+  return (
+    <Button
+      variant="danger"
+      label={`Delete ${noun}`}
+      isPending={deletion.isPending}
+      onPress={deletion.run}
+      style={styles.button}
+    />
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({ button: { marginTop: theme.getSpacing(1) } }));

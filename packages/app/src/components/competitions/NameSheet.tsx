@@ -21,7 +21,16 @@ interface NameSheetProps {
   children?: ReactNode;
 }
 
-export function NameSheet({ title, label, initialName, nameSchema, submitLabel = "Save", onSubmit, onClose, children }: NameSheetProps): ReactNode {
+export function NameSheet({
+  title,
+  label,
+  initialName,
+  nameSchema,
+  submitLabel = "Save",
+  onSubmit,
+  onClose,
+  children,
+}: NameSheetProps): ReactNode {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ name: nameSchema })),
     defaultValues: { name: initialName },
@@ -34,7 +43,15 @@ export function NameSheet({ title, label, initialName, nameSchema, submitLabel =
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <FormTextField control={control} name="name" label={label} autoCapitalize="words" selectTextOnFocus returnKeyType="done" onSubmitEditing={submitForm} />
+      <FormTextField
+        control={control}
+        name="name"
+        label={label}
+        autoCapitalize="words"
+        selectTextOnFocus
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
       {children}
       <ErrorBanner message={saveName.errorMessage} />
       <Button label={submitLabel} isPending={saveName.isPending} onPress={submitForm} />

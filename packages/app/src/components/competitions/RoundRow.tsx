@@ -16,7 +16,12 @@ interface RoundRowProps {
 }
 
 /** One of a player's rounds in a trip or a season. It opens their card. */
-export function RoundRow({ title, subtitle, outingId, round: { entryId, grossStrokes, netToPar } }: RoundRowProps): ReactNode {
+export function RoundRow({
+  title,
+  subtitle,
+  outingId,
+  round: { entryId, grossStrokes, netToPar },
+}: RoundRowProps): ReactNode {
   const navigation = useRootNavigation();
   return (
     <ListRow
@@ -27,11 +32,15 @@ export function RoundRow({ title, subtitle, outingId, round: { entryId, grossStr
         <>
           <Stack style={styles.score}>
             <Text variant="number">{grossStrokes}</Text>
-            <Text variant="caption" color="muted">Gross</Text>
+            <Text variant="caption" color="muted">
+              Gross
+            </Text>
           </Stack>
           <Stack style={styles.score}>
             <ToParText toPar={netToPar} />
-            <Text variant="caption" color="muted">Net</Text>
+            <Text variant="caption" color="muted">
+              Net
+            </Text>
           </Stack>
         </>
       }

@@ -9,5 +9,7 @@ interface WinnerBannerProps {
 
 export function WinnerBanner({ netStandings }: WinnerBannerProps): ReactNode {
   const winnerNames = netStandings.filter(({ rank }) => rank === 1).map(({ name }) => name);
-  return winnerNames.length > 0 && <Banner tone="accent" icon="trophy-outline" message={describeWinners(winnerNames)} />;
+  return (
+    winnerNames.length > 0 && <Banner tone="accent" icon="trophy-outline" message={describeWinners(winnerNames)} />
+  );
 }

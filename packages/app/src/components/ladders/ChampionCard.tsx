@@ -22,7 +22,10 @@ interface ChampionCardProps {
   champion: Champion;
 }
 
-export function ChampionCard({ state: { ladder, groupName, matches, getMemberName }, champion }: ChampionCardProps): ReactNode {
+export function ChampionCard({
+  state: { ladder, groupName, matches, getMemberName },
+  champion,
+}: ChampionCardProps): ReactNode {
   const name = getMemberName(champion.memberId);
   const record = formatMatchRecord(computeMatchRecord(matches, champion.memberId));
   return (

@@ -11,7 +11,12 @@ interface GuestChallengeSheetProps {
   onClose(): void;
 }
 
-export function GuestChallengeSheet({ pairings, getMemberName, onSelect, onClose }: GuestChallengeSheetProps): ReactNode {
+export function GuestChallengeSheet({
+  pairings,
+  getMemberName,
+  onSelect,
+  onClose,
+}: GuestChallengeSheetProps): ReactNode {
   return (
     <Sheet title="Who is challenging?" onClose={onClose}>
       <ListGroup>

@@ -35,9 +35,14 @@ export function LadderBody({ state }: LadderBodyProps): ReactNode {
 
   function renderFooter(): ReactNode {
     if (champion) {
-      return isCaptain && <Button icon="restart" label="Relaunch" isPending={relaunchLadder.isPending} onPress={relaunchLadder.run} />;
+      return (
+        isCaptain && (
+          <Button icon="restart" label="Relaunch" isPending={relaunchLadder.isPending} onPress={relaunchLadder.run} />
+        )
+      );
     }
-    if (!ownRung) return <Button label="Join on the bottom rung" isPending={joinLadder.isPending} onPress={joinLadder.run} />;
+    if (!ownRung)
+      return <Button label="Join on the bottom rung" isPending={joinLadder.isPending} onPress={joinLadder.run} />;
     return ownChallenge && <Button label="Report result" onPress={() => setEditedChallenge(ownChallenge)} />;
   }
 
@@ -48,7 +53,9 @@ export function LadderBody({ state }: LadderBodyProps): ReactNode {
       <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
       {view === "rungs" ? <RungList state={state} /> : <MatchList state={state} onEditResult={setEditedChallenge} />}
       {isCaptain && !champion && <LadderCaptainActions state={state} />}
-      {editedChallenge && <MatchResultSheet state={state} challenge={editedChallenge} onClose={() => setEditedChallenge(null)} />}
+      {editedChallenge && (
+        <MatchResultSheet state={state} challenge={editedChallenge} onClose={() => setEditedChallenge(null)} />
+      )}
     </ScreenBody>
   );
 }

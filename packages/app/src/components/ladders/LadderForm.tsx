@@ -71,7 +71,13 @@ export function LadderForm({ groupId, ladder, candidates }: LadderFormProps): Re
         onChange={memberIds.field.onChange}
         header={
           <Stack gap={1.5} style={styles.header}>
-            <FormTextField control={control} name="name" label="Ladder name" autoCapitalize="words" returnKeyType="done" />
+            <FormTextField
+              control={control}
+              name="name"
+              label="Ladder name"
+              autoCapitalize="words"
+              returnKeyType="done"
+            />
             <Section title="Rungs">
               <Text variant="detail" color="muted">
                 {ladder

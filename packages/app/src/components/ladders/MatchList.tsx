@@ -34,10 +34,21 @@ export function MatchList({ state, onEditResult }: MatchListProps): ReactNode {
         trailing={
           <>
             {canReport && (
-              <Button variant="secondary" isCompact label="Report" accessibilityLabel={`Report ${headline}`} onPress={editResult} />
+              <Button
+                variant="secondary"
+                isCompact
+                label="Report"
+                accessibilityLabel={`Report ${headline}`}
+                onPress={editResult}
+              />
             )}
             {canCorrect && (
-              <IconButton icon="pencil-outline" color="brand" accessibilityLabel="Correct this result" onPress={editResult} />
+              <IconButton
+                icon="pencil-outline"
+                color="brand"
+                accessibilityLabel="Correct this result"
+                onPress={editResult}
+              />
             )}
             {result && <Text variant="numberSmall">{result.outcome === "tie" ? "Tied" : result.margin}</Text>}
           </>

@@ -52,7 +52,9 @@ export function MatchResultSheet({ state, challenge, onClose }: MatchResultSheet
   });
 
   function renderOutcome(option: MatchResult["outcome"], title: string, subtitle: string): ReactNode {
-    return <RadioRow title={title} subtitle={subtitle} isSelected={outcome === option} onPress={() => setOutcome(option)} />;
+    return (
+      <RadioRow title={title} subtitle={subtitle} isSelected={outcome === option} onPress={() => setOutcome(option)} />
+    );
   }
 
   return (
@@ -83,7 +85,12 @@ export function MatchResultSheet({ state, challenge, onClose }: MatchResultSheet
         onPress={() => result && saveResult.run(result)}
       />
       {state.isCaptain && !isCorrection && (
-        <Button variant="plain" label="Call off the challenge" isPending={voidChallenge.isPending} onPress={voidChallenge.run} />
+        <Button
+          variant="plain"
+          label="Call off the challenge"
+          isPending={voidChallenge.isPending}
+          onPress={voidChallenge.run}
+        />
       )}
     </Sheet>
   );

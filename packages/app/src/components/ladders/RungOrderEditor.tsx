@@ -44,10 +44,22 @@ export function RungOrderEditor({ candidates, memberIds, header, footer, onChang
               itemCount={rungs.length}
               onMove={(targetIndex) => onChange(moveItem(memberIds, memberId, targetIndex))}
             />
-            <IconButton icon="close" color="muted" accessibilityLabel={`Remove ${name}`} onPress={() => onChange(without(memberIds, memberId))} />
+            <IconButton
+              icon="close"
+              color="muted"
+              accessibilityLabel={`Remove ${name}`}
+              onPress={() => onChange(without(memberIds, memberId))}
+            />
           </>
         ) : (
-          <Button variant="plain" isCompact icon="plus" label="Add" accessibilityLabel={`Add ${name}`} onPress={() => onChange([...memberIds, memberId])} />
+          <Button
+            variant="plain"
+            isCompact
+            icon="plus"
+            label="Add"
+            accessibilityLabel={`Add ${name}`}
+            onPress={() => onChange([...memberIds, memberId])}
+          />
         )}
       </Row>
     );

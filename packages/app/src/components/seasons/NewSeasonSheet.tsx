@@ -34,7 +34,12 @@ export function NewSeasonSheet({ groupId, onClose }: NewSeasonSheetProps): React
       onClose={onClose}
     >
       <ListGroup>
-        <SwitchRow title="Simulator season" subtitle="A season counts simulator rounds or outdoor rounds, never both." isOn={isSim} onChange={setIsSim} />
+        <SwitchRow
+          title="Simulator season"
+          subtitle="A season counts simulator rounds or outdoor rounds, never both."
+          isOn={isSim}
+          onChange={setIsSim}
+        />
       </ListGroup>
     </NameSheet>
   );

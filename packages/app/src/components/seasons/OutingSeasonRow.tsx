@@ -25,7 +25,14 @@ export function OutingSeasonRow({ state: { outing, isCaptain } }: OutingSeasonRo
     showToast,
   );
 
-  if (!isCaptain) return attachedSeason && <ListGroup><SeasonRow season={attachedSeason} /></ListGroup>;
+  if (!isCaptain)
+    return (
+      attachedSeason && (
+        <ListGroup>
+          <SeasonRow season={attachedSeason} />
+        </ListGroup>
+      )
+    );
   return (
     <SeasonPicker
       seasons={seasons.filter((season) => season === attachedSeason || canAttachOuting(season, outing))}

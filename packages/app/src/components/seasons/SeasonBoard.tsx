@@ -35,7 +35,7 @@ export function SeasonBoard({ season }: SeasonBoardProps): ReactNode {
   const navigation = useRootNavigation();
   const { userId } = useSession();
   const openRounds = useCallback(
-    ({ id: memberId }: SeasonStanding) => navigation.navigate("SeasonPlayer", { groupId, seasonId, memberId }),
+    ({ id: memberId }: SeasonStanding) => navigation.navigate("SeasonRounds", { groupId, seasonId, memberId }),
     [navigation, groupId, seasonId],
   );
 
@@ -61,7 +61,8 @@ export function SeasonBoard({ season }: SeasonBoardProps): ReactNode {
           <WinnerBanner netStandings={rankSeason(season, "net")} />
         ) : (
           <Text variant="caption" color="muted" align="center">
-            Average to par per 18 holes. It takes {formatCount(getRequiredRoundCount(finishedOutingCount), "round")} to rank.
+            Average to par per 18 holes. It takes {formatCount(getRequiredRoundCount(finishedOutingCount), "round")} to
+            rank.
           </Text>
         )
       }

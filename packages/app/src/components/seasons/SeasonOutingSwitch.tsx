@@ -25,7 +25,11 @@ export function SeasonOutingSwitch({ outing, seasonId }: SeasonOutingSwitchProps
   return (
     <SwitchRow
       title={outing.name}
-      subtitle={joinDetails(formatCalendarDate(outing.date), outing.course.name, outing.status === "open" && "Not finished yet")}
+      subtitle={joinDetails(
+        formatCalendarDate(outing.date),
+        outing.course.name,
+        outing.status === "open" && "Not finished yet",
+      )}
       isOn={setAttachment.isPending ? isAttachRequested : outing.seasonId === seasonId}
       onChange={setAttachment.run}
     />

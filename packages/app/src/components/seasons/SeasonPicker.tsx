@@ -39,7 +39,13 @@ export function SeasonPicker({ seasons, seasonId, isPending = false, onChange }:
         <Sheet title="Count it toward a season" onClose={() => setIsSheetOpen(false)}>
           <ListGroup>
             {seasons.map(({ id, name, finishedOutingCount }) => (
-              <RadioRow key={id} title={name} subtitle={`${formatCount(finishedOutingCount, "outing")} played`} isSelected={id === seasonId} onPress={() => selectSeason(id)} />
+              <RadioRow
+                key={id}
+                title={name}
+                subtitle={`${formatCount(finishedOutingCount, "outing")} played`}
+                isSelected={id === seasonId}
+                onPress={() => selectSeason(id)}
+              />
             ))}
             <RadioRow title="No season" isSelected={seasonId === null} onPress={() => selectSeason(null)} />
           </ListGroup>

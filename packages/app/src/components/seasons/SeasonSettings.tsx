@@ -28,7 +28,10 @@ export function SeasonSettings({ season, outings }: SeasonSettingsProps): ReactN
   const [isRenaming, setIsRenaming] = useState(false);
   const key = { groupId: season.groupId, seasonId: season.id };
   const isActive = season.status === "active";
-  const toggleStatus = useAction(() => callFunction(updateSeasonCallable, { ...key, status: isActive ? "ended" : "active" }), showToast);
+  const toggleStatus = useAction(
+    () => callFunction(updateSeasonCallable, { ...key, status: isActive ? "ended" : "active" }),
+    showToast,
+  );
   const listedOutings = outings.filter((outing) =>
     outing.seasonId === null ? canAttachOuting(season, outing) : outing.seasonId === season.id,
   );
@@ -36,7 +39,12 @@ export function SeasonSettings({ season, outings }: SeasonSettingsProps): ReactN
   return (
     <ScreenBody>
       <ListGroup>
-        <ListRow icon="pencil-outline" title="Rename season" subtitle={season.name} onPress={() => setIsRenaming(true)} />
+        <ListRow
+          icon="pencil-outline"
+          title="Rename season"
+          subtitle={season.name}
+          onPress={() => setIsRenaming(true)}
+        />
         <ListRow
           icon={isActive ? "flag-checkered" : "restart"}
           title={isActive ? "End season" : "Reopen season"}

@@ -18,7 +18,11 @@ export function EditLadderScreen({ route }: RootScreenProps<"EditLadder">): Reac
   return (
     <LiveScreen title={ladderId ? "Edit ladder" : "New ladder"} data={data}>
       {({ ladders: [ladder = null], members, handicaps }) => (
-        <LadderForm groupId={groupId} ladder={ladder} candidates={listRungCandidates(ladder?.rungs ?? [], members, handicaps)} />
+        <LadderForm
+          groupId={groupId}
+          ladder={ladder}
+          candidates={listRungCandidates(ladder?.rungs ?? [], members, handicaps)}
+        />
       )}
     </LiveScreen>
   );

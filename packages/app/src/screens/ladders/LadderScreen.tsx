@@ -17,7 +17,13 @@ export function LadderScreen({ route, navigation }: RootScreenProps<"Ladder">): 
       subtitle={ladder && joinDetails("Match play", formatCount(ladder.rungs.length, "player"))}
       trailing={
         canEdit && (
-          <IconButton icon="pencil-outline" color="onHeader" background="headerControl" accessibilityLabel="Edit ladder" onPress={() => navigation.navigate("EditLadder", route.params)} />
+          <IconButton
+            icon="pencil-outline"
+            color="onHeader"
+            background="headerControl"
+            accessibilityLabel="Edit ladder"
+            onPress={() => navigation.navigate("EditLadder", route.params)}
+          />
         )
       }
       data={data}

@@ -32,7 +32,13 @@ export function SeasonScreen({ route, navigation }: RootScreenProps<"Season">): 
         <Row>
           {data.value?.isSim && <SimMark />}
           {isCaptain && (
-            <IconButton icon="tune-variant" color="onHeader" background="headerControl" accessibilityLabel="Manage season" onPress={openSettings} />
+            <IconButton
+              icon="tune-variant"
+              color="onHeader"
+              background="headerControl"
+              accessibilityLabel="Manage season"
+              onPress={openSettings}
+            />
           )}
         </Row>
       }

@@ -20,11 +20,15 @@ import { SimMark } from "@/ui/SimMark";
 
 function renderRound(round: SeasonRound): ReactNode {
   const { outingId, outingName, date, courseName, thru } = round;
-  const subtitle = joinDetails(formatCalendarDate(date), courseName, thru < HOLES_PER_COURSE && formatCount(thru, "hole"));
+  const subtitle = joinDetails(
+    formatCalendarDate(date),
+    courseName,
+    thru < HOLES_PER_COURSE && formatCount(thru, "hole"),
+  );
   return <RoundRow key={outingId} title={outingName} subtitle={subtitle} outingId={outingId} round={round} />;
 }
 
-export function SeasonPlayerScreen({ route }: RootScreenProps<"SeasonPlayer">): ReactNode {
+export function SeasonRoundsScreen({ route }: RootScreenProps<"SeasonRounds">): ReactNode {
   const season = useLiveData(getSeasonSource(route.params)).value;
   const data = useFunctionResult(listSeasonRoundsCallable, route.params);
   const findStanding = (view: BoardView): SeasonStanding | undefined =>
@@ -33,7 +37,12 @@ export function SeasonPlayerScreen({ route }: RootScreenProps<"SeasonPlayer">): 
   const gross = findStanding("gross");
 
   return (
-    <LiveScreen title={net?.name ?? "Rounds"} subtitle={season?.name} trailing={season?.isSim && <SimMark />} data={data}>
+    <LiveScreen
+      title={net?.name ?? "Rounds"}
+      subtitle={season?.name}
+      trailing={season?.isSim && <SimMark />}
+      data={data}
+    >
       {(rounds) => (
         <ScreenBody>
           {net && gross && (
@@ -47,7 +56,9 @@ export function SeasonPlayerScreen({ route }: RootScreenProps<"SeasonPlayer">): 
             />
           )}
           <ListSection title="Rounds">{rounds.filter((round) => round.isFullRound).map(renderRound)}</ListSection>
-          <ListSection title="Unfinished, so not counted">{rounds.filter((round) => !round.isFullRound).map(renderRound)}</ListSection>
+          <ListSection title="Unfinished, so not counted">
+            {rounds.filter((round) => !round.isFullRound).map(renderRound)}
+          </ListSection>
         </ScreenBody>
       )}
     </LiveScreen>
