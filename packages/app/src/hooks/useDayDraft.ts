@@ -1,5 +1,5 @@
-import { createDayFormValues, type DayDraftInput, toPlayerCandidate } from "@turncard/lib/competitions/dayDraft";
-import { addCandidates, balanceFoursomes, fitStartHole } from "@turncard/lib/roster/foursomeArrangement";
+import { createDayFormValues, type DayDraftInput, arrangeTripPlayers } from "@turncard/lib/competitions/dayDraft";
+import { fitStartHole } from "@turncard/lib/roster/foursomeArrangement";
 import { getPlayerHandicap, type RosterPlayer } from "@turncard/lib/roster/rosterPlayer";
 import { areTeamsRequired, proposeMissingTeams } from "@turncard/lib/roster/rosterTeams";
 import type { OutingDetails } from "@turncard/lib/schema/outing";
@@ -18,18 +18,13 @@ export interface DayDraft {
   fillRequiredTeams(details: OutingDetails): void;
 }
 
-function arrangeTripPlayers({ players }: Trip): RosterPlayer[] {
-  const candidates = players.map(toPlayerCandidate);
-  return balanceFoursomes(addCandidates([], candidates, { format: "strokePlay", holeRange: "all" }), "all");
-}
-
 /** Holds a day across the steps of Open day. Everyone on the trip plays until the captain changes that. */
 export function useDayDraft(input: DayDraftInput & { trip: Trip }): DayDraft {
   const form = useOutingForm(createDayFormValues(input, toCalendarDate(new Date())));
   const getGroupIndex = useGroupHandicapIndexes(input.trip.groupId, false);
   const [editedPlayers, setPlayers] = useState<RosterPlayer[] | null>(null);
   const holeRange = form.watch("holeRange");
-  const players = (editedPlayers ?? arrangeTripPlayers(input.trip)).map((player) => ({
+  const players = (editedPlayers ?? arrangeTripPlayers(input.trip.players)).map((player) => ({
     ...player,
     startHole: fitStartHole(player.startHole, holeRange),
   }));

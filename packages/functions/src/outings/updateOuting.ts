@@ -7,7 +7,7 @@ import type { Outing, OutingDetails } from "@turncard/lib/schema/outing";
 import { createRound, getRoundPhase, hasStarted, type Round } from "@turncard/lib/scoring/round";
 import { isEqual } from "es-toolkit";
 import { implementCallable } from "../callables/implementCallable";
-import { requireAttachableSeason } from "../seasons/requireAttachableSeason";
+import { requireCompatibleSeason } from "../seasons/requireAttachableSeason";
 import { saveCourse } from "./insertOuting";
 import {
   getOutingReference,
@@ -43,7 +43,7 @@ export const updateOuting = implementCallable(updateOutingCallable, async ({ out
     const storedEntries = await readEntries(outingId, transaction);
     const round = createRound(previous, storedEntries, await readScores(outingId, transaction));
     requireCompatibleDetails(previous, details, round);
-    if (seasonId !== null) await requireAttachableSeason(transaction, { groupId, seasonId, details });
+    if (seasonId !== null) await requireCompatibleSeason(transaction, { groupId, seasonId, details });
 
     const next = { ...previous, ...details };
     const startedEntryIds = getStartedEntryIds(round);

@@ -1,7 +1,8 @@
 import { omit } from "es-toolkit";
 import { LIMITS } from "../limits";
 import { createOutingFormValues, type OutingFormValues, toOutingFormValues } from "../outings/outingForm";
-import type { PlayerCandidate } from "../roster/rosterPlayer";
+import { addCandidates, balanceFoursomes } from "../roster/foursomeArrangement";
+import type { PlayerCandidate, RosterPlayer } from "../roster/rosterPlayer";
 import type { SavedCourse } from "../schema/course";
 import type { OutingDetails } from "../schema/outing";
 import type { Trip, TripDay, TripPlayer } from "../schema/trip";
@@ -39,4 +40,10 @@ export function createDayFormValues(
 
 export function toPlayerCandidate({ entryMemberId, userId, name, handicapIndex }: TripPlayer): PlayerCandidate {
   return { id: entryMemberId, memberId: entryMemberId, userId, name, handicapIndex, email: null, foursome: null };
+}
+
+/** Returns `players` in their order, in foursomes of even size that start on hole 1. */
+export function arrangeTripPlayers(players: readonly TripPlayer[]): RosterPlayer[] {
+  const candidates = players.map(toPlayerCandidate);
+  return balanceFoursomes(addCandidates([], candidates, { format: "strokePlay", holeRange: "all" }), "all");
 }

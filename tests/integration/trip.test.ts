@@ -1,0 +1,176 @@
+import { randomUUID } from "node:crypto";
+import { readEntries } from "@turncard/functions/outings/outingDocuments";
+import { findLedger } from "@turncard/functions/settlement/ledgerDocuments";
+import { readTrip } from "@turncard/functions/trips/tripDocuments";
+import { previewCodeCallable } from "@turncard/lib/callables/join";
+import { deleteOutingCallable } from "@turncard/lib/callables/outings";
+import { addTripPlayersCallable, createTripCallable, deleteTripCallable, moveTripDayCallable, openTripDayCallable, removeTripDayCallable, removeTripPlayerCallable, renameTripCallable, saveTripDayCallable, setTripHandicapCallable } from "@turncard/lib/callables/trips";
+import type { Trip } from "@turncard/lib/schema/trip";
+import type { User } from "@turncard/lib/schema/user";
+import { buildOuting } from "@turncard/lib/testing/buildDocuments";
+import { range } from "es-toolkit";
+import { beforeEach, describe, expect, test } from "vitest";
+import { createAccount } from "../../dev/fixtures/accounts";
+import { HERON_POINT } from "../../dev/fixtures/courses";
+import { reopenTestOuting } from "../../dev/fixtures/finishOuting";
+import { playTestOuting } from "../../dev/fixtures/groups";
+import { readEntryByName } from "../../dev/fixtures/outings";
+import { callAs } from "../../dev/fixtures/server";
+import { createTestTrip, joinTestTrip, openTestDay, playTestDay, readTripPlayerNames } from "../../dev/fixtures/trips";
+
+const SKINS = { details: { game: { type: "skins", stakeCents: 500 } } } as const;
+
+let maya: User;
+let trip: Trip;
+beforeEach(async () => {
+  maya = await createAccount("Maya Ortiz");
+  trip = await createTestTrip({ captain: maya, players: ["Cal Foster"] });
+});
+
+function saveDay(dayId: string, date: string | null = null): Promise<null> {
+  return callAs(maya, saveTripDayCallable, { tripId: trip.id, dayId, courseName: "", date });
+}
+
+async function readDayIds(): Promise<string[]> {
+  return (await readTrip(trip.id)).days.map(({ id }) => id);
+}
+
+describe("createTrip", () => {
+  test("creates an empty trip with a code and the captain as its player", async () => {
+    const tripId = randomUUID();
+
+    await callAs(maya, createTripCallable, { tripId, groupId: null });
+
+    expect(await readTrip(tripId)).toMatchObject({ days: [], code: expect.stringMatching(/^[A-Z2-9]{6}$/), players: [{ name: "Maya Ortiz" }] });
+  });
+
+  test("changes nothing when the request is repeated", async () => {
+    await callAs(maya, createTripCallable, { tripId: trip.id, groupId: null });
+
+    expect(await readTrip(trip.id)).toEqual(trip);
+  });
+});
+
+describe("penciled days", () => {
+  test("two days can share a date", async () => {
+    await Promise.all([saveDay("day1", "2027-05-14"), saveDay("day2", "2027-05-14")]);
+
+    expect((await readTrip(trip.id)).days.map(({ date }) => date)).toEqual(["2027-05-14", "2027-05-14"]);
+  });
+
+  test("a day moves to its target index", async () => {
+    await callAs(maya, moveTripDayCallable, { tripId: trip.id, dayId: "day2", targetIndex: 0 });
+
+    expect(await readDayIds()).toEqual(["day2", "day1"]);
+  });
+
+  test("a removed day leaves the others", async () => {
+    await callAs(maya, removeTripDayCallable, { tripId: trip.id, dayId: "day1" });
+
+    expect(await readDayIds()).toEqual(["day2"]);
+  });
+
+  test("a 15th day is refused", async () => {
+    await Promise.all(range(3, 15).map((dayNumber) => saveDay(`day${dayNumber}`)));
+
+    await expect(saveDay("day15")).rejects.toMatchObject({ code: "tripDayLimit" });
+  });
+
+  test("an impossible date is refused", async () => {
+    await expect(saveDay("day1", "2027-02-30")).rejects.toMatchObject({ code: "invalidRequest" });
+  });
+
+  test.each([saveTripDayCallable, removeTripDayCallable])("$name refuses an opened day", async (callable) => {
+    await openTestDay(trip, 1);
+
+    const request = callAs(maya, callable, { tripId: trip.id, dayId: "day1", courseName: "", date: null });
+
+    await expect(request).rejects.toMatchObject({ code: "tripDayOpened" });
+  });
+
+  test("a day is penciled again once its outing is deleted", async () => {
+    const { id: outingId } = await openTestDay(trip, 1);
+
+    await callAs(maya, deleteOutingCallable, { outingId });
+
+    expect((await readTrip(trip.id)).days[0]).toMatchObject({ status: "penciled", outingId: null, courseName: "Heron Point" });
+  });
+});
+
+describe("openTripDay", () => {
+  test.each([
+    ["without a course", { course: undefined }],
+    ["without a date", { date: undefined }],
+    ["on a simulator", { isSim: true }],
+  ])("refuses a day %s", async (_, details) => {
+    await expect(openTestDay(trip, 1, { details })).rejects.toMatchObject({ code: "invalidRequest" });
+  });
+
+  test("creates one outing for two simultaneous requests", async () => {
+    const [first, second] = await Promise.all([openTestDay(trip, 1), openTestDay(trip, 1)]);
+
+    expect(second.id).toBe(first.id);
+  });
+
+  test("keeps a player who sits out on the trip, with no entry", async () => {
+    const outing = await openTestDay(trip, 1, { sittingOutNames: ["Cal Foster"] });
+
+    expect(await readEntries(outing.id)).toMatchObject([{ displayName: "Maya Ortiz" }]);
+    expect(await readTripPlayerNames(trip)).toEqual(["Maya Ortiz", "Cal Foster"]);
+  });
+
+  test("converts the index frozen on day 1 for day 2's course, ignoring day 1's score", async () => {
+    await playTestOuting({ captain: maya }, { "Cal Foster": 92 });
+    await playTestDay(trip, 1, { "Cal Foster": 74 });
+
+    const outing = await openTestDay(trip, 2, { details: { course: { ...HERON_POINT, rating: 74, slope: 113 } } });
+
+    expect(await readEntryByName(outing, "Cal Foster")).toMatchObject({ handicapIndex: 20, playingHandicap: 22 });
+  });
+});
+
+describe("settlement", () => {
+  test("nets both days into one transfer", async () => {
+    await playTestDay(trip, 1, { "Maya Ortiz": 72, "Cal Foster": 90 }, SKINS);
+    await playTestDay(trip, 2, { "Maya Ortiz": 90, "Cal Foster": 72 }, { details: { game: { type: "skins", stakeCents: 100 } } });
+
+    expect((await findLedger({ kind: "trip", id: trip.id }))?.transfers).toMatchObject([{ amountCents: 7200 }]);
+  });
+
+  test("leaves a day with no transfer of its own", async () => {
+    const { id } = await playTestDay(trip, 1, { "Maya Ortiz": 72, "Cal Foster": 90 }, SKINS);
+
+    expect((await findLedger({ kind: "outing", id }))?.transfers).toEqual([]);
+  });
+
+  test("drops a reopened day", async () => {
+    await reopenTestOuting(await playTestDay(trip, 1, { "Maya Ortiz": 72, "Cal Foster": 90 }, SKINS));
+
+    expect((await findLedger({ kind: "trip", id: trip.id }))?.transfers).toEqual([]);
+  });
+});
+
+describe("deleteTrip", () => {
+  test("invalidates the code", async () => {
+    await callAs(maya, deleteTripCallable, { tripId: trip.id });
+
+    await expect(callAs(maya, previewCodeCallable, { code: trip.code })).rejects.toMatchObject({ code: "unknownCode" });
+  });
+
+  test("refuses a trip with an opened day", async () => {
+    await openTestDay(trip, 1);
+
+    await expect(callAs(maya, deleteTripCallable, { tripId: trip.id })).rejects.toMatchObject({ code: "tripHasOpenedDays" });
+  });
+});
+
+test.each([createTripCallable, renameTripCallable, deleteTripCallable, saveTripDayCallable, moveTripDayCallable, removeTripDayCallable, openTripDayCallable, addTripPlayersCallable, setTripHandicapCallable, removeTripPlayerCallable])("$name refuses a player who is not a captain", async (callable) => {
+  const sam = await createAccount("Sam Whitlock");
+  await joinTestTrip(trip, sam);
+  const dayFields = { dayId: "day1", courseName: "", date: null, targetIndex: 0, details: buildOuting() };
+  const playerFields = { players: [], memberId: "id", handicapIndex: 0 };
+
+  const request = callAs(sam, callable, { tripId: trip.id, groupId: trip.groupId, name: "Mine", ...dayFields, ...playerFields });
+
+  await expect(request).rejects.toMatchObject({ code: "notCaptain" });
+});
