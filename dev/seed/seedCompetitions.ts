@@ -7,7 +7,13 @@ import { addDays } from "date-fns/addDays";
 import { HERON_POINT } from "../fixtures/courses";
 import { finishTestOuting } from "../fixtures/finishOuting";
 import { createRandom, generateScores } from "../fixtures/generatePlayers";
-import { CHALLENGER_WIN, challengeRungAbove, createTestLadder, DEFENDER_WIN, playLadderMatch } from "../fixtures/ladders";
+import {
+  CHALLENGER_WIN,
+  challengeRungAbove,
+  createTestLadder,
+  DEFENDER_WIN,
+  playLadderMatch,
+} from "../fixtures/ladders";
 import { writeScores } from "../fixtures/scores";
 import { createTestSeason } from "../fixtures/seasons";
 import { callAs } from "../fixtures/server";
@@ -17,13 +23,31 @@ import { SATURDAY_PLAYERS, type SaturdaySkins } from "./seedSaturdaySkins";
 const TRIP_PLAYERS = SATURDAY_PLAYERS.slice(0, 8);
 const PLAYED_COURSE_NAMES = ["Longleaf Dunes", "Wiregrass Links"];
 
-const LADDER_NAMES = ["Maya Ortiz", "Bea Nolan", "Tom Becker", "Dev Raman", "Sam Whitlock", "Cal Foster", "Jo Lindqvist", "Art Kowalski"];
+const LADDER_NAMES = [
+  "Maya Ortiz",
+  "Bea Nolan",
+  "Tom Becker",
+  "Dev Raman",
+  "Sam Whitlock",
+  "Cal Foster",
+  "Jo Lindqvist",
+  "Art Kowalski",
+];
 
 /** Creates a four-day trip: two days of skins are finished, the third is tomorrow, and the fourth is undecided. */
 export async function seedTrip({ maya }: SaturdaySkins): Promise<Trip> {
   const getDate = (dayOffset: number): string => toCalendarDate(addDays(new Date(), dayOffset));
-  const trip = await createTestTrip({ captain: maya, players: TRIP_PLAYERS, courseNames: [...PLAYED_COURSE_NAMES, "", ""] });
-  await callAs(maya, saveTripDayCallable, { tripId: trip.id, dayId: "day3", courseName: HERON_POINT.name, date: getDate(1) });
+  const trip = await createTestTrip({
+    captain: maya,
+    players: TRIP_PLAYERS,
+    courseNames: [...PLAYED_COURSE_NAMES, "", ""],
+  });
+  await callAs(maya, saveTripDayCallable, {
+    tripId: trip.id,
+    dayId: "day3",
+    courseName: HERON_POINT.name,
+    date: getDate(1),
+  });
 
   const getRandom = createRandom(3);
   for (const [index, courseName] of PLAYED_COURSE_NAMES.entries()) {
@@ -34,7 +58,10 @@ export async function seedTrip({ maya }: SaturdaySkins): Promise<Trip> {
         game: { type: "skins", stakeCents: 200 },
       },
     });
-    const scoresByName = TRIP_PLAYERS.map(({ name, handicapIndex }) => [name, generateScores(outing.course, handicapIndex, getRandom)]);
+    const scoresByName = TRIP_PLAYERS.map(({ name, handicapIndex }) => [
+      name,
+      generateScores(outing.course, handicapIndex, getRandom),
+    ]);
     await writeScores(outing, Object.fromEntries(scoresByName));
     await finishTestOuting(outing);
   }
@@ -59,7 +86,10 @@ export async function seedSeason({ outing, maya }: SaturdaySkins, finishedOuting
   }
 }
 
-export async function seedCompetitions(saturdaySkins: SaturdaySkins, finishedOutings: readonly Outing[]): Promise<void> {
+export async function seedCompetitions(
+  saturdaySkins: SaturdaySkins,
+  finishedOutings: readonly Outing[],
+): Promise<void> {
   await seedTrip(saturdaySkins);
   await seedLadder(saturdaySkins);
   await seedSeason(saturdaySkins, finishedOutings);

@@ -1,10 +1,29 @@
-import { correctMatchCallable, createLadderCallable, crownChampionCallable, deleteLadderCallable, joinLadderCallable, type LadderKey, relaunchLadderCallable, updateLadderCallable, voidChallengeCallable } from "@turncard/lib/callables/ladders";
-import { linkGuestCallable, undoClaimCallable } from "@turncard/lib/callables/claims";
 import { renameAccountCallable } from "@turncard/lib/callables/account";
+import { linkGuestCallable, undoClaimCallable } from "@turncard/lib/callables/claims";
+import {
+  correctMatchCallable,
+  createLadderCallable,
+  crownChampionCallable,
+  deleteLadderCallable,
+  joinLadderCallable,
+  type LadderKey,
+  relaunchLadderCallable,
+  updateLadderCallable,
+  voidChallengeCallable,
+} from "@turncard/lib/callables/ladders";
 import { beforeAll, describe, expect, test } from "vitest";
 import { createAccount } from "../../dev/fixtures/accounts";
 import { joinCaptainGroup, readMemberByName } from "../../dev/fixtures/groups";
-import { CHALLENGER_WIN, challengeRungAbove, createGroupWithLadder, type GroupWithLadder, playLadderMatch, readChallengeStatuses, readLadder, readRungNames } from "../../dev/fixtures/ladders";
+import {
+  CHALLENGER_WIN,
+  challengeRungAbove,
+  createGroupWithLadder,
+  type GroupWithLadder,
+  playLadderMatch,
+  readChallengeStatuses,
+  readLadder,
+  readRungNames,
+} from "../../dev/fixtures/ladders";
 import { callAs } from "../../dev/fixtures/server";
 
 async function readMemberIds(key: LadderKey): Promise<string[]> {
@@ -17,9 +36,24 @@ describe("refusals", () => {
     fixture = await createGroupWithLadder();
   });
 
-  test.each([createLadderCallable, updateLadderCallable, deleteLadderCallable, crownChampionCallable, relaunchLadderCallable, voidChallengeCallable, correctMatchCallable])("$name refuses a player who is not a captain", async (callable) => {
+  test.each([
+    createLadderCallable,
+    updateLadderCallable,
+    deleteLadderCallable,
+    crownChampionCallable,
+    relaunchLadderCallable,
+    voidChallengeCallable,
+    correctMatchCallable,
+  ])("$name refuses a player who is not a captain", async (callable) => {
     const memberIds = await readMemberIds(fixture.key);
-    const request = { ...fixture.key, name: "Mine", memberIds, baseMemberIds: memberIds, challengeId: "id", result: CHALLENGER_WIN };
+    const request = {
+      ...fixture.key,
+      name: "Mine",
+      memberIds,
+      baseMemberIds: memberIds,
+      challengeId: "id",
+      result: CHALLENGER_WIN,
+    };
 
     await expect(callAs(fixture.sam, callable, request)).rejects.toMatchObject({ code: "notCaptain" });
   });
@@ -47,7 +81,12 @@ describe("updateLadder", () => {
     await challengeRungAbove(key, sam);
     const baseMemberIds = await readMemberIds(key);
 
-    await callAs(maya, updateLadderCallable, { ...key, name: "Ladder", baseMemberIds, memberIds: [...baseMemberIds].reverse() });
+    await callAs(maya, updateLadderCallable, {
+      ...key,
+      name: "Ladder",
+      baseMemberIds,
+      memberIds: [...baseMemberIds].reverse(),
+    });
 
     expect(await readChallengeStatuses(key)).toEqual(["void"]);
   });
@@ -57,7 +96,12 @@ describe("updateLadder", () => {
     const baseMemberIds = await readMemberIds(key);
     await playLadderMatch(key, sam, CHALLENGER_WIN);
 
-    const request = callAs(maya, updateLadderCallable, { ...key, name: "Ladder", baseMemberIds, memberIds: baseMemberIds });
+    const request = callAs(maya, updateLadderCallable, {
+      ...key,
+      name: "Ladder",
+      baseMemberIds,
+      memberIds: baseMemberIds,
+    });
 
     await expect(request).rejects.toMatchObject({ code: "ladderChanged" });
   });
@@ -121,7 +165,7 @@ describe("member changes", () => {
     const { key, groupId, maya } = await createGroupWithLadder();
     const calvin = await createAccount("Calvin Foster");
     await joinCaptainGroup(maya, calvin);
-    const claimKey = { groupId, guestMemberId: (await readMemberByName(groupId, "Cal Foster")).id, userId: calvin.id };
+    const claimKey = { groupId, guestId: (await readMemberByName(groupId, "Cal Foster")).id, userId: calvin.id };
 
     await callAs(maya, linkGuestCallable, claimKey);
     expect((await readLadder(key)).rungs[3]).toMatchObject({ name: "Calvin Foster", userId: calvin.id });

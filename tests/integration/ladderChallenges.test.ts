@@ -1,8 +1,22 @@
-import { correctMatchCallable, issueChallengeCallable, reportMatchCallable, voidChallengeCallable } from "@turncard/lib/callables/ladders";
 import type { CallableRequest } from "@turncard/lib/callables/defineCallable";
+import {
+  correctMatchCallable,
+  issueChallengeCallable,
+  reportMatchCallable,
+  voidChallengeCallable,
+} from "@turncard/lib/callables/ladders";
 import { beforeEach, describe, expect, test } from "vitest";
 import { readMemberByName } from "../../dev/fixtures/groups";
-import { CHALLENGER_WIN, challengeRungAbove, createGroupWithLadder, DEFENDER_WIN, type GroupWithLadder, playLadderMatch, readChallengeStatuses, readRungNames } from "../../dev/fixtures/ladders";
+import {
+  CHALLENGER_WIN,
+  challengeRungAbove,
+  createGroupWithLadder,
+  DEFENDER_WIN,
+  type GroupWithLadder,
+  playLadderMatch,
+  readChallengeStatuses,
+  readRungNames,
+} from "../../dev/fixtures/ladders";
 import { readPushes } from "../../dev/fixtures/pushes";
 import { callAs } from "../../dev/fixtures/server";
 
@@ -11,7 +25,10 @@ beforeEach(async () => {
   fixture = await createGroupWithLadder();
 });
 
-async function buildChallengeRequest(challengerName: string, defenderName: string): Promise<CallableRequest<typeof issueChallengeCallable>> {
+async function buildChallengeRequest(
+  challengerName: string,
+  defenderName: string,
+): Promise<CallableRequest<typeof issueChallengeCallable>> {
   const challenger = await readMemberByName(fixture.groupId, challengerName);
   const defender = await readMemberByName(fixture.groupId, defenderName);
   return { ...fixture.key, challengeId: "challenge", challengerId: challenger.id, defenderId: defender.id };
@@ -45,11 +62,15 @@ describe("issueChallenge", () => {
   });
 
   test("refuses a player who acts for a guest", async () => {
-    await expect(challengeRungAbove(fixture.key, fixture.dev, "Cal Foster")).rejects.toMatchObject({ code: "notAllowed" });
+    await expect(challengeRungAbove(fixture.key, fixture.dev, "Cal Foster")).rejects.toMatchObject({
+      code: "notAllowed",
+    });
   });
 
   test("refuses a captain who acts for a player with an account", async () => {
-    await expect(challengeRungAbove(fixture.key, fixture.maya, "Sam Whitlock")).rejects.toMatchObject({ code: "notAllowed" });
+    await expect(challengeRungAbove(fixture.key, fixture.maya, "Sam Whitlock")).rejects.toMatchObject({
+      code: "notAllowed",
+    });
   });
 
   test("opens one of two simultaneous challenges that share a player", async () => {
@@ -74,7 +95,10 @@ describe("reportMatch", () => {
   test("applies two different matches that are reported simultaneously", async () => {
     const { key, maya, dev } = fixture;
 
-    await Promise.all([playLadderMatch(key, dev, CHALLENGER_WIN), playLadderMatch(key, maya, CHALLENGER_WIN, "Cal Foster")]);
+    await Promise.all([
+      playLadderMatch(key, dev, CHALLENGER_WIN),
+      playLadderMatch(key, maya, CHALLENGER_WIN, "Cal Foster"),
+    ]);
 
     expect(await readRungNames(key)).toEqual(["Dev", "Maya", "Cal", "Sam"]);
   });

@@ -1,6 +1,12 @@
 import { readOuting } from "@turncard/functions/outings/outingDocuments";
 import { deleteOutingCallable, updateOutingCallable } from "@turncard/lib/callables/outings";
-import { createSeasonCallable, deleteSeasonCallable, listSeasonRoundsCallable, setOutingSeasonCallable, updateSeasonCallable } from "@turncard/lib/callables/seasons";
+import {
+  createSeasonCallable,
+  deleteSeasonCallable,
+  listSeasonRoundsCallable,
+  setOutingSeasonCallable,
+  updateSeasonCallable,
+} from "@turncard/lib/callables/seasons";
 import { beforeEach, describe, expect, test } from "vitest";
 import { createAccount } from "../../dev/fixtures/accounts";
 import { HERON_POINT } from "../../dev/fixtures/courses";
@@ -23,7 +29,10 @@ describe("standings", () => {
 
     await Promise.all(outings.map((outing) => finishTestOuting(outing)));
 
-    expect(await readSeason(season)).toMatchObject({ finishedOutingCount: 2, players: [{ roundCount: 2, holeCount: 36 }] });
+    expect(await readSeason(season)).toMatchObject({
+      finishedOutingCount: 2,
+      players: [{ roundCount: 2, holeCount: 36 }],
+    });
   });
 
   test("exclude a reopened outing", async () => {
@@ -128,14 +137,19 @@ describe("listSeasonRounds", () => {
 });
 
 test("updateSeason refuses a blank name", async () => {
-  await expect(callAs(season.captain, updateSeasonCallable, { ...season, name: " " })).rejects.toMatchObject({ code: "invalidRequest" });
+  await expect(callAs(season.captain, updateSeasonCallable, { ...season, name: " " })).rejects.toMatchObject({
+    code: "invalidRequest",
+  });
 });
 
-test.each([createSeasonCallable, updateSeasonCallable, deleteSeasonCallable, setOutingSeasonCallable])("$name refuses a player who is not a captain", async (callable) => {
-  const sam = await createAccount("Sam Whitlock");
-  const { id: outingId } = await joinCaptainGroup(season.captain, sam);
+test.each([createSeasonCallable, updateSeasonCallable, deleteSeasonCallable, setOutingSeasonCallable])(
+  "$name refuses a player who is not a captain",
+  async (callable) => {
+    const sam = await createAccount("Sam Whitlock");
+    const { id: outingId } = await joinCaptainGroup(season.captain, sam);
 
-  const request = callAs(sam, callable, { ...season, outingId, name: "Mine", isSim: false });
+    const request = { ...season, outingId, name: "Mine", isSim: false };
 
-  await expect(request).rejects.toMatchObject({ code: "notCaptain" });
-});
+    await expect(callAs(sam, callable, request)).rejects.toMatchObject({ code: "notCaptain" });
+  },
+);

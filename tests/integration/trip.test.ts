@@ -4,7 +4,18 @@ import { findLedger } from "@turncard/functions/settlement/ledgerDocuments";
 import { readTrip } from "@turncard/functions/trips/tripDocuments";
 import { previewCodeCallable } from "@turncard/lib/callables/join";
 import { deleteOutingCallable } from "@turncard/lib/callables/outings";
-import { addTripPlayersCallable, createTripCallable, deleteTripCallable, moveTripDayCallable, openTripDayCallable, removeTripDayCallable, removeTripPlayerCallable, renameTripCallable, saveTripDayCallable, setTripHandicapCallable } from "@turncard/lib/callables/trips";
+import {
+  addTripPlayersCallable,
+  createTripCallable,
+  deleteTripCallable,
+  moveTripDayCallable,
+  openTripDayCallable,
+  removeTripDayCallable,
+  removeTripPlayerCallable,
+  renameTripCallable,
+  saveTripDayCallable,
+  setTripHandicapCallable,
+} from "@turncard/lib/callables/trips";
 import type { Trip } from "@turncard/lib/schema/trip";
 import type { User } from "@turncard/lib/schema/user";
 import { buildOuting } from "@turncard/lib/testing/buildDocuments";
@@ -41,7 +52,11 @@ describe("createTrip", () => {
 
     await callAs(maya, createTripCallable, { tripId, groupId: null });
 
-    expect(await readTrip(tripId)).toMatchObject({ days: [], code: expect.stringMatching(/^[A-Z2-9]{6}$/), players: [{ name: "Maya Ortiz" }] });
+    expect(await readTrip(tripId)).toMatchObject({
+      days: [],
+      code: expect.stringMatching(/^[A-Z2-9]{6}$/),
+      players: [{ name: "Maya Ortiz" }],
+    });
   });
 
   test("changes nothing when the request is repeated", async () => {
@@ -83,9 +98,9 @@ describe("penciled days", () => {
   test.each([saveTripDayCallable, removeTripDayCallable])("$name refuses an opened day", async (callable) => {
     await openTestDay(trip, 1);
 
-    const request = callAs(maya, callable, { tripId: trip.id, dayId: "day1", courseName: "", date: null });
+    const request = { tripId: trip.id, dayId: "day1", courseName: "", date: null };
 
-    await expect(request).rejects.toMatchObject({ code: "tripDayOpened" });
+    await expect(callAs(maya, callable, request)).rejects.toMatchObject({ code: "tripDayOpened" });
   });
 
   test("a day is penciled again once its outing is deleted", async () => {
@@ -93,7 +108,11 @@ describe("penciled days", () => {
 
     await callAs(maya, deleteOutingCallable, { outingId });
 
-    expect((await readTrip(trip.id)).days[0]).toMatchObject({ status: "penciled", outingId: null, courseName: "Heron Point" });
+    expect((await readTrip(trip.id)).days[0]).toMatchObject({
+      status: "penciled",
+      outingId: null,
+      courseName: "Heron Point",
+    });
   });
 });
 
@@ -132,7 +151,12 @@ describe("openTripDay", () => {
 describe("settlement", () => {
   test("nets both days into one transfer", async () => {
     await playTestDay(trip, 1, { "Maya Ortiz": 72, "Cal Foster": 90 }, SKINS);
-    await playTestDay(trip, 2, { "Maya Ortiz": 90, "Cal Foster": 72 }, { details: { game: { type: "skins", stakeCents: 100 } } });
+    await playTestDay(
+      trip,
+      2,
+      { "Maya Ortiz": 90, "Cal Foster": 72 },
+      { details: { game: { type: "skins", stakeCents: 100 } } },
+    );
 
     expect((await findLedger({ kind: "trip", id: trip.id }))?.transfers).toMatchObject([{ amountCents: 7200 }]);
   });
@@ -160,17 +184,36 @@ describe("deleteTrip", () => {
   test("refuses a trip with an opened day", async () => {
     await openTestDay(trip, 1);
 
-    await expect(callAs(maya, deleteTripCallable, { tripId: trip.id })).rejects.toMatchObject({ code: "tripHasOpenedDays" });
+    await expect(callAs(maya, deleteTripCallable, { tripId: trip.id })).rejects.toMatchObject({
+      code: "tripHasOpenedDays",
+    });
   });
 });
 
-test.each([createTripCallable, renameTripCallable, deleteTripCallable, saveTripDayCallable, moveTripDayCallable, removeTripDayCallable, openTripDayCallable, addTripPlayersCallable, setTripHandicapCallable, removeTripPlayerCallable])("$name refuses a player who is not a captain", async (callable) => {
+test.each([
+  createTripCallable,
+  renameTripCallable,
+  deleteTripCallable,
+  saveTripDayCallable,
+  moveTripDayCallable,
+  removeTripDayCallable,
+  openTripDayCallable,
+  addTripPlayersCallable,
+  setTripHandicapCallable,
+  removeTripPlayerCallable,
+])("$name refuses a player who is not a captain", async (callable) => {
   const sam = await createAccount("Sam Whitlock");
   await joinTestTrip(trip, sam);
   const dayFields = { dayId: "day1", courseName: "", date: null, targetIndex: 0, details: buildOuting() };
   const playerFields = { players: [], memberId: "id", handicapIndex: 0 };
 
-  const request = callAs(sam, callable, { tripId: trip.id, groupId: trip.groupId, name: "Mine", ...dayFields, ...playerFields });
+  const request = {
+    tripId: trip.id,
+    groupId: trip.groupId,
+    name: "Mine",
+    ...dayFields,
+    ...playerFields,
+  };
 
-  await expect(request).rejects.toMatchObject({ code: "notCaptain" });
+  await expect(callAs(sam, callable, request)).rejects.toMatchObject({ code: "notCaptain" });
 });

@@ -5,7 +5,12 @@ import { deleteAccountCallable } from "@turncard/lib/callables/account";
 import { linkGuestCallable } from "@turncard/lib/callables/claims";
 import { removeGroupUserCallable } from "@turncard/lib/callables/groups";
 import { joinOutingCallable, previewCodeCallable } from "@turncard/lib/callables/join";
-import { addTripPlayersCallable, joinTripCallable, removeTripPlayerCallable, setTripHandicapCallable } from "@turncard/lib/callables/trips";
+import {
+  addTripPlayersCallable,
+  joinTripCallable,
+  removeTripPlayerCallable,
+  setTripHandicapCallable,
+} from "@turncard/lib/callables/trips";
 import type { Outing } from "@turncard/lib/schema/outing";
 import type { Trip } from "@turncard/lib/schema/trip";
 import type { User } from "@turncard/lib/schema/user";
@@ -101,7 +106,12 @@ describe("a guest's spot", () => {
   describe("that is owed money, so that claiming it needs approval", () => {
     let cal: User;
     beforeEach(async () => {
-      await playTestDay(trip, 1, { "Maya Ortiz": 90, "Cal Foster": 72 }, { details: { game: { type: "skins", stakeCents: 500 } } });
+      await playTestDay(
+        trip,
+        1,
+        { "Maya Ortiz": 90, "Cal Foster": 72 },
+        { details: { game: { type: "skins", stakeCents: 500 } } },
+      );
       cal = await createAccount("Cal Foster");
       await joinTestTrip(trip, cal, guestId);
     });
@@ -111,13 +121,16 @@ describe("a guest's spot", () => {
 
       const outing = await openTestDay(trip, 2);
 
-      expect(await readEntries(outing.id)).toMatchObject([{ userId: maya.id }, { userId: cal.id, playingHandicap: 18 }]);
+      expect(await readEntries(outing.id)).toMatchObject([
+        { userId: maya.id },
+        { userId: cal.id, playingHandicap: 18 },
+      ]);
     });
 
     test("is one player once a captain approves", async () => {
       await openTestDay(trip, 2);
 
-      await callAs(maya, linkGuestCallable, { groupId: trip.groupId, guestMemberId: guestId, userId: cal.id });
+      await callAs(maya, linkGuestCallable, { groupId: trip.groupId, guestId, userId: cal.id });
 
       expect((await readTrip(trip.id)).players).toMatchObject([{ userId: maya.id }, { userId: cal.id }]);
     });
@@ -150,7 +163,10 @@ test("deleting an account removes its chosen name from the trip", async () => {
 
 describe("addTripPlayers", () => {
   test("skips a player who is already on the trip", async () => {
-    await callAs(maya, addTripPlayersCallable, { tripId: trip.id, players: [{ name: "cal foster" }, { name: "Jo Lindqvist" }] });
+    await callAs(maya, addTripPlayersCallable, {
+      tripId: trip.id,
+      players: [{ name: "cal foster" }, { name: "Jo Lindqvist" }],
+    });
 
     expect(await readTripPlayerNames(trip)).toEqual(["Maya Ortiz", "Cal Foster", "Jo Lindqvist"]);
   });
@@ -158,7 +174,9 @@ describe("addTripPlayers", () => {
   test("refuses a 289th player", async () => {
     const players = range(287).map((index) => ({ name: `Guest ${index}` }));
 
-    await expect(callAs(maya, addTripPlayersCallable, { tripId: trip.id, players })).rejects.toMatchObject({ code: "tripFull" });
+    await expect(callAs(maya, addTripPlayersCallable, { tripId: trip.id, players })).rejects.toMatchObject({
+      code: "tripFull",
+    });
   });
 });
 

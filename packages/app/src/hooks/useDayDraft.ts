@@ -1,4 +1,4 @@
-import { createDayFormValues, type DayDraftInput, arrangeTripPlayers } from "@turncard/lib/competitions/dayDraft";
+import { arrangeTripPlayers, createDayFormValues, type DayDraftInput } from "@turncard/lib/competitions/dayDraft";
 import { fitStartHole } from "@turncard/lib/roster/foursomeArrangement";
 import { getPlayerHandicap, type RosterPlayer } from "@turncard/lib/roster/rosterPlayer";
 import { areTeamsRequired, proposeMissingTeams } from "@turncard/lib/roster/rosterTeams";

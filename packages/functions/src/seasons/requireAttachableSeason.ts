@@ -12,7 +12,10 @@ interface Attachment extends SeasonKey {
 }
 
 /** Returns the season, or refuses the request when an outing with `details` cannot count toward it. It only reads. */
-export async function requireCompatibleSeason(transaction: Transaction, { details, ...key }: Attachment): Promise<Season> {
+export async function requireCompatibleSeason(
+  transaction: Transaction,
+  { details, ...key }: Attachment,
+): Promise<Season> {
   const season = await readDocument(getSeasonReference(key), transaction);
   const conflict = findSeasonConflict(season, details);
   if (conflict) {

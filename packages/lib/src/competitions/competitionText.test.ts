@@ -2,11 +2,23 @@ import { expect, test } from "vitest";
 import { buildRungs } from "../testing/buildCompetitions";
 import { describeLadderStanding, describeUserRank, formatAverageToPar, formatOrdinal } from "./competitionText";
 
-test.each([[1, "1st"], [2, "2nd"], [3, "3rd"], [4, "4th"], [11, "11th"], [21, "21st"], [112, "112th"]])("formatOrdinal writes %i as %s", (value, expected) => {
+test.each([
+  [1, "1st"],
+  [2, "2nd"],
+  [3, "3rd"],
+  [4, "4th"],
+  [11, "11th"],
+  [21, "21st"],
+  [112, "112th"],
+])("formatOrdinal writes %i as %s", (value, expected) => {
   expect(formatOrdinal(value)).toBe(expected);
 });
 
-test.each([[-1.5, "−1.5"], [0, "E"], [2, "+2.0"]])("formatAverageToPar writes %d as %s", (averageToPar, expected) => {
+test.each([
+  [-1.5, "−1.5"],
+  [0, "E"],
+  [2, "+2.0"],
+])("formatAverageToPar writes %d as %s", (averageToPar, expected) => {
   expect(formatAverageToPar(averageToPar)).toBe(expected);
 });
 

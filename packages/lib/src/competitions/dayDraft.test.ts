@@ -5,9 +5,15 @@ import { buildOuting } from "../testing/buildDocuments";
 import { PAR_FOUR_COURSE } from "../testing/buildRound";
 import { createDayFormValues, type DayDraftInput, findPreviousDay } from "./dayDraft";
 
-function createValues({ day = buildTripDay("day"), previousOuting }: Partial<DayDraftInput>, tripName = "Sandhills"): OutingFormValues {
+function createValues(
+  { day = buildTripDay("day"), previousOuting }: Partial<DayDraftInput>,
+  tripName = "Sandhills",
+): OutingFormValues {
   const savedCourses = [{ ...PAR_FOUR_COURSE, id: "course" }];
-  return createDayFormValues({ trip: { name: tripName, days: [day] }, day, savedCourses, previousOuting }, "2027-05-01");
+  return createDayFormValues(
+    { trip: { name: tripName, days: [day] }, day, savedCourses, previousOuting },
+    "2027-05-01",
+  );
 }
 
 describe("createDayFormValues", () => {
@@ -31,7 +37,12 @@ describe("createDayFormValues", () => {
 });
 
 describe("findPreviousDay", () => {
-  const days = [buildTripDay("day1"), buildTripDay("day2", { outingId: "a" }), buildTripDay("day3", { outingId: "b" }), buildTripDay("day4")];
+  const days = [
+    buildTripDay("day1"),
+    buildTripDay("day2", { outingId: "a" }),
+    buildTripDay("day3", { outingId: "b" }),
+    buildTripDay("day4"),
+  ];
 
   test("returns the nearest opened day before the given one", () => {
     expect(findPreviousDay(days, "day4")?.id).toBe("day3");

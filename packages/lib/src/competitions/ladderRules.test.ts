@@ -34,7 +34,9 @@ describe("requireValidChallenge", () => {
 
 describe("listAvailablePairings", () => {
   test("omits the players who have an open challenge", () => {
-    const pairings = listAvailablePairings({ status: "active", rungs: RUNGS }, [{ challengerId: "bob", defenderId: "ann" }]);
+    const pairings = listAvailablePairings({ status: "active", rungs: RUNGS }, [
+      { challengerId: "bob", defenderId: "ann" },
+    ]);
 
     expect(pairings).toEqual([{ challengerId: "dee", defenderId: "cal" }]);
   });
@@ -58,7 +60,9 @@ describe("applyMatchResult", () => {
   });
 
   test("keeps the rungs when the defender has left the ladder", () => {
-    expect(applyMatchResult(buildRungs("ann", "cal"), CAL_AGAINST_BOB, CHALLENGER_WIN)).toEqual(buildRungs("ann", "cal"));
+    expect(applyMatchResult(buildRungs("ann", "cal"), CAL_AGAINST_BOB, CHALLENGER_WIN)).toEqual(
+      buildRungs("ann", "cal"),
+    );
   });
 });
 

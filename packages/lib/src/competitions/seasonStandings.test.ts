@@ -12,7 +12,10 @@ function rankOutings(outings: PlayerResult[][], view: BoardView = "net"): Season
 }
 
 test("ranks by average to-par, not by total", () => {
-  const standings = rankOutings([[buildPlayerResult("ann", 2), buildPlayerResult("bob", 4)], [buildPlayerResult("ann", 3)]]);
+  const standings = rankOutings([
+    [buildPlayerResult("ann", 2), buildPlayerResult("bob", 4)],
+    [buildPlayerResult("ann", 3)],
+  ]);
 
   expect(standings).toMatchObject([
     { name: "ann", position: "1", averageToPar: 2.5 },
@@ -26,18 +29,32 @@ test("weights a nine as half a round", () => {
   expect(standings).toMatchObject([{ averageToPar: 2 }]);
 });
 
-test.each([["gross", 10], ["net", -2]] as const)("averages %s scores in that view", (view, expected) => {
-  expect(rankOutings([[buildPlayerResult("ann", 10, { netToPar: -2 })]], view)).toMatchObject([{ averageToPar: expected }]);
+test.each([
+  ["gross", 10],
+  ["net", -2],
+] as const)("averages %s scores in that view", (view, expected) => {
+  expect(rankOutings([[buildPlayerResult("ann", 10, { netToPar: -2 })]], view)).toMatchObject([
+    { averageToPar: expected },
+  ]);
 });
 
 test("requires half of the outings, rounded up, for a position", () => {
-  const standings = rankOutings([[buildPlayerResult("ann", -5)], [buildPlayerResult("bob", 4)], [buildPlayerResult("bob", 4)]]);
+  const standings = rankOutings([
+    [buildPlayerResult("ann", -5)],
+    [buildPlayerResult("bob", 4)],
+    [buildPlayerResult("bob", 4)],
+  ]);
 
-  expect(standings).toMatchObject([{ name: "bob", position: "1" }, { name: "ann", position: null }]);
+  expect(standings).toMatchObject([
+    { name: "bob", position: "1" },
+    { name: "ann", position: null },
+  ]);
 });
 
 test("shares a position between equal averages and skips the next", () => {
-  const standings = rankOutings([[buildPlayerResult("ann", 1), buildPlayerResult("bob", 1), buildPlayerResult("cal", 2)]]);
+  const standings = rankOutings([
+    [buildPlayerResult("ann", 1), buildPlayerResult("bob", 1), buildPlayerResult("cal", 2)],
+  ]);
 
   expect(standings.map(({ position }) => position)).toEqual(["T1", "T1", "3"]);
 });

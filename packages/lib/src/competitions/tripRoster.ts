@@ -9,7 +9,7 @@ import { getNameKey } from "../text/names";
 import { linkMember, type MemberById, resolveLinks, resolveMember } from "./linkedMembers";
 
 export function createTripPlayer(member: Member, handicapIndex: number | null = null): TripPlayer {
-  return { ...linkMember(member), entryMemberId: member.id, hasCustomName: false, handicapIndex };
+  return { ...linkMember(member), entryMemberId: member.id, replacedGuestId: null, hasCustomName: false, handicapIndex };
 }
 
 /** Returns `players` with their members' current accounts and names, then anyone else who has one of the days' `entries`. */
@@ -24,9 +24,10 @@ export function reconcileTripPlayers(
     const name = hasCustomName ? player.name : member.name;
     return { ...player, entryMemberId: member.id, userId: member.userId, hasCustomName, name };
   });
+  const replacedGuestIds = new Set(players.map((player) => player.replacedGuestId));
   const enteredPlayers = entries.flatMap(({ memberId, handicapIndex }) => {
     const member = resolveMember(memberById, memberId);
-    return member ? createTripPlayer(member, handicapIndex) : [];
+    return member && !replacedGuestIds.has(member.id) ? createTripPlayer(member, handicapIndex) : [];
   });
   return uniqBy([...listedPlayers, ...enteredPlayers], (player) => player.entryMemberId);
 }

@@ -18,19 +18,28 @@ function buildOpenDay(...players: PlayerResult[]): ScoredDay {
 
 describe("computeTripLeaderboard", () => {
   test("sums a finished day and the holes played on an open day", () => {
-    const days = [buildFinishedDay(buildPlayerResult("ann", 5)), buildOpenDay(buildPlayerResult("ann", -1, { thru: 4, isComplete: false }))];
+    const days = [
+      buildFinishedDay(buildPlayerResult("ann", 5)),
+      buildOpenDay(buildPlayerResult("ann", -1, { thru: 4, isComplete: false })),
+    ];
 
     expect(computeTripLeaderboard(PLAYERS, days).net[0]).toMatchObject({ toPar: 4, dayToPars: [5, -1], liveThru: 4 });
   });
 
-  test.each([["gross", "bob"], ["net", "ann"]] as const)("ranks the %s view by its own scores", (view, expectedLeader) => {
+  test.each([
+    ["gross", "bob"],
+    ["net", "ann"],
+  ] as const)("ranks the %s view by its own scores", (view, expectedLeader) => {
     const days = [buildFinishedDay(buildPlayerResult("ann", 10, { netToPar: -2 }), buildPlayerResult("bob", 3))];
 
     expect(computeTripLeaderboard(PLAYERS, days)[view][0]?.name).toBe(expectedLeader);
   });
 
   test("ranks a player who missed a finished day below a worse total", () => {
-    const days = [buildFinishedDay(buildPlayerResult("ann", -6), buildPlayerResult("bob", 9)), buildFinishedDay(buildPlayerResult("bob", 9))];
+    const days = [
+      buildFinishedDay(buildPlayerResult("ann", -6), buildPlayerResult("bob", 9)),
+      buildFinishedDay(buildPlayerResult("bob", 9)),
+    ];
 
     expect(computeTripLeaderboard(PLAYERS, days).net).toMatchObject([
       { name: "bob", position: "1", toPar: 18 },
@@ -45,7 +54,10 @@ describe("computeTripLeaderboard", () => {
   });
 
   test("does not count an open day as missed", () => {
-    const days = [buildFinishedDay(buildPlayerResult("ann", 1), buildPlayerResult("bob", 2)), buildOpenDay(buildPlayerResult("bob", 0))];
+    const days = [
+      buildFinishedDay(buildPlayerResult("ann", 1), buildPlayerResult("bob", 2)),
+      buildOpenDay(buildPlayerResult("bob", 0)),
+    ];
 
     expect(computeTripLeaderboard(PLAYERS, days).net[0]).toMatchObject({ name: "ann", missedDayCount: 0 });
   });
@@ -56,6 +68,13 @@ describe("computeTripLeaderboard", () => {
     expect(computeTripLeaderboard(PLAYERS, days).net[1]).toMatchObject({ name: "ann", position: null, toPar: null });
   });
 
+  test("counts the rounds of the guest whose spot a player took", () => {
+    const players = [buildTripPlayer("ann", { replacedGuestId: "guest" })];
+    const days = [buildFinishedDay(buildPlayerResult("guest", 5)), buildFinishedDay(buildPlayerResult("ann", 2))];
+
+    expect(computeTripLeaderboard(players, days).net[0]?.toPar).toBe(7);
+  });
+
   test("finds a merged guest's rounds under the member that claimed them", () => {
     const players = [buildTripPlayer("guest", { entryMemberId: "ann" })];
 
@@ -64,7 +83,11 @@ describe("computeTripLeaderboard", () => {
 });
 
 test("listScoredDays skips penciled and scramble days, and keeps each day's number", () => {
-  const days = [buildTripDay("first"), buildTripDay("second", { outingId: "scramble" }), buildTripDay("third", { outingId: "medal" })];
+  const days = [
+    buildTripDay("first"),
+    buildTripDay("second", { outingId: "scramble" }),
+    buildTripDay("third", { outingId: "medal" }),
+  ];
   const outings = [buildOuting({ id: "scramble", format: "scramble" }), buildOuting({ id: "medal" })];
   const results = outings.map((outing) => createOutingResult(outing, [], buildRound({})));
 

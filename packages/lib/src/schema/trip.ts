@@ -18,6 +18,8 @@ export type TripDay = z.infer<typeof tripDaySchema>;
 const tripPlayerSchema = linkedMemberSchema.extend({
   /** The member that the player's entries name. It differs from `memberId` once that guest is merged into a member. */
   entryMemberId: idSchema,
+  /** The guest whose spot the player took without a claim in effect. That guest's finished days count as theirs. */
+  replacedGuestId: idSchema.nullable(),
   /** True when the player chose `name` on joining, so that it does not follow the member's name. */
   hasCustomName: z.boolean(),
   /** The index for every day: entered by a captain, or frozen from the group handicap when a day opens. */
