@@ -1,6 +1,12 @@
 import type { Locator, Page } from "@playwright/test";
 import { readDeviceTokens } from "@turncard/functions/alerts/readDeviceTokens";
-import { CHALLENGER_WIN, challengeRungAbove, createGroupWithLadder, createLadderGroup, playLadderMatch } from "../../dev/fixtures/ladders";
+import {
+  CHALLENGER_WIN,
+  challengeRungAbove,
+  createGroupWithLadder,
+  createLadderGroup,
+  playLadderMatch,
+} from "../../dev/fixtures/ladders";
 import { findButton, findLabel, findText, openCurrentOuting, tapButton, tapTab } from "./support/actions";
 import { findSystemAlert } from "./support/messages";
 import { openGroup } from "./support/openGroup";

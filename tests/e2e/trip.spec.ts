@@ -25,7 +25,12 @@ async function pencilInDay(phone: Page, courseName: string): Promise<void> {
 async function createTripAfterDayOne(): Promise<{ trip: Trip; maya: User }> {
   const maya = await createAccount("Maya Ortiz");
   const trip = await createTestTrip({ captain: maya, players: ["Cal Foster"], courseNames: ["", "Heron Point"] });
-  await playTestDay(trip, 1, { "Maya Ortiz": 74, "Cal Foster": 92 }, { details: { game: { type: "skins", stakeCents: 500 } } });
+  await playTestDay(
+    trip,
+    1,
+    { "Maya Ortiz": 74, "Cal Foster": 92 },
+    { details: { game: { type: "skins", stakeCents: 500 } } },
+  );
   return { trip, maya };
 }
 
@@ -49,7 +54,9 @@ test("acceptance 12: day 2 offers day 1's game, and the trip board sums both day
   await findDayRows(phone).first().waitFor();
   await tapTab(phone, "Leaderboard");
   await tapTab(phone, "Gross");
-  await expect(findBoardRow(phone, "Maya Ortiz")).toHaveAccessibleName("1, Maya Ortiz, 3 over, day 1: 2 over, day 2: 1 over");
+  await expect(findBoardRow(phone, "Maya Ortiz")).toHaveAccessibleName(
+    "1, Maya Ortiz, 3 over, day 1: 2 over, day 2: 1 over",
+  );
 });
 
 test("a day opens with no money and a player sitting out", async ({ openPhone }) => {
@@ -147,7 +154,12 @@ test("a captain's notice shows on a player's trip", async ({ openPhone }) => {
 
 test("a day leads to the trip's one settlement, which nets both days", async ({ openPhone }) => {
   const { trip, maya } = await createTripAfterDayOne();
-  await playTestDay(trip, 2, { "Maya Ortiz": 110, "Cal Foster": 74 }, { details: { game: { type: "skins", stakeCents: 100 } } });
+  await playTestDay(
+    trip,
+    2,
+    { "Maya Ortiz": 110, "Cal Foster": 74 },
+    { details: { game: { type: "skins", stakeCents: 100 } } },
+  );
   const phone = await openPhone({ user: maya });
   await openTrip(phone);
 

@@ -110,9 +110,17 @@ test("a trip", async ({ openPhone }) => {
 test("a week-long trip and an empty one", async ({ openPhone }) => {
   const maya = await createAccount("Maya Ortiz");
   const longName = "Bartholomew Featherstonehaugh-Wellington";
-  const trip = await createTestTrip({ captain: maya, players: [longName, "Cal Foster"], courseNames: Array(7).fill("") });
+  const trip = await createTestTrip({
+    captain: maya,
+    players: [longName, "Cal Foster"],
+    courseNames: Array(7).fill(""),
+  });
   for (const dayNumber of range(1, 8)) {
-    await playTestDay(trip, dayNumber, { "Maya Ortiz": 84 - dayNumber, [longName]: 86 + 2 * dayNumber, ...(dayNumber !== 3 && { "Cal Foster": 92 }) });
+    await playTestDay(trip, dayNumber, {
+      "Maya Ortiz": 84 - dayNumber,
+      [longName]: 86 + 2 * dayNumber,
+      ...(dayNumber !== 3 && { "Cal Foster": 92 }),
+    });
   }
   const phone = await openPhone({ user: maya });
   await tapButton(phone, TRIP_ROW_NAME);

@@ -87,7 +87,12 @@ async function writeJoinedPlayer(transaction: Transaction, request: JoinRequest)
   const player = createTripPlayer(member, guest?.handicapIndex ?? indexByMemberId.get(member.id));
   writeTripPlayers(transaction, trip, [
     ...trip.players.filter((candidate) => candidate !== guest),
-    { ...player, name: displayName, hasCustomName: displayName !== member.name, replacedGuestId: request.guestMemberId },
+    {
+      ...player,
+      name: displayName,
+      hasCustomName: displayName !== member.name,
+      replacedGuestId: request.guestMemberId,
+    },
   ]);
 
   const identity = { memberId: member.id, userId: user.id, displayName };

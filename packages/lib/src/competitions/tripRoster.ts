@@ -9,7 +9,13 @@ import { getNameKey } from "../text/names";
 import { linkMember, type MemberById, resolveLinks, resolveMember } from "./linkedMembers";
 
 export function createTripPlayer(member: Member, handicapIndex: number | null = null): TripPlayer {
-  return { ...linkMember(member), entryMemberId: member.id, replacedGuestId: null, hasCustomName: false, handicapIndex };
+  return {
+    ...linkMember(member),
+    entryMemberId: member.id,
+    replacedGuestId: null,
+    hasCustomName: false,
+    handicapIndex,
+  };
 }
 
 /** Returns `players` with their members' current accounts and names, then anyone else who has one of the days' `entries`. */

@@ -68,11 +68,15 @@ function computeTotal(
 
 /** Sums to-par over `days`. A player who missed more finished days ranks below one who missed fewer. */
 export function computeTripLeaderboard(players: readonly TripPlayer[], days: readonly ScoredDay[]): TripLeaderboard {
-  const roundMaps = days.map((day) => new Map<string | null, MarkedRound>(markFullRounds(day.players).map((round) => [round.memberId, round])));
+  const roundMaps = days.map(
+    (day) => new Map<string | null, MarkedRound>(markFullRounds(day.players).map((round) => [round.memberId, round])),
+  );
 
   function rankView(view: BoardView): TripStanding[] {
     const totals = players.map((player) => {
-      const rounds = roundMaps.map((roundByMemberId) => roundByMemberId.get(player.entryMemberId) ?? roundByMemberId.get(player.replacedGuestId));
+      const rounds = roundMaps.map(
+        (roundByMemberId) => roundByMemberId.get(player.entryMemberId) ?? roundByMemberId.get(player.replacedGuestId),
+      );
       return computeTotal(player, rounds, days, view);
     });
     return rankPlayers(totals, {

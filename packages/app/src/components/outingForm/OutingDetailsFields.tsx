@@ -18,12 +18,19 @@ const HOLE_RANGE_OPTIONS = holeRangeSchema.options.map((value) => ({ value, labe
 interface OutingDetailsFieldsProps {
   form: OutingForm;
   groupId: string | null;
+  /** The initial name of a new course. */
+  suggestedCourseName?: string;
   /** Rows shown below the date. */
   children?: ReactNode;
 }
 
 /** The name, course, holes and date. */
-export function OutingDetailsFields({ form, groupId, children }: OutingDetailsFieldsProps): ReactNode {
+export function OutingDetailsFields({
+  form,
+  groupId,
+  suggestedCourseName,
+  children,
+}: OutingDetailsFieldsProps): ReactNode {
   const { control } = form;
   const course = useController({ control, name: "course" });
   const holeRange = useController({ control, name: "holeRange" }).field;
@@ -51,7 +58,12 @@ export function OutingDetailsFields({ form, groupId, children }: OutingDetailsFi
         selectTextOnFocus
       />
       <Section title="Course">
-        <CourseField groupId={groupId} value={course.field.value} onChange={changeCourse} />
+        <CourseField
+          groupId={groupId}
+          value={course.field.value}
+          suggestedName={suggestedCourseName}
+          onChange={changeCourse}
+        />
         <SegmentedControl options={HOLE_RANGE_OPTIONS} value={holeRange.value} onChange={holeRange.onChange} />
       </Section>
       <ListGroup>

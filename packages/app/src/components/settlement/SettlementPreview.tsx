@@ -41,7 +41,7 @@ export function SettlementPreview({ state, money }: SettlementPreviewProps): Rea
         <Button
           variant={canFinish ? "secondary" : "primary"}
           label="Open the trip's Settle Up"
-          onPress={() => navigation.navigate("Trip", { tripId }, { pop: true })}
+          onPress={() => navigation.navigate("Trip", { tripId, screen: "SettleUp" }, { pop: true })}
         />
       )}
     </>

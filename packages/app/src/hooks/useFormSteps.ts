@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useState } from "react";
+import { useDiscardConfirmation } from "./useDiscardConfirmation";
+
+interface FormSteps<Step> {
+  step: Step;
+  stepIndex: number;
+  setStep(step: Step): void;
+}
+
+/** Tracks a form's current step. Back goes to the previous step and, on the first, asks before discarding input. */
+export function useFormSteps<Step extends string>(
+  steps: readonly [Step, ...Step[]],
+  hasInput: boolean,
+): FormSteps<Step> {
+  const navigation = useNavigation();
+  const [step, setStep] = useState(steps[0]);
+  const stepIndex = steps.indexOf(step);
+  const previousStep = steps[stepIndex - 1];
+
+  useDiscardConfirmation(!previousStep && hasInput);
+  usePreventRemove(previousStep !== undefined, ({ data: { action } }) => {
+    if (previousStep && (action.type === "GO_BACK" || action.type === "POP")) setStep(previousStep);
+    else navigation.dispatch(action);
+  });
+
+  return { step, stepIndex, setStep };
+}
