@@ -6,6 +6,7 @@ import type { Outing } from "@turncard/lib/schema/outing";
 import { PAR_FOUR_COURSE } from "@turncard/lib/testing/buildRound";
 import { createAccount } from "../../dev/fixtures/accounts";
 import { finishTestOuting } from "../../dev/fixtures/finishOuting";
+import { generatePlayers } from "../../dev/fixtures/generatePlayers";
 import { createTestOuting, type OutingFixture } from "../../dev/fixtures/outings";
 import { writeScores } from "../../dev/fixtures/scores";
 import { callAs } from "../../dev/fixtures/server";
@@ -74,6 +75,15 @@ test.describe("the share link", () => {
     await tapButton(page, /Sam Whitlock/);
 
     await expect(page.getByRole("row", { name: "Score 4 5 – – – – – – – 9" })).toBeVisible();
+  });
+
+  test("finds a player in a big field, ignoring accents", async ({ page }) => {
+    const players = [...generatePlayers(PAR_FOUR_COURSE, 19), "José Núñez"];
+    await openWebPage(page, "board", await createTestOuting({ captain: await createAccount("Maya Ortiz"), players }));
+
+    await page.getByRole("searchbox", { name: "Find a player" }).fill("nunez");
+
+    await expect(findWebRows(page)).toHaveText([/José Núñez/]);
   });
 
   test("ranks a scramble team as one row", async ({ page }) => {
@@ -199,6 +209,12 @@ test.describe("the clubhouse TV", () => {
 
     await advanceTv(page, 1);
     await expect(page.getByRole("img", { name: "QR code of the leaderboard link" })).toBeVisible();
+  });
+
+  test("switches to gross", async ({ page }) => {
+    await page.getByRole("link", { name: "Show gross" }).click();
+
+    await expect(page.getByRole("list", { name: "Gross leaderboard" })).toBeVisible();
   });
 
   test("keeps rotating through a network drop", async ({ page, context }) => {

@@ -36,7 +36,7 @@ async function buildWebPages(outputDirectory: string): Promise<void> {
 
 /** Writes `index.cjs`, the reader's `model/` and the public pages' `web/` to `outputDirectory`. */
 export async function bundleFunctions({ entryPath, outputDirectory, define }: BundleOptions): Promise<void> {
-  await cp(READER_MODEL_DIRECTORY, path.join(outputDirectory, "model"), { recursive: true }).catch(() => {}); // SLOT(web): drop the catch once the model has landed
+  await cp(READER_MODEL_DIRECTORY, path.join(outputDirectory, "model"), { recursive: true });
   await buildWebPages(getWebDirectory(outputDirectory));
   await build({
     entryPoints: [entryPath],

@@ -1,8 +1,11 @@
 import type { Locator, Page } from "@playwright/test";
-import { refreshBoard } from "@turncard/functions/board/refreshBoard";
-import { getOutingReference } from "@turncard/functions/outings/outingDocuments";
+import { readUser } from "@turncard/functions/access/roles";
+import { setNoticeCallable } from "@turncard/lib/callables/messages";
+import type { EventScope } from "@turncard/lib/schema/eventScope";
 import type { Outing } from "@turncard/lib/schema/outing";
 import { buildPublicLink, type OutingPageKind } from "@turncard/lib/web/publicPages";
+import { writeMessage } from "../../../dev/fixtures/messages";
+import { callAs } from "../../../dev/fixtures/server";
 import { WEB_URL } from "../../../dev/functions/webServices";
 import { TV_STEP_DURATION_MS } from "../../../packages/web/src/board/tvRotation";
 
@@ -30,15 +33,8 @@ export function findWebRows(page: Page): Locator {
 }
 
 export async function postTestNotice(outing: Outing, text: string): Promise<void> {
-  await getOutingReference(outing.id).update({
-    notice: {
-      id: "notice",
-      ownerId: outing.createdBy,
-      authorName: "Captain",
-      text,
-      kind: "notice",
-      sentAt: Date.now(),
-    },
-  });
-  await refreshBoard(outing.id);
+  const scope: EventScope = { kind: "outing", id: outing.id };
+  const captain = await readUser(outing.createdBy);
+  const { id: messageId } = await writeMessage(scope, captain, text);
+  await callAs(captain, setNoticeCallable, { scope, messageId });
 }
