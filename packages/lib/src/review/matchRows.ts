@@ -1,8 +1,7 @@
-import { orderBy, sortBy } from "es-toolkit";
+import { orderBy } from "es-toolkit";
 import type { RoundPlayer } from "../scoring/round";
 import type { ScorecardRow } from "../scoring/scorecardRows";
 import type { CardReading, RowReading } from "./cardReading";
-import { getUprightBox } from "./photoGeometry";
 import { createRowDraft, type RowDrafts } from "./rowDrafts";
 
 // Two golfers tie about a third of their holes, so this much agreement is rarely chance.
@@ -19,15 +18,9 @@ function countEqualScores(candidate: RowReading, player: RoundPlayer): number {
   return equalCount >= Math.max(MIN_EQUAL_SCORE_COUNT, comparisons.length * MIN_EQUAL_SCORE_FRACTION) ? equalCount : 0;
 }
 
-/** Increases from top to bottom, or from left to right on a card whose players have a column each. */
-function getCardPosition(candidate: RowReading, reading: CardReading): number {
-  const { x, y, width, height } = getUprightBox(candidate.box, reading);
-  return width > height ? y + height / 2 : x + width / 2;
-}
-
 /**
  * Proposes a candidate row for each player. Names are not read: a row that repeats a player's posted scores is theirs,
- * and the other players, in roster order, get the likeliest remaining rows in card order.
+ * and the others, in roster order, get the remaining rows, which the reader lists in card order before any spares.
  */
 export function matchRows(reading: CardReading, scorecardRows: readonly ScorecardRow[]): RowDrafts {
   const players = scorecardRows.map(({ player }) => player);
@@ -46,10 +39,9 @@ export function matchRows(reading: CardReading, scorecardRows: readonly Scorecar
     unmatchedCandidates.delete(candidate);
   }
 
-  const likeliestCandidates = [...unmatchedCandidates].slice(0, unmatchedPlayers.size);
-  const candidatesInCardOrder = sortBy(likeliestCandidates, [({ row }) => getCardPosition(row, reading)]);
+  const remainingCandidates = [...unmatchedCandidates];
   [...unmatchedPlayers].forEach((player, index) => {
-    drafts[player.entryId] = createRowDraft(candidatesInCardOrder[index]?.index ?? null);
+    drafts[player.entryId] = createRowDraft(remainingCandidates[index]?.index ?? null);
   });
   return drafts;
 }

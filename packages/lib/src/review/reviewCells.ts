@@ -5,7 +5,7 @@ import type { CellReading, RowInterpretation } from "./cardReading";
 import type { RowDraft } from "./rowDrafts";
 
 /** A cell under this confidence is a review cell. */
-export const MIN_CONFIDENCE = 0.85;
+const MIN_CONFIDENCE = 0.85;
 
 const BLANK_READING: CellReading = { strokes: null, confidence: 1, alternatives: [] };
 
@@ -26,7 +26,7 @@ export interface AssignedRow {
   interpretation: RowInterpretation;
 }
 
-export function getCellReading({ cells }: RowInterpretation, hole: Hole): CellReading {
+function getCellReading({ cells }: RowInterpretation, hole: Hole): CellReading {
   return cells[hole.number - 1] ?? BLANK_READING;
 }
 

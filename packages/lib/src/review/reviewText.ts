@@ -4,7 +4,7 @@ import { HOLES_PER_NINE } from "../scoring/holes";
 import { getFirstName } from "../text/names";
 import { formatCount, joinDetails } from "../text/phrases";
 import type { RowInterpretation } from "./cardReading";
-import { getOpenQuestions, type ReviewQuestion, type RowReview } from "./reviewCard";
+import { getOpenQuestions, getPostedDifferences, type ReviewQuestion, type RowReview } from "./reviewCard";
 import type { ReviewCell } from "./reviewCells";
 import type { SumName } from "./rowDrafts";
 import type { ScanStage } from "./scans";
@@ -70,7 +70,10 @@ export function describeProgress(rows: readonly RowReview[]): string {
       ({ reading, doubt, isAnswered, score }) => doubt !== null || (isAnswered ? score : reading.strokes) !== null,
     );
   const scoresRead = `${formatCount(cells.length, "score")} read`;
-  if (questions.length === 0) return joinDetails(scoresRead, "Nothing to check");
+  if (questions.length === 0) {
+    const differenceCount = getPostedDifferences(rows).length;
+    return joinDetails(scoresRead, differenceCount > 0 ? formatCount(differenceCount, "change") : "Nothing to check");
+  }
   const clearCount = cells.filter((cell) => !questions.some((question) => question.cell === cell)).length;
   return joinDetails(`${clearCount} of ${scoresRead}`, `${questions.length} to check`);
 }
@@ -78,5 +81,5 @@ export function describeProgress(rows: readonly RowReview[]): string {
 /** Returns "4 5 3 …", the first nine scores of a row, for comparing it with its photo. */
 export function formatFirstScores({ cells }: RowInterpretation): string {
   const scores = compact(cells.map(({ strokes }) => strokes));
-  return [...scores.slice(0, HOLES_PER_NINE), ...(scores.length > HOLES_PER_NINE ? ["…"] : [])].join(" ");
+  return [...scores.slice(0, HOLES_PER_NINE), ...(scores.length > HOLES_PER_NINE ? ["…"] : [])].join("  ");
 }

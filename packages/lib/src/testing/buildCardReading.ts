@@ -14,8 +14,6 @@ export interface RowFixture extends Partial<Omit<RowInterpretation, "cells">> {
   cells: readonly CellFixture[];
   /** The gross strokes when the row is switched to to-par notation. */
   toParCells?: readonly CellFixture[];
-  /** The row's position from the top of the card; defaults to its index in the reading. */
-  lineIndex?: number;
 }
 
 function buildInterpretation({
@@ -32,10 +30,10 @@ function buildInterpretation({
 }
 
 function buildRow(fixture: RowFixture, rowIndex: number): RowReading {
-  const { toParCells = [], lineIndex = rowIndex } = fixture;
+  const { toParCells = [] } = fixture;
   const buildBox = (columnIndex: number, columnCount = 1): PhotoBox => ({
     x: columnIndex * COLUMN_WIDTH,
-    y: (lineIndex + 1) * ROW_HEIGHT,
+    y: (rowIndex + 1) * ROW_HEIGHT,
     width: columnCount * COLUMN_WIDTH,
     height: ROW_HEIGHT,
   });
@@ -51,7 +49,7 @@ function buildRow(fixture: RowFixture, rowIndex: number): RowReading {
   };
 }
 
-/** Builds the reading of an upright card for tests. `rows` are its candidates, most likely first. */
+/** Builds the reading of an upright card for tests. `rows` are its candidates, from the top. */
 export function buildCardReading(rows: readonly RowFixture[]): CardReading {
   return { photoWidth: 800, photoHeight: 400, rotationDegrees: 0, rows: rows.map(buildRow) };
 }

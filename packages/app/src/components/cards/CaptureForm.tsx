@@ -97,10 +97,10 @@ export function CaptureForm({ state, foursome: { foursome }, onSelectFoursome }:
       <Card background="header" gap={0.5}>
         <FramingIllustration />
         <Text variant="heading" color="onHeader" align="center">
-          Fill the frame with the card
+          Fill the frame
         </Text>
         <Text variant="detail" color="onHeaderMuted" align="center">
-          One photo posts everyone's scores, for one nine or both.
+          One photo posts the whole foursome.
         </Text>
       </Card>
       <ListGroup>

@@ -1,14 +1,12 @@
-import type { PhotoBox } from "@turncard/lib/review/cardReading";
-import { getUprightBox, type PhotoLayout } from "@turncard/lib/review/photoGeometry";
+import type { Crop, PhotoLayout } from "@turncard/lib/review/photoCrops";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { G, Image, Rect } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
-/** In multiples of the box's shorter side. Handwriting often crosses a cell's lines. */
-const CELL_MARGIN = 0.3;
-const ROW_MARGIN = 0.1;
-const OUTLINE_WIDTH = 0.05;
+/** In fractions of the crop's width. */
+const OUTLINE_WIDTH = 0.025;
+const OUTLINE_RADIUS = 0.08;
 
 export interface ReviewPhoto {
   /** Undefined until the photo has loaded. */
@@ -18,38 +16,30 @@ export interface ReviewPhoto {
 
 interface PhotoCropProps {
   photo: ReviewPhoto;
-  box: PhotoBox;
-  /** A cell is outlined in a square with its surroundings; a row keeps its own proportions. */
-  shape: "cell" | "row";
+  crop: Crop;
   accessibilityLabel: string;
 }
 
-/** Shows part of a card photo upright, as wide as its parent. */
-export function PhotoCrop({ photo: { uri, layout }, box, shape, accessibilityLabel }: PhotoCropProps): ReactNode {
+/** Shows part of a card photo, as wide as its parent. */
+export function PhotoCrop({ photo: { uri, layout }, crop, accessibilityLabel }: PhotoCropProps): ReactNode {
   const { theme } = useUnistyles();
-  const uprightBox = getUprightBox(box, layout);
-  const { x, y, width, height } = uprightBox;
-  const isCell = shape === "cell";
-  const shorterSide = Math.min(width, height);
-  const margin = shorterSide * (isCell ? CELL_MARGIN : ROW_MARGIN);
-  const viewWidth = (isCell ? Math.max(width, height) : width) + 2 * margin;
-  const viewHeight = isCell ? viewWidth : height + 2 * margin;
-  const viewBox = [x + (width - viewWidth) / 2, y + (height - viewHeight) / 2, viewWidth, viewHeight].join(" ");
-
+  const { centerX, centerY, width, height, rotationDegrees, outline } = crop;
   return (
-    <View accessible role="img" aria-label={accessibilityLabel} style={styles.frame(viewWidth / viewHeight)}>
+    <View accessible role="img" aria-label={accessibilityLabel} style={[styles.frame, { aspectRatio: width / height }]}>
       {uri ? (
-        <Svg width="100%" height="100%" viewBox={viewBox}>
-          <G transform={`rotate(${layout.rotationDegrees})`}>
+        <Svg width="100%" height="100%" viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
+          <G transform={`rotate(${rotationDegrees}) translate(${-centerX} ${-centerY})`}>
             <Image href={uri} width={layout.photoWidth} height={layout.photoHeight} preserveAspectRatio="none" />
           </G>
-          {isCell && (
+          {outline && (
             <Rect
-              {...uprightBox}
-              rx={margin / 2}
+              {...outline}
+              x={-outline.width / 2}
+              y={-outline.height / 2}
+              rx={width * OUTLINE_RADIUS}
               fill="none"
               stroke={theme.colors.accent}
-              strokeWidth={shorterSide * OUTLINE_WIDTH}
+              strokeWidth={width * OUTLINE_WIDTH}
             />
           )}
         </Svg>
@@ -59,11 +49,5 @@ export function PhotoCrop({ photo: { uri, layout }, box, shape, accessibilityLab
 }
 
 const styles = StyleSheet.create((theme) => ({
-  frame: (aspectRatio: number) => ({
-    width: "100%",
-    aspectRatio,
-    borderRadius: theme.radius.small,
-    backgroundColor: theme.colors.divider,
-    overflow: "hidden",
-  }),
+  frame: { width: "100%", borderRadius: theme.radius.small, backgroundColor: theme.colors.divider, overflow: "hidden" },
 }));

@@ -28,7 +28,7 @@ export function PhotoFrame({ card, isThumbnail = false, style, children }: Photo
         </View>
       );
     }
-    return isThumbnail ? <Image source={{ uri }} alt="" style={styles.thumbnail} /> : <ZoomablePhoto uri={uri} />;
+    return isThumbnail ? <Image source={{ uri }} style={styles.thumbnail} /> : <ZoomablePhoto uri={uri} />;
   }
 
   return (

@@ -1,4 +1,5 @@
 import type { PhotoBox } from "@turncard/lib/review/cardReading";
+import { getCellCrop } from "@turncard/lib/review/photoCrops";
 import type { ReviewQuestion } from "@turncard/lib/review/reviewCard";
 import { describeQuestion, getQuestionTitle } from "@turncard/lib/review/reviewText";
 import { getScoreChoices } from "@turncard/lib/review/scoreChoices";
@@ -57,7 +58,7 @@ export function QuestionSheet({ question, photo, onAnswer, onClose }: QuestionSh
       <Row gap={2}>
         {box && (
           <View style={styles.crop}>
-            <PhotoCrop photo={photo} box={box} shape="cell" accessibilityLabel="The cell in the photo" />
+            <PhotoCrop photo={photo} crop={getCellCrop(box, photo.layout)} accessibilityLabel="The cell in the photo" />
           </View>
         )}
         <Text color="muted" aria-live="polite" style={styles.description}>

@@ -94,7 +94,7 @@ const styles = StyleSheet.create((theme) => ({
     flex: 1,
     alignItems: "center",
     justifyContent: "center",
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: theme.colors[border],
     borderRadius: theme.radius.small,
     backgroundColor: theme.colors[background],

@@ -1,5 +1,5 @@
 import type { RowReading } from "@turncard/lib/review/cardReading";
-import { getHorizontalLayout } from "@turncard/lib/review/photoGeometry";
+import { getRowCrop } from "@turncard/lib/review/photoCrops";
 import type { ReactNode } from "react";
 import { PhotoCrop, type ReviewPhoto } from "./PhotoCrop";
 
@@ -8,13 +8,8 @@ interface RowCropProps {
   candidate: RowReading;
 }
 
-export function RowCrop({ photo, candidate: { box } }: RowCropProps): ReactNode {
+export function RowCrop({ photo, candidate }: RowCropProps): ReactNode {
   return (
-    <PhotoCrop
-      photo={{ ...photo, layout: getHorizontalLayout(box, photo.layout) }}
-      box={box}
-      shape="row"
-      accessibilityLabel="The row in the photo"
-    />
+    <PhotoCrop photo={photo} crop={getRowCrop(candidate, photo.layout)} accessibilityLabel="The row in the photo" />
   );
 }

@@ -4,6 +4,8 @@ import { StyleSheet } from "react-native-unistyles";
 import { fitContainer, ResumableZoom, useImageResolution } from "react-native-zoom-toolkit";
 
 const MAX_SCALE = 8;
+/** Out of the layout flow: the zoom area takes a fixed size once measured, which would stop the frame from shrinking. */
+const ZOOM_AREA_STYLE = { position: "absolute", width: "100%", height: "100%" } as const;
 
 interface ZoomablePhotoProps {
   uri: string;
@@ -16,10 +18,11 @@ export function ZoomablePhoto({ uri }: ZoomablePhotoProps): ReactNode {
   return (
     <View style={styles.frame} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
       {resolution && frame && (
-        <ResumableZoom maxScale={MAX_SCALE} extendGestures>
+        <ResumableZoom maxScale={MAX_SCALE} extendGestures style={ZOOM_AREA_STYLE}>
           <Image
             source={{ uri }}
-            alt="Photo of the scorecard"
+            accessible
+            aria-label="Photo of the scorecard"
             // Android would otherwise decode at the unzoomed size.
             resizeMethod="scale"
             style={fitContainer(resolution.width / resolution.height, frame)}
