@@ -13,7 +13,7 @@ import { finishTestOuting } from "../../dev/fixtures/finishOuting";
 import { readEntryByName } from "../../dev/fixtures/outings";
 import { recordRateLimitEvents } from "../../dev/fixtures/rateLimits";
 import { writeScores } from "../../dev/fixtures/scores";
-import { DEVELOPMENT_SERVICES } from "../../dev/fixtures/server";
+import { callAs, DEVELOPMENT_SERVICES } from "../../dev/fixtures/server";
 
 const CLEAR_READING = buildCardReading([{ cells: [4, 5, 3] }]);
 
