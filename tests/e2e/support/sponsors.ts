@@ -15,3 +15,15 @@ export async function chooseLogo(phone: Page): Promise<void> {
   await fileChooser.setFiles({ name: "logo.png", mimeType: "image/png", buffer: await renderLogo("wide") });
   await findButton(phone, "Change logo").waitFor();
 }
+
+export async function saveSponsor(phone: Page): Promise<void> {
+  await tapButton(phone, "Save sponsor");
+  await phone.getByRole("dialog").waitFor({ state: "detached" });
+}
+
+/** Opens the step of Create Outing that has the sponsors. The captain's group must have played Heron Point. */
+export async function openGameStep(phone: Page): Promise<void> {
+  await tapButton(phone, "New outing");
+  await phone.getByRole("radio", { name: /^Heron Point/ }).click();
+  await tapButton(phone, "Next: the game");
+}
