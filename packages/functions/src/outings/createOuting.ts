@@ -6,10 +6,13 @@ import { findDocument } from "../database/documents";
 import { findOrCreateDefaultGroup } from "../groups/insertGroup";
 import { seedMissingHandicaps } from "../handicaps/seedMissingHandicaps";
 import { requireAttachableSeason } from "../seasons/requireAttachableSeason";
+import { requireStoredLogos } from "../sponsors/requireStoredLogos";
 import { insertOuting } from "./insertOuting";
 import { getOutingReference, runOutingTransaction } from "./outingDocuments";
 
-export const createOuting = implementCallable(createOutingCallable, async ({ outingId, ...request }, { userId }) => {
+export const createOuting = implementCallable(createOutingCallable, async ({ outingId, ...request }, context) => {
+  const { userId, services } = context;
+  await requireStoredLogos(request.sponsors, services);
   const groupId = request.groupId ?? (await findOrCreateDefaultGroup(await readUser(userId))).id;
 
   const outing = await runOutingTransaction(outingId, async (transaction) => {
