@@ -12,6 +12,7 @@ import { implementCallable } from "../callables/implementCallable";
 import { openCollection, readDocument } from "../database/documents";
 import { refreshGroupCompetitions } from "../groups/refreshGroupCompetitions";
 import { seedMissingHandicaps } from "../handicaps/seedMissingHandicaps";
+import { refreshSettlements } from "../settlement/refreshSettlements";
 import { createPlayerEntries } from "./createPlayerEntries";
 import { writeGuestDetails } from "./guestDetails";
 import {
@@ -37,16 +38,23 @@ function matchEntryEdits(entries: readonly Entry[], changes: readonly EntryChang
   });
 }
 
-/** Reading scores locks them against scorers, so they are read only when an index changes. */
+/** Reading scores locks them against scorers, so they are read only for a change that depends on them. */
 async function applyEntryEdits(
   transaction: Transaction,
   outing: Outing,
   entries: readonly Entry[],
   edits: readonly EntryEdit[],
 ): Promise<Entry[]> {
-  const isIndexChanged = edits.some(({ change }) => change.handicapIndex !== undefined);
-  const scores = isIndexChanged ? await readScores(outing.id, transaction) : new Map();
+  const scrambleMoves = edits.filter(
+    ({ entry, change }) => outing.format === "scramble" && (change.foursome ?? entry.foursome) !== entry.foursome,
+  );
+  const needsScores = scrambleMoves.length > 0 || edits.some(({ change }) => change.handicapIndex !== undefined);
+  const scores = needsScores ? await readScores(outing.id, transaction) : new Map();
   const startedEntryIds = getStartedEntryIds(createRound(outing, entries, scores));
+  if (scrambleMoves.some(({ entry }) => startedEntryIds.has(entry.id))) {
+    throw new RequestError("scrambleTeamLocked", "an entry that holds its team's scores cannot change foursome");
+  }
+
   const changeByEntry = new Map(edits.map(({ entry, change }) => [entry, change]));
   return entries.map((entry) => {
     const change = changeByEntry.get(entry);
@@ -75,7 +83,7 @@ async function writeRosterChanges(
   outing: Outing,
   { addedPlayers, entryChanges, removedEntryIds }: RosterChanges,
   callerId: string,
-): Promise<void> {
+): Promise<{ renamedMemberIds: string[] }> {
   const storedEntries = await readEntries(outing.id, transaction);
   const keptEntries = storedEntries.filter((entry) => !removedEntryIds.includes(entry.id));
   const edits = matchEntryEdits(keptEntries, entryChanges);
@@ -89,15 +97,15 @@ async function writeRosterChanges(
   }
   for (const { member, change } of memberEdits) writeGuestDetails(transaction, member, change);
   writeRoster(transaction, outing, storedEntries, entries);
+  return { renamedMemberIds: memberEdits.filter(({ change }) => change.name).map(({ member }) => member.id) };
 }
 
 /** Applies all of the changes or none. A retry adds nobody twice: players who are already listed are skipped. */
 export const updateRoster = implementCallable(updateRosterCallable, async ({ outingId, ...changes }, { userId }) => {
-  const outing = await runOutingTransaction(outingId, async (transaction) => {
+  const { outing, renamedMemberIds } = await runOutingTransaction(outingId, async (transaction) => {
     const outing = await readOutingAsCaptain(outingId, userId, transaction);
     requireOpenOuting(outing);
-    await writeRosterChanges(transaction, outing, changes, userId);
-    return outing;
+    return { outing, ...(await writeRosterChanges(transaction, outing, changes, userId)) };
   });
 
   const { addedPlayers, entryChanges } = changes;
@@ -105,7 +113,9 @@ export const updateRoster = implementCallable(updateRosterCallable, async ({ out
     ({ handicapIndex }) => typeof handicapIndex === "number",
   );
   if (hasTypedIndex) await seedMissingHandicaps(outingId);
-  if (entryChanges.some((change) => change.name)) await refreshGroupCompetitions(outing.groupId);
+  if (renamedMemberIds.length > 0) {
+    await Promise.all([refreshGroupCompetitions(outing.groupId), refreshSettlements(renamedMemberIds)]);
+  }
   await refreshOutingViews(outing);
   return null;
 });

@@ -8,4 +8,5 @@ export const OUTING_ERRORS = {
   scoredHolesExcluded: "That would leave out holes that already have scores. Clear those scores first.",
   formatLocked: "Scores are in, so this outing can't change to or from a scramble.",
   unsentWrites: "This phone has updates that haven't sent yet. Find some signal, then finish.",
+  scrambleTeamLocked: "That player's card holds the team's scores. Remove them, then add them to the other team.",
 } as const;

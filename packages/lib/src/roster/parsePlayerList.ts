@@ -1,6 +1,6 @@
 import { uniq } from "es-toolkit";
 import { foursomeNumberSchema } from "../schema/primitives";
-import { getNameKey } from "../text/names";
+import { cleanName, getNameKey } from "../text/names";
 import { DUPLICATE_NAME_MESSAGE, guestFormSchema } from "./playerForm";
 import { readPlayerLines } from "./readPlayerLines";
 import { readPlayerTable } from "./readPlayerTable";
@@ -43,7 +43,7 @@ export function parsePlayerList(pastedText: string, { isLastNameFirst = false } 
       nameKeys.add(nameKey);
       list.players.push({ ...player, foursome: getFoursomeNumber(foursome, foursomeLabels) });
     } else {
-      const recordText = [name, handicapIndex, email].filter(Boolean).join(" ");
+      const recordText = cleanName(`${name} ${handicapIndex} ${email}`);
       list.errorMessages.push(`“${recordText}”: ${error?.issues[0]?.message ?? DUPLICATE_NAME_MESSAGE}`);
     }
   }

@@ -4,11 +4,11 @@ import type { PlayerRecord } from "./playerRecord";
 const LIST_MARKER_PATTERN = /^(?:[-–—*•·]|#?\d{1,3}[.):]?(?![\d:]))\s*/;
 /** "Group 2", "Foursome 2" or a tee time, alone or before the names. */
 const FOURSOME_LABEL_PATTERN = /^(?:(?:(?:group|foursome)\s*#?\d+|\d{1,2}:\d{2}(?:\s*[ap]\.?m\b\.?)?)[\s:.,()\-–—]*)+/i;
-/** A comma between digits is a decimal comma. */
-const SEPARATOR_PATTERN = /(?<!\d),|,(?!\d)|[;|&]|(?<!\bn)\/|\s(?:and|vs\.?)\s/i;
+/** A decimal comma and the comma before "Jr." separate nothing. */
+const SEPARATOR_PATTERN = /(?:(?<!\d),|,(?!\d))(?!\s*[js]r\b)|[;|&]|(?<!\bn)\/|\s(?:and|vs\.?)\s/i;
 const EMAIL_PATTERN = /[^\s<(]+@[^\s>)]+/;
 const PHONE_PATTERN = /(?:\(?\d{3}\)?[\s.-]?)?\d{3}[.-]?\d{4}/;
-const HANDICAP_PATTERN = /(?:\+|^[-−])?\d+(?:[.,]\d+)?|\bscr(?:atch)?\b/i;
+const HANDICAP_PATTERN = /(?:\+|^[-−])?\d+(?:[.,]\d+)?|\bscr(?:atch)?\b/gi;
 /** Words that label a handicap, and remarks in brackets. */
 const REMARK_PATTERN = /\b(?:handicap|hcp|hdcp|index|n\/a|nh)\b|\(.*?\)|\[.*?\]/gi;
 const NAME_PATTERN = /\p{L}(?:.*[\p{L}\p{M}])?(?:(?<=\s\p{L}|\s[JS]r)\.)?/u;
@@ -18,7 +18,8 @@ const LAST_NAME_FIRST_PATTERN = /^([^,\d]+),\s*(\p{L}[^,\s]*)/u;
 function readFragment(fragment: string): Omit<PlayerRecord, "foursome"> {
   const email = fragment.match(EMAIL_PATTERN)?.[0] ?? "";
   const remainder = fragment.replace(email, "").replace(PHONE_PATTERN, "").trim();
-  const handicapIndex = remainder.match(HANDICAP_PATTERN)?.[0] ?? "";
+  // Several numbers stay together, so that validation refuses them instead of guessing.
+  const handicapIndex = remainder.match(HANDICAP_PATTERN)?.join(" ") ?? "";
   const name = remainder.replace(HANDICAP_PATTERN, "").replace(REMARK_PATTERN, "").match(NAME_PATTERN)?.[0] ?? "";
   return { name, handicapIndex, email };
 }
@@ -37,19 +38,17 @@ function readLine(line: string, foursome: string): PlayerRecord[] {
   return records;
 }
 
-/** Removes "In for Saturday:" before names, and a line that is only such a heading or a question. Keeps "Sam: 12". */
+/** Removes "In for Saturday:" before several names, and a line that is only such a heading or a question. */
 function removeHeading(line: string): string {
   if (/[:?]$/.test(line) || /^(names?|players?|golfers?)$/i.test(line)) return "";
   const afterColon = line.slice(line.indexOf(":") + 1);
-  return readFragment(afterColon.split(SEPARATOR_PATTERN)[0] ?? "").name === "" ? line : afterColon;
+  return readLine(afterColon, "").length > 1 ? afterColon : line;
 }
 
-/** True when every line has one comma after a single word, which reads as two players or as "Whitlock, Sam". */
+/** True when a line such as "Whitlock, Sam" can be one player or two. */
 export function canBeLastNameFirst(text: string): boolean {
   const lines = text.split("\n").map((line) => cleanName(line).replace(LIST_MARKER_PATTERN, ""));
-  return (
-    !text.includes("\t") && lines.some(Boolean) && lines.every((line) => line === "" || /^[^,\s]+, ?\p{L}/u.test(line))
-  );
+  return !text.includes("\t") && lines.some((line) => /^[^,\s]+,/.test(line) && readLine(line, "").length === 2);
 }
 
 /** Reads names as people type them in a message: one or several a line, each with an optional handicap and email. */

@@ -30,7 +30,7 @@ interface FinishOutingFormProps {
 function describeReadiness({ phase }: OutingState, incompleteCount: number): string {
   if (phase === "beforePlay") return "Nobody has a score yet";
   return incompleteCount === 0
-    ? "Every card is in"
+    ? "Ready to finish"
     : `${formatCount(incompleteCount, "card is", "cards are")} missing holes`;
 }
 

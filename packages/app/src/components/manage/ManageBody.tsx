@@ -27,7 +27,8 @@ export function ManageBody({ state }: ManageBodyProps): ReactNode {
   const outingId = outing.id;
   const navigation = useRootNavigation();
   const roster = useOutingRoster(state);
-  const cards = computeCardProgress(round);
+  const countedHoles = round.holes.filter((hole) => !outing.ignoredHoles.includes(hole.number));
+  const cards = computeCardProgress({ ...round, holes: countedHoles });
   const canEdit = isCaptain && phase !== "final";
   const hasFooter = isCaptain || (phase === "final" && ownEntry !== undefined);
   // A match that started with no teams at all is being played as singles.

@@ -1,6 +1,7 @@
 import { updateOutingCallable } from "@turncard/lib/callables/outings";
 import { toOutingFormValues } from "@turncard/lib/outings/outingForm";
 import type { OutingDetails } from "@turncard/lib/schema/outing";
+import { pick } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useAction } from "@/hooks/useAction";
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
@@ -22,6 +23,11 @@ const LIVE_WARNINGS = {
   game: "Play has started. A new game or stake also applies to the holes already played.",
 };
 
+const FIELDS_BY_SECTION = {
+  details: ["name", "course", "holeRange", "date"],
+  game: ["format", "game", "junk"],
+} as const;
+
 export type OutingSection = keyof typeof LIVE_WARNINGS;
 
 interface EditOutingFormProps {
@@ -36,7 +42,9 @@ export function EditOutingForm({ state: { outing, phase }, section }: EditOuting
   const { isDirty, errors } = form.formState;
   useDiscardConfirmation(isDirty);
 
-  const save = useAction(async (details: OutingDetails) => {
+  const save = useAction(async (values: OutingDetails) => {
+    // The other section comes from the live outing, where another captain may have changed it.
+    const details = { ...outing, ...pick(values, FIELDS_BY_SECTION[section]) };
     await callFunction(updateOutingCallable, { outingId: outing.id, details });
     playSuccessHaptic();
     showToast("Changes saved");

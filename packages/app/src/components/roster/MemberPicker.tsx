@@ -13,7 +13,7 @@ import { ListRow } from "@/ui/ListRow";
 import { Row } from "@/ui/Row";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { TextField } from "@/ui/TextField";
+import { SearchField } from "./SearchField";
 
 const MIN_SEARCHABLE_COUNT = 12;
 /** A sheet renders every row, so a larger group is reached by search. */
@@ -66,15 +66,7 @@ export function MemberPicker({ members, getHandicapIndex, onAdd }: MemberPickerP
   return (
     <>
       {members.length >= MIN_SEARCHABLE_COUNT && (
-        <TextField
-          label="Search the group"
-          placeholder="Search the group"
-          isLabelHidden
-          icon="magnify"
-          autoCorrect={false}
-          value={query}
-          onChangeText={setQuery}
-        />
+        <SearchField label="Search the group" value={query} onChangeText={setQuery} />
       )}
       <Row>
         <Button

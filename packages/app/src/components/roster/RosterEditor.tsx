@@ -11,6 +11,7 @@ import {
 } from "@turncard/lib/roster/foursomeArrangement";
 import { getPlayerHandicap, type PlayerHandicap, type RosterPlayer } from "@turncard/lib/roster/rosterPlayer";
 import { areTeamsRequired, proposeMissingTeams } from "@turncard/lib/roster/rosterTeams";
+import { getNameKey } from "@turncard/lib/text/names";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { NumberKeys } from "@/components/course/NumberKeys";
@@ -28,7 +29,10 @@ import { showToast } from "@/ui/Toast";
 import { AddPlayersBar } from "./AddPlayersBar";
 import { PlayerSheet } from "./PlayerSheet";
 import { RosterFoursomeCard } from "./RosterFoursomeCard";
+import { SearchField } from "./SearchField";
 import { TeamProposal } from "./TeamProposal";
+
+const MIN_SEARCHABLE_COUNT = 20;
 
 interface RosterEditorProps extends Roster {
   /** Scrolls with the list, above it. */
@@ -49,9 +53,14 @@ export function RosterEditor({
   const getGroupHandicapIndex = useGroupHandicapIndexes(groupId, details.isSim);
   const [selectedPlayerId, setSelectedPlayerId] = useState<string | null>(null);
   const [selectedFoursome, setSelectedFoursome] = useState<number | null>(null);
+  const [query, setQuery] = useState("");
   const save = useAction(async (changedPlayers: RosterPlayer[]) => onChange(changedPlayers), showToast);
 
   const foursomes = groupFoursomes(players);
+  const queryKey = getNameKey(query);
+  const matchingFoursomes = foursomes.filter((foursome) =>
+    foursome.players.some((player) => getNameKey(player.name).includes(queryKey)),
+  );
   const sitOuts = findSitOuts(players, details);
   const isShotgun = isShotgunStart(players);
   const selectedPlayer = players.find((player) => player.id === selectedPlayerId);
@@ -101,18 +110,24 @@ export function RosterEditor({
           )}
         </Row>
       )}
+      {(players.length >= MIN_SEARCHABLE_COUNT || query !== "") && (
+        <SearchField label="Find a player" value={query} onChangeText={setQuery} />
+      )}
     </Stack>
   );
 
   return (
     <>
       <FlashList
-        data={foursomes}
+        data={matchingFoursomes}
+        keyboardShouldPersistTaps="handled"
         keyExtractor={({ foursome }) => String(foursome)}
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
         ListHeaderComponent={listHeader}
-        ListEmptyComponent={<EmptyState icon="account-group-outline" title="No players yet" />}
+        ListEmptyComponent={
+          <EmptyState icon="account-group-outline" title={query ? "Nobody has that name" : "No players yet"} />
+        }
         ListFooterComponent={
           <Text variant="detail" color="muted" align="center" style={styles.block}>
             Anyone else can join with the outing's code.

@@ -42,24 +42,22 @@ export function RosterFoursomeCard({
         titleColor={player.isWithdrawn ? "muted" : "text"}
         subtitle={joinDetails(
           player.isWithdrawn && "Withdrawn",
+          teamLetter && `Team ${teamLetter}`,
           handicapIndex === null ? "No handicap" : `Handicap ${formatHandicapIndex(handicapIndex)}`,
           player.playingHandicapOverride !== null && "Strokes set by captain",
           !player.isInMoney && "Out of the money",
         )}
+        leading={teamLetter && <Badge label={teamLetter} tone={teamLetter === "A" ? "brand" : "warning"} />}
         trailing={
-          <>
-            {teamLetter && <Badge label={`Team ${teamLetter}`} tone={teamLetter === "A" ? "brand" : "warning"} />}
-            <Stack>
-              <Text variant="number" align="center">
-                {formatPlayingHandicap(playingHandicap)}
-              </Text>
-              <Text variant="tabLabel" color="muted" align="center">
-                strokes
-              </Text>
-            </Stack>
-          </>
+          <Stack>
+            <Text variant="number" align="center">
+              {formatPlayingHandicap(playingHandicap)}
+            </Text>
+            <Text variant="tabLabel" color="muted" align="center">
+              strokes
+            </Text>
+          </Stack>
         }
-        hasChevron={!teamLetter}
         onPress={() => onPressPlayer(player)}
       />
     );

@@ -57,10 +57,14 @@ export function EditCourseScreen({ navigation }: RootScreenProps<"EditCourse">):
     if (isSubmitSuccessful) navigation.goBack();
   }, [isSubmitSuccessful, navigation]);
 
+  // The keypad's height depends on the cell, so the grid is scrolled into view after each change.
+  useEffect(() => {
+    if (requestedCell) scrollViewRef.current?.scrollToEnd();
+  }, [requestedCell]);
+
   function selectCell(cell: CardCell | null): void {
     Keyboard.dismiss();
     setRequestedCell(cell);
-    scrollViewRef.current?.scrollToEnd();
   }
 
   function changeCard(changedCard: CourseCard, nextCell: CardCell | null = null): void {

@@ -1,0 +1,125 @@
+import { describe, expect, test } from "vitest";
+import { parsePlayerList } from "./parsePlayerList";
+import { canBeLastNameFirst } from "./readPlayerLines";
+
+function parseHandicaps(text: string, options?: { isLastNameFirst: boolean }): Record<string, number | null> {
+  return Object.fromEntries(
+    parsePlayerList(text, options).players.map((player) => [player.name, player.handicapIndex]),
+  );
+}
+
+function parseFoursomes(text: string): (number | null)[] {
+  return parsePlayerList(text).players.map((player) => player.foursome);
+}
+
+describe("a text message", () => {
+  test.each([
+    "Sam Whitlock 12.4",
+    "1. Sam Whitlock (12.4)",
+    "12) Sam Whitlock - 12.4",
+    "• Sam Whitlock: 12,4",
+    "- Sam Whitlock, 12.4",
+    "Sam Whitlock-12.4",
+    "Sam Whitlock hcp 12.4 ⛳",
+    "Sam Whitlock (cart) 555-201-3344 12.4",
+    "\u200ESam\u00A0Whitlock  12.4\r\n\r\n",
+  ])("reads %j", (text) => {
+    expect(parseHandicaps(text)).toEqual({ "Sam Whitlock": 12.4 });
+  });
+
+  test("reads plus, scratch and missing handicaps", () => {
+    expect(parseHandicaps("Sam +2\nCal scratch\nJo N/A\nDev")).toEqual({ Sam: -2, Cal: 0, Jo: null, Dev: null });
+  });
+
+  test("reads several players on one line", () => {
+    expect(parseHandicaps("In for Saturday: Sam 12, Cal 8 & Jo and Dev")).toEqual({
+      Sam: 12,
+      Cal: 8,
+      Jo: null,
+      Dev: null,
+    });
+  });
+
+  test("skips a heading and a question", () => {
+    expect(parseHandicaps("Who's in?\nSaturday players:\nSam")).toEqual({ Sam: null });
+  });
+
+  test.each([
+    "José Núñez",
+    "Mary-Kate O'Brien",
+    "Sam W.",
+    "J.T. Poston",
+    "Davis Love III",
+    "Ken Griffey Jr.",
+    "松山 英樹",
+  ])("keeps the name %s", (name) => {
+    expect(parseHandicaps(`${name} 4`)).toEqual({ [name]: 4 });
+  });
+
+  test("keeps a suffix after a comma with its name", () => {
+    expect(parseHandicaps("Ken Griffey, Jr. 4")).toEqual({ "Ken Griffey, Jr.": 4 });
+  });
+
+  test("reads an email that contains digits", () => {
+    expect(parsePlayerList("Sam Whitlock <Sam82@example.com>").players).toEqual([
+      { name: "Sam Whitlock", handicapIndex: null, email: "sam82@example.com", foursome: null },
+    ]);
+  });
+
+  test("reads group headings as foursomes", () => {
+    expect(parseFoursomes("Group 1\nSam\nCal\n\nGroup 3: Jo, Dev")).toEqual([1, 1, 3, 3]);
+  });
+
+  test("numbers tee times in order", () => {
+    expect(parseFoursomes("8:10 am Sam / Cal\n8:20 Amy / Dev")).toEqual([1, 1, 2, 2]);
+  });
+
+  test("reads the last name first on request", () => {
+    expect(parseHandicaps("Whitlock, Sam 12", { isLastNameFirst: true })).toEqual({ "Sam Whitlock": 12 });
+  });
+
+  test.each([
+    ["Whitlock, Sam\nFoster, Cal", true],
+    ["Sam Whitlock, Cal Foster", false],
+    ["Sam, 12\nCal, 8", false],
+    ["Sam, Cal, Jo", false],
+  ])("detects whether %j can have last names first", (text, expected) => {
+    expect(canBeLastNameFirst(text)).toBe(expected);
+  });
+});
+
+describe("a spreadsheet", () => {
+  test.each([
+    "Sam Whitlock\t12.4",
+    "1\tSam\tWhitlock\t555-201-3344\t12.4",
+    "Whitlock, Sam\t12.4",
+    "Name,Paid,Handicap\nSam Whitlock,40,12.4\n,,\nTotal,40,",
+    'Spring Open\n\nHCP;Player\n12,4;"Whitlock, Sam"',
+    "\uFEFFLast Name\tFirst Name\tGHIN #\tH.I.\nWhitlock\tSam\t1234567\t12.4",
+    "| Golfer | Index |\n| --- | --- |\n| Sam Whitlock | 12.4 |",
+  ])("reads %j", (text) => {
+    expect(parseHandicaps(text)).toEqual({ "Sam Whitlock": 12.4 });
+  });
+
+  test("reads the email and group columns", () => {
+    expect(parsePlayerList("Group\tName\tE-mail\n2\tSam\tsam@example.com").players).toEqual([
+      { name: "Sam", handicapIndex: null, email: "sam@example.com", foursome: 2 },
+    ]);
+  });
+
+  test("reads a negative number as a plus handicap", () => {
+    expect(parseHandicaps("Sam\t-1.5")).toEqual({ Sam: -1.5 });
+  });
+});
+
+describe("errors", () => {
+  test.each([
+    ["Sam 124", "“Sam 124”: A handicap is between +10 and 54, like 12.4."],
+    ["Name,Email\nSam,sam@", "“Sam sam@”: Enter an email like sam@example.com."],
+    ["Name,Handicap\n,12", "“12”: Enter a name."],
+    ["José\njose", "“jose”: That name is already on the list. Add an initial to tell them apart."],
+    ["Sam 12 Cal 8", "“Sam Cal 12 8”: A handicap is between +10 and 54, like 12.4."],
+  ])("names the record in %j", (text, expected) => {
+    expect(parsePlayerList(text).errorMessages).toEqual([expected]);
+  });
+});
