@@ -255,12 +255,12 @@ service cloud.firestore {
       }
 
       match /{collection}/{documentId} {
-        allow read: if collection in ['messages', 'ledger', 'payments', 'payees'] && isEventParticipant();
+        allow read: if collection in ['messages', 'ledger', 'payments'] && isEventParticipant();
       }
 
+      // Deletion goes through a function, which also clears the message's report and notice.
       match /messages/{messageId} {
         allow create: if isOwnWrite() && isValidChatMessage(request.resource.data) && isEventParticipant();
-        allow delete: if isUser(resource.data.ownerId) && resource.data.kind == 'chat' && isEventParticipant();
       }
 
       match /messageReports/{reportId} {

@@ -18,7 +18,13 @@ export default defineConfig({
       { extends: true, test: { name: "rules", include: ["tests/rules/**/*.test.ts"], ...EMULATOR_TIMEOUTS } },
       {
         extends: true,
-        test: { name: "integration", include: ["tests/integration/**/*.test.ts"], ...EMULATOR_TIMEOUTS },
+        test: {
+          name: "integration",
+          include: ["tests/integration/**/*.test.ts"],
+          // For a query in a transaction the emulator locks every collection of that name, so files would block each other.
+          fileParallelism: false,
+          ...EMULATOR_TIMEOUTS,
+        },
       },
     ],
   },

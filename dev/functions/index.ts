@@ -5,6 +5,5 @@ import { createDevelopmentServices } from "./services";
 
 initializeApp();
 
-export const { api, requestCode, verifyCode, readCard, media, onScoreWritten, web } = createFunctions(
-  createDevelopmentServices(__dirname),
-);
+export const { api, requestCode, verifyCode, readCard, media, web, onScoreWritten, onSettingsWritten } =
+  createFunctions(createDevelopmentServices(__dirname));

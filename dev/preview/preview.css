@@ -12,6 +12,11 @@
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+.phone textarea {
+  field-sizing: content;
+}
+
 @media (min-width: 600px) {
   #root {
     align-items: center;

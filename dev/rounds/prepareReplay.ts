@@ -5,6 +5,7 @@ import type { User } from "@turncard/lib/schema/user";
 import { computeFoursomeProgress, type FoursomeProgress } from "@turncard/lib/scoring/foursomes";
 import { getScore } from "@turncard/lib/scoring/round";
 import { createAccount } from "../fixtures/accounts";
+import { writeGameRecords } from "../fixtures/gameRecords";
 import { createTestOuting, getEntryByName, joinGuestSpot } from "../fixtures/outings";
 import { connectScorer, type Scorer } from "../fixtures/scorers";
 import { convertToRound, type RoundFile } from "./roundFile";
@@ -31,6 +32,7 @@ export async function prepareReplay(roundFile: RoundFile): Promise<Replay> {
       playingHandicapOverride: playingHandicap,
     })),
   });
+  await writeGameRecords(outing, roundFile);
   const entries = await readEntries(outing.id);
   const round = convertToRound(roundFile);
 

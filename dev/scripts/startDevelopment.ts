@@ -1,11 +1,14 @@
 // Usage: startDevelopment.ts [--phone]
+
 import { getFullName } from "@turncard/lib/text/names";
+import { buildPublicLink } from "@turncard/lib/web/publicPages";
 import { LOOPBACK_HOST } from "../backend/addresses";
 import { APP_PORT, getPort, getUrl } from "../backend/environment";
 import { startMetro } from "../backend/expo";
 import { isPortListening } from "../backend/network";
 import { registerService, stopServicesOnSignal } from "../backend/shutdown";
 import { startBackend } from "../backend/startBackend";
+import { WEB_URL } from "../functions/webServices";
 import { seedDevelopmentData } from "../seed/seedDevelopmentData";
 
 const ALL_INTERFACES_HOST = "0.0.0.0";
@@ -31,6 +34,9 @@ const loginLines = logins.map(({ user, role }) => {
 console.log(`
 App         ${isPhone ? `open the development build and connect to this computer on port ${APP_PORT}` : appUrl}
 Mail inbox  ${getUrl("inbox")}
+Web board   ${buildPublicLink(WEB_URL, "board", outing.shareToken)}
+TV          ${buildPublicLink(WEB_URL, "tv", outing.shareToken)}
+Sample card dev/reader/sample-card.jpg, for Scan card
 Join code   ${outing.code} (${outing.name})
 
 Test logins. Sign-in codes arrive in the mail inbox.

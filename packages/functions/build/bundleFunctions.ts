@@ -15,7 +15,6 @@ export const EXTERNAL_DEPENDENCIES = {
   "firebase-functions": functionsManifest.dependencies["firebase-functions"],
   sharp: functionsManifest.dependencies.sharp,
   "onnxruntime-web": readerManifest.dependencies["onnxruntime-web"],
-  "@techstark/opencv-js": readerManifest.dependencies["@techstark/opencv-js"],
 };
 
 interface BundleOptions {

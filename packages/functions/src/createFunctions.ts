@@ -4,10 +4,14 @@ import { dispatchRequest } from "./callables/dispatchRequest";
 import { getCallerId, serveCallable } from "./callables/serveCallable";
 import { createCardFunctions } from "./cards/createCardFunctions";
 import type { FunctionServices } from "./services";
+import { createSettlementFunctions } from "./settlement/createSettlementFunctions";
 import { createWebFunctions } from "./web/createWebFunctions";
 
+type FunctionName =
+  "api" | "requestCode" | "verifyCode" | "readCard" | "media" | "web" | "onScoreWritten" | "onSettingsWritten";
+
 /** Returns every deployed function, keyed by its name. The default Firebase app must be initialised. */
-export function createFunctions(services: FunctionServices): Record<string, unknown> {
+export function createFunctions(services: FunctionServices): Record<FunctionName, unknown> {
   return {
     api: serveCallable({ memory: "512MiB" }, (request) =>
       dispatchRequest(request.data, { userId: getCallerId(request), services }),
@@ -15,6 +19,7 @@ export function createFunctions(services: FunctionServices): Record<string, unkn
     ...createAuthFunctions(services),
     ...createBoardFunctions(services),
     ...createCardFunctions(services),
+    ...createSettlementFunctions(),
     ...createWebFunctions(services),
   };
 }

@@ -7,17 +7,19 @@ import { useLiveData } from "@/hooks/useLiveData";
 import { useServices } from "@/hooks/useServices";
 import { useSession } from "@/hooks/useSession";
 import { RootNavigator } from "@/navigators/RootNavigator";
+import { clearUserStorage } from "@/stores/clearUserStorage";
 import { Screen } from "@/ui/Screen";
 import { LaunchScreen } from "./LaunchScreen";
 import { NavigationRoot } from "./NavigationRoot";
 
 export function SignedInApp(): ReactNode {
   const { firebase } = useServices();
-  const user = useLiveData(getUserSource(useSession().userId));
+  const { userId } = useSession();
+  const user = useLiveData(getUserSource(userId));
   const isAccountDeleted = user.errorCode === "notFound";
   useEffect(() => {
-    if (isAccountDeleted) void signOutUser(firebase);
-  }, [isAccountDeleted, firebase]);
+    if (isAccountDeleted) void signOutUser(firebase).then(() => clearUserStorage(userId));
+  }, [isAccountDeleted, firebase, userId]);
 
   if (user.value) {
     return (

@@ -25,6 +25,16 @@ export function confirmAction(confirmation: Confirmation): Promise<boolean> {
   return new Promise((resolve) => useDialogStore.setState({ dialog: { ...confirmation, resolve } }));
 }
 
+export function confirmDiscard(): Promise<boolean> {
+  return confirmAction({
+    title: "Discard your changes?",
+    message: "What you entered here hasn't been saved.",
+    confirmLabel: "Discard",
+    cancelLabel: "Keep editing",
+    isDestructive: true,
+  });
+}
+
 function closeDialog(isConfirmed: boolean): void {
   useDialogStore.getState().dialog?.resolve(isConfirmed);
   useDialogStore.setState({ dialog: null });

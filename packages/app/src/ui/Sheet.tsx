@@ -4,9 +4,10 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { createContext, type ReactNode, useEffect, useRef } from "react";
+import { createContext, type ReactNode, useCallback, useEffect, useRef } from "react";
 import { BackHandler, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { confirmDiscard } from "./Dialog";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 import { Text } from "./Text";
@@ -16,18 +17,29 @@ export const IsInSheetContext = createContext(false);
 interface SheetProps {
   /** Adds a heading and a Close button. */
   title?: string;
+  /** Disables closing by swipe or backdrop, and makes Close and Back ask first. */
+  hasUnsavedInput?: boolean;
   onClose(): void;
   children: ReactNode;
 }
 
-function renderBackdrop(props: BottomSheetBackdropProps): ReactNode {
+function ClosingBackdrop(props: BottomSheetBackdropProps): ReactNode {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
 }
 
+/** A press snaps to the current index. The library's "none" would let the touch through to the screen below. */
+function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} pressBehavior={0} />;
+}
+
 /** A bottom sheet that is open while mounted. `onClose` must unmount it. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, hasUnsavedInput = false, onClose, children }: SheetProps): ReactNode {
   const { theme, rt: runtime } = useUnistyles();
   const modalRef = useRef<BottomSheetModal>(null);
+
+  const requestClose = useCallback(async () => {
+    if (!hasUnsavedInput || (await confirmDiscard())) onClose();
+  }, [hasUnsavedInput, onClose]);
 
   useEffect(() => {
     modalRef.current?.present();
@@ -35,11 +47,11 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
+      void requestClose();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [requestClose]);
 
   return (
     <BottomSheetModal
@@ -48,7 +60,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       stackBehavior="push"
       // The modal also reports the closing animation that follows an unmount, when the ref is already null.
       onDismiss={() => modalRef.current && onClose()}
-      backdropComponent={renderBackdrop}
+      enablePanDownToClose={!hasUnsavedInput}
+      backdropComponent={hasUnsavedInput ? InertBackdrop : ClosingBackdrop}
       topInset={runtime.insets.top + theme.getSpacing(2)}
       keyboardBlurBehavior="restore"
       backgroundStyle={{ backgroundColor: theme.colors.background }}
@@ -61,7 +74,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
               <Text variant="heading" role="heading" style={styles.title}>
                 {title}
               </Text>
-              <IconButton icon="close" color="muted" accessibilityLabel="Close" onPress={onClose} />
+              <IconButton icon="close" color="muted" accessibilityLabel="Close" onPress={requestClose} />
             </Row>
           ) : null}
           <IsInSheetContext value>{children}</IsInSheetContext>

@@ -12,7 +12,9 @@ function getClientAddress({ rawRequest }: CallableRequest<unknown>): string {
 }
 
 /** The only callables that need no sign-in. */
-export function createAuthFunctions({ mailer }: FunctionServices): Record<string, DeployedCallable> {
+export function createAuthFunctions({
+  mailer,
+}: FunctionServices): Record<"requestCode" | "verifyCode", DeployedCallable> {
   return {
     requestCode: serveCallable({}, async (request) => {
       const signUp = parseRequest(requestCodeCallable.requestSchema, request.data);

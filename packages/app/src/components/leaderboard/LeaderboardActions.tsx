@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
+import { ScanReminder } from "@/components/cards/ScanReminder";
 import { BeerCartButton } from "@/components/messages/BeerCartButton";
 import { SponsorStrip } from "@/components/sponsors/SponsorStrip";
 import { useRootNavigation } from "@/navigators/rootStack";
@@ -55,6 +56,7 @@ export function LeaderboardActions({ state }: LeaderboardActionsProps): ReactNod
 
   return (
     <View style={styles.footer}>
+      <ScanReminder state={state} />
       <SponsorStrip state={state} />
       <Row>{renderActions()}</Row>
     </View>

@@ -10,11 +10,18 @@ import { Sheet } from "@/ui/Sheet";
 interface FoursomePickerProps {
   foursomes: readonly FoursomeProgress[];
   selectedFoursome: number;
+  /** The heading of the list. */
+  title?: string;
   onSelect(foursome: number): void;
 }
 
-/** Lets a captain choose the foursome to score for. */
-export function FoursomePicker({ foursomes, selectedFoursome, onSelect }: FoursomePickerProps): ReactNode {
+/** A button that opens the list of foursomes. */
+export function FoursomePicker({
+  foursomes,
+  selectedFoursome,
+  title = "Score for",
+  onSelect,
+}: FoursomePickerProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
   function handleSelect(foursome: number): void {
@@ -33,7 +40,7 @@ export function FoursomePicker({ foursomes, selectedFoursome, onSelect }: Fourso
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title="Score for" onClose={() => setIsOpen(false)}>
+        <Sheet title={title} onClose={() => setIsOpen(false)}>
           <ListGroup>
             {foursomes.map(({ foursome, players, completedHoles }) => (
               <RadioRow
