@@ -67,3 +67,17 @@ test("a denied permission is shown until it is granted in Settings", async ({ op
   await expect(findText(phone, "Alerts are blocked")).toBeHidden();
   await expectTokenCount(sam, 1);
 });
+
+test("signing out removes this phone's token", async ({ openPhone }) => {
+  const { sam } = await createSharedOuting();
+  const phone = await openPhone({ user: sam });
+  await openCurrentOuting(phone);
+  await expectTokenCount(sam, 1);
+  await tapButton(phone, "Back");
+
+  await tapButton(phone, "Account");
+  await tapButton(phone, "Sign out");
+  await phone.getByRole("alertdialog").getByRole("button", { name: "Sign out" }).click();
+
+  await expectTokenCount(sam, 0);
+});

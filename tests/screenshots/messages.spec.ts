@@ -2,10 +2,11 @@ import { randomUUID } from "node:crypto";
 import { announceBeerCartCallable, reportMessageCallable } from "@turncard/lib/callables/messages";
 import { createAccount } from "../../dev/fixtures/accounts";
 import { createSharedOuting, writeMessage } from "../../dev/fixtures/messages";
+import { createTestOuting } from "../../dev/fixtures/outings";
 import { callAs } from "../../dev/fixtures/server";
 import { seedMessages } from "../../dev/seed/seedMessages";
 import { seedSaturdaySkins } from "../../dev/seed/seedSaturdaySkins";
-import { findText, openCurrentOuting, setAirplaneMode, tapButton } from "../e2e/support/actions";
+import { findText, openCurrentOuting, setAirplaneMode, tapButton, tapTab } from "../e2e/support/actions";
 import { denyNotifications, findComposer, findSystemAlert, openMessages, sendMessage } from "../e2e/support/messages";
 import { expect, test } from "../e2e/support/test";
 import { captureScreen } from "./captureScreen";
@@ -63,4 +64,16 @@ test("a captain's thread", async ({ openPhone }) => {
   await callAs(sam, announceBeerCartCallable, { outingId: outing.id, messageId: randomUUID() });
   await expect(findSystemAlert(phone)).toBeVisible();
   await captureScreen(phone, "alerts-notification");
+});
+
+test("a group member who is not playing", async ({ openPhone }) => {
+  const { outing, maya, sam } = await createSharedOuting();
+  await createTestOuting({ captain: maya, groupId: outing.groupId, details: { name: "Twilight Nine" } });
+  const phone = await openPhone({ user: sam });
+  await tapTab(phone, "Groups");
+  await tapButton(phone, /^Maya/);
+  await tapButton(phone, /Twilight Nine/);
+  await tapTab(phone, "Messages");
+  await expect(findText(phone, "Players only")).toBeVisible();
+  await captureScreen(phone, "messages-locked");
 });

@@ -21,7 +21,7 @@ export function showSystemAlert({ title, body }: AlertText, onTap: () => void): 
   const frame = document.createElement("iframe");
   frame.id = FRAME_ID;
   frame.title = "Notification";
-  frame.style.cssText = `${FRAME_STYLE}; width: ${phone.clientWidth - 16}px`;
+  frame.style.cssText = `${FRAME_STYLE}; width: calc(min(100vw, ${phone.clientWidth}px) - 16px)`;
   frame.srcdoc = `<!doctype html><style>${CONTENT_STYLE}</style>
     <button onclick="frameElement.click()">
       <small>TURNCARD · now</small> <b>${escapeHtml(title)}</b> <span>${escapeHtml(body)}</span>

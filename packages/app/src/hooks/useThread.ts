@@ -1,4 +1,4 @@
-import { mergeQueuedMessages, type ThreadMessage } from "@turncard/lib/messages/thread";
+import { mergeQueuedMessages, type ThreadMessage, UNREAD_MESSAGE_LIMIT } from "@turncard/lib/messages/thread";
 import type { EventScope } from "@turncard/lib/schema/eventScope";
 import type { Message } from "@turncard/lib/schema/message";
 import { getFullName } from "@turncard/lib/text/names";
@@ -30,6 +30,8 @@ export function useThread(scope: EventScope): Thread {
   const user = useCurrentUser();
   const [page, setPage] = useState<Page>({ size: FIRST_PAGE_SIZE });
   const data = useLiveData(getMessagesSource(scope, page.size));
+  // The unread badge has already loaded these, so the thread opens at once, also offline.
+  const latestMessages = useLiveData(getMessagesSource(scope, UNREAD_MESSAGE_LIMIT)).value;
   const queuedMessages = useQueuedWrites(chatMessageWrite, scope.id).map(
     ({ key, state, payload }): ThreadMessage => ({
       id: payload.messageId,
@@ -43,11 +45,12 @@ export function useThread(scope: EventScope): Thread {
     }),
   );
 
-  const syncedMessages = data.value ?? page.previousMessages;
+  const syncedMessages = data.value ?? page.previousMessages ?? latestMessages;
+  const loadedLimit = data.value ? page.size : UNREAD_MESSAGE_LIMIT;
   const hasValue = syncedMessages !== undefined || queuedMessages.length > 0;
   return {
     messages: { ...data, value: hasValue ? mergeQueuedMessages(syncedMessages ?? [], queuedMessages) : undefined },
-    hasEarlierMessages: data.value === undefined || data.value.length === page.size,
+    hasEarlierMessages: syncedMessages === undefined || syncedMessages.length >= loadedLimit,
     loadEarlierMessages() {
       if (data.value?.length === page.size) setPage({ size: page.size * 2, previousMessages: data.value });
     },

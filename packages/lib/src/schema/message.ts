@@ -8,7 +8,8 @@ export const messageTextSchema = z
   .string()
   .trim()
   .min(1, "Write a message.")
-  .max(LIMITS.messageLength, `Use ${LIMITS.messageLength} characters or fewer.`);
+  // Security rules count UTF-16 code units, whereas `max` counts code points.
+  .refine((text) => text.length <= LIMITS.messageLength, `Use ${LIMITS.messageLength} characters or fewer.`);
 
 export const messageSchema = z.object({
   id: z.string(),

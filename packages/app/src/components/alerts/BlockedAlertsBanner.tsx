@@ -25,7 +25,7 @@ export function BlockedAlertsBanner({ outing }: BlockedAlertsBannerProps): React
       tone="neutral"
       icon="bell-alert-outline"
       title="Alerts are blocked"
-      detail="Notifications are off in Settings"
+      detail="Notifications are turned off"
       action={{ label: "Allow", onPress: allowAlerts.run }}
       onDismiss={() => pushStore.setState({ dismissedOutingId: outing.id })}
     />

@@ -19,7 +19,7 @@ export function MessageQuote({ message: { authorName, sentAt, text }, numberOfLi
         <Text variant="captionStrong" numberOfLines={1} style={styles.author}>
           {authorName}
         </Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={styles.time}>
           {formatCalendarDate(toCalendarDate(new Date(sentAt)))}, {formatTimeOfDay(sentAt)}
         </Text>
       </Row>
@@ -28,4 +28,4 @@ export function MessageQuote({ message: { authorName, sentAt, text }, numberOfLi
   );
 }
 
-const styles = StyleSheet.create({ author: { flexShrink: 1 } });
+const styles = StyleSheet.create({ author: { flexShrink: 1 }, time: { flexShrink: 0 } });

@@ -33,6 +33,7 @@ test("queues a message without its surrounding whitespace", async () => {
 test.each([
   ["a blank message", " \n "],
   ["501 characters", "a".repeat(501)],
+  ["emoji of 502 UTF-16 code units", "😀".repeat(251)],
 ])("does not send %s", async (_, text) => {
   const session = await renderThread();
 
