@@ -2,6 +2,7 @@ import "@expo/metro-runtime";
 import "@/ui/theme";
 import { registerRootComponent } from "expo";
 import { browserLocalPersistence } from "firebase/auth";
+import { TextInput } from "react-native";
 import { createFirebaseClient } from "@/api/firebaseClient";
 import { App } from "@/app/App";
 import type { AppServices } from "@/services/appServices";
@@ -31,6 +32,9 @@ const services: AppServices = {
   ...createPreviewCardServices(firebase, functionsUrl),
   ...createPreviewWatchServices(),
 };
+
+// The bottom sheet calls React Native's name for this function; react-native-web still has only the older one.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
 
 // Stands in for the phone's share sheet.
 navigator.share = async (data) => showToast(`Shared: ${data?.text}`);
