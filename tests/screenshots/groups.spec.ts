@@ -9,7 +9,7 @@ import { callAs } from "../../dev/fixtures/server";
 import { seedGroupHistory } from "../../dev/seed/seedGroupHistory";
 import { type SaturdaySkins, seedSaturdaySkins } from "../../dev/seed/seedSaturdaySkins";
 import { findButton, findLabel, findText, tapButton, tapTab } from "../e2e/support/actions";
-import { openGroup } from "../e2e/support/openGroup";
+import { openGroup } from "../e2e/support/groupActions";
 import { test } from "../e2e/support/test";
 import { captureScreen } from "./captureScreen";
 
