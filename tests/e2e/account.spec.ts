@@ -1,7 +1,16 @@
 import type { Page } from "@playwright/test";
 import { createAccount } from "../../dev/fixtures/accounts";
 import { enablePersonalHandicap, playTestOuting } from "../../dev/fixtures/groups";
-import { findBoardRow, findButton, findLabel, findText, openCurrentOuting, setAirplaneMode, tapButton, tapTab } from "./support/actions";
+import {
+  findBoardRow,
+  findButton,
+  findLabel,
+  findText,
+  openCurrentOuting,
+  setAirplaneMode,
+  tapButton,
+  tapTab,
+} from "./support/actions";
 import { createTwosome } from "./support/createTwosome";
 import { findHandicap, openGroup } from "./support/groupActions";
 import { completeSignUp } from "./support/signUp";

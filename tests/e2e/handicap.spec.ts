@@ -46,7 +46,10 @@ test("finishing a SIM outing changes only the Sim Handicap, and the SIM mark sho
 
 test("turning on My Handicap shows a round already played, with its math", async ({ openPhone }) => {
   const captain = await createAccount("Maya Ortiz");
-  await playTestOuting({ captain, details: { course: { ...HERON_POINT, rating: 67.3, slope: 111 } } }, { "Maya Ortiz": 95 });
+  await playTestOuting(
+    { captain, details: { course: { ...HERON_POINT, rating: 67.3, slope: 111 } } },
+    { "Maya Ortiz": 95 },
+  );
   const phone = await openPhone({ user: captain });
   await tapTab(phone, "My Handicap");
 

@@ -4,6 +4,7 @@ import { readDocument } from "@turncard/functions/database/documents";
 import {
   claimGuestCallable,
   declineClaimCallable,
+  dismissClaimOfferCallable,
   linkGuestCallable,
   undoClaimCallable,
 } from "@turncard/lib/callables/claims";
@@ -43,6 +44,14 @@ describe("linkGuest", () => {
     await callAs(maya, linkGuestCallable, key);
 
     expect(await readEntryByName(outing, "LP")).toMatchObject({ userId: lena.id });
+  });
+
+  test("refuses a request that the user withdrew", async () => {
+    const { maya, lena, key } = await playGuestRound();
+    await callAs(lena, claimGuestCallable, key);
+    await callAs(lena, dismissClaimOfferCallable, key);
+
+    await expect(callAs(maya, linkGuestCallable, key)).rejects.toMatchObject({ code: "claimClosed" });
   });
 
   test("refuses an account that is outside the group and has not asked", async () => {

@@ -9,7 +9,7 @@ import { compact, mapAsync, orderBy, sumBy } from "es-toolkit";
 import { readGroup, readUser } from "../access/roles";
 import { implementCallable } from "../callables/implementCallable";
 import { findDocument, readDocument } from "../database/documents";
-import { getMemberReference } from "../groups/groupDocuments";
+import { getMemberReference, runGroupTransaction } from "../groups/groupDocuments";
 import { getOutingReference } from "../outings/outingDocuments";
 import {
   type Claimant,
@@ -19,6 +19,7 @@ import {
   isVerifiedGuest,
   readClaimant,
 } from "./claimCandidates";
+import { getClaimReference } from "./claimDocuments";
 import { openKnownGuests } from "./knownGuests";
 
 const LISTED_OUTING_COUNT = 3;
@@ -65,8 +66,14 @@ export const getClaimSummary = implementCallable(getClaimSummaryCallable, async 
   };
 });
 
+/** Also withdraws the user's pending request for that guest. */
 export const dismissClaimOffer = implementCallable(dismissClaimOfferCallable, async (request, { userId }) => {
   const { id, groupId } = await readDocument(getMemberReference(request.groupId, request.guestId));
-  await openKnownGuests(userId).doc(id).set({ id, groupId, relation: "namesake" });
+  const claimReference = getClaimReference({ ...request, userId });
+  await runGroupTransaction(groupId, async (transaction) => {
+    const claim = await findDocument(claimReference, transaction);
+    if (claim?.status === "pending") transaction.delete(claimReference);
+    transaction.set(openKnownGuests(userId).doc(id), { id, groupId, relation: "namesake" });
+  });
   return null;
 });

@@ -13,10 +13,10 @@ function buildRounds(grossTotals: readonly number[]): HistoryRound[] {
   return computeHandicapHistory(buildHandicapCards(grossTotals)).rounds;
 }
 
-test("writes a term for each of two nines", () => {
+test("writes a line for each of two nines", () => {
   const cards = [buildNineHoleCard(42, "2027-01-01"), buildNineHoleCard(44, "2027-01-02")];
 
-  expect(formatDifferentialFormula(cards)).toBe("(42 − 36) × 113 ÷ 113 + (44 − 36) × 113 ÷ 113");
+  expect(formatDifferentialFormula(cards)).toBe("(42 − 36) × 113 ÷ 113\n+ (44 − 36) × 113 ÷ 113");
 });
 
 test("writes the average of the counted rounds", () => {

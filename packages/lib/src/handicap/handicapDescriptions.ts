@@ -11,13 +11,13 @@ export function formatDifferential(differential: number): string {
   return differential.toFixed(1).replace("-", MINUS_SIGN);
 }
 
-/** Returns "(86 − 67.7) × 113 ÷ 122", with a term for each of `cards`. */
+/** Returns "(86 − 67.7) × 113 ÷ 122", with a line for each of `cards`. */
 export function formatDifferentialFormula(cards: readonly HandicapCard[]): string {
   return cards
     .map(
       ({ grossStrokes, rating, slope }) => `(${grossStrokes} ${MINUS_SIGN} ${rating}) × ${STANDARD_SLOPE} ÷ ${slope}`,
     )
-    .join(" + ");
+    .join("\n+ ");
 }
 
 /** Returns "(11.0 + 12.4) ÷ 2" for the counted `rounds`, or the differential alone when only one counts. */

@@ -84,25 +84,23 @@ export function ClaimOfferCard({ offer, onChange }: ClaimOfferCardProps): ReactN
         <Banner tone="neutral" icon="account-cancel-outline" message="A captain said these aren't yours" />
       )}
       <ErrorBanner message={claim.errorMessage ?? dismiss.errorMessage} />
-      {state !== "pending" && (
-        <Stack gap={0.5}>
-          {state !== "refused" && (
-            <Button
-              variant={isHero ? "accent" : "primary"}
-              label={isHero ? `Claim ${roundsLabel}` : "Ask the captain"}
-              isPending={claim.isPending}
-              onPress={claim.run}
-            />
-          )}
+      <Stack gap={0.5}>
+        {(state === "immediate" || state === "needsApproval") && (
           <Button
-            variant={isHero ? "plainOnHeader" : "plain"}
-            isCompact
-            label="That's not me"
-            isPending={dismiss.isPending}
-            onPress={dismiss.run}
+            variant={isHero ? "accent" : "primary"}
+            label={isHero ? `Claim ${roundsLabel}` : "Ask the captain"}
+            isPending={claim.isPending}
+            onPress={claim.run}
           />
-        </Stack>
-      )}
+        )}
+        <Button
+          variant={isHero ? "plainOnHeader" : "plain"}
+          isCompact
+          label="That's not me"
+          isPending={dismiss.isPending}
+          onPress={dismiss.run}
+        />
+      </Stack>
     </Card>
   );
 }

@@ -9,20 +9,23 @@ import { useRootNavigation } from "@/navigators/rootStack";
 import { Badge } from "@/ui/Badge";
 import { Card } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
+import { ListGroup } from "@/ui/ListGroup";
 import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { GroupStats } from "./GroupStats";
 
+const LISTED_OUTING_COUNT = 3;
+
 interface GroupCardProps {
   group: Group;
 }
 
-/** A group's name and numbers, over its latest outing. */
+/** A group's name and numbers, over its latest outings. */
 export function GroupCard({ group }: GroupCardProps): ReactNode {
   const navigation = useRootNavigation();
   const { userId } = useSession();
-  const [latestOuting] = useLiveData(getGroupOutingsSource(group.id, 1)).value ?? [];
+  const latestOutings = useLiveData(getGroupOutingsSource(group.id, LISTED_OUTING_COUNT)).value ?? [];
   return (
     <Card padding={0}>
       <Touchable
@@ -39,7 +42,11 @@ export function GroupCard({ group }: GroupCardProps): ReactNode {
         </Row>
         <GroupStats groupId={group.id} />
       </Touchable>
-      {latestOuting && <OutingRow outing={latestOuting} />}
+      <ListGroup>
+        {latestOutings.map((outing) => (
+          <OutingRow key={outing.id} outing={outing} />
+        ))}
+      </ListGroup>
     </Card>
   );
 }

@@ -5,8 +5,9 @@ import { useAction } from "@/hooks/useAction";
 import type { GroupState } from "@/hooks/useGroupState";
 import { useSession } from "@/hooks/useSession";
 import { useRootNavigation } from "@/navigators/rootStack";
-import { Button } from "@/ui/Button";
 import { confirmAction } from "@/ui/Dialog";
+import { ListGroup } from "@/ui/ListGroup";
+import { ListRow } from "@/ui/ListRow";
 import { showToast } from "@/ui/Toast";
 
 const CONSEQUENCE =
@@ -46,5 +47,9 @@ export function LeaveGroupButton({ state }: LeaveGroupButtonProps): ReactNode {
     await leaveGroup.run();
   }
 
-  return <Button variant="danger" icon="exit-to-app" label="Leave group" onPress={confirmDeparture} />;
+  return (
+    <ListGroup>
+      <ListRow title="Leave group" titleColor="danger" hasChevron={false} onPress={confirmDeparture} />
+    </ListGroup>
+  );
 }

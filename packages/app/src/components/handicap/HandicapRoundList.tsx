@@ -19,14 +19,14 @@ export function HandicapRoundList({ history: { rounds, unpairedNine }, isSim }: 
     <Section title="Rounds">
       {unpairedNine && (
         <HandicapRoundCard cards={[unpairedNine]} isSim={isSim}>
-          <Text variant="detail" color="muted" style={styles.flexible}>
+          <Text variant="caption" color="muted" style={styles.flexible}>
             Makes a round with the next nine played
           </Text>
         </HandicapRoundCard>
       )}
       {[...rounds].reverse().map(({ outingId, cards, differential, isCounted }) => (
         <HandicapRoundCard key={outingId} cards={cards} isSim={isSim}>
-          <Text variant="detail" color="muted" style={styles.flexible}>
+          <Text variant="caption" color="muted" style={styles.flexible}>
             {formatDifferentialFormula(cards)} = <Text variant="numberSmall">{formatDifferential(differential)}</Text>
           </Text>
           {isCounted ? (

@@ -7,6 +7,7 @@ import type { GroupHandicap } from "@turncard/lib/schema/groupHandicap";
 import { getFirstName } from "@turncard/lib/text/names";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
+import { HANDICAP_INPUT_PROPS } from "@/components/roster/playerInputProps";
 import { useAction } from "@/hooks/useAction";
 import { useSession } from "@/hooks/useSession";
 import { Button } from "@/ui/Button";
@@ -43,15 +44,13 @@ export function SeedSheet({ member, handicap, onClose }: SeedSheetProps): ReactN
         {isSim ? "Sim" : "outdoor"} rounds with the group.
       </Text>
       <FormTextField
+        {...HANDICAP_INPUT_PROPS}
         control={control}
         name="seedIndex"
         label="Starting handicap"
         hint="Like 12.4, or +2 for a plus handicap. Leave it empty for no seed."
-        keyboardType="numbers-and-punctuation"
         autoFocus
-        autoCorrect={false}
         selectTextOnFocus
-        returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
       <ErrorBanner message={saveSeed.errorMessage} />

@@ -7,6 +7,7 @@ import { useForm } from "react-hook-form";
 import { SignOutRow } from "@/components/account/SignOutRow";
 import { FieldColumns } from "@/components/common/FieldColumns";
 import { OfflineBanner } from "@/components/common/OfflineBanner";
+import { VenmoUsernameField } from "@/components/settlement/VenmoUsernameField";
 import { useAction } from "@/hooks/useAction";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
@@ -98,14 +99,10 @@ export function AccountScreen({ navigation }: RootScreenProps<"Account">): React
             autoComplete="family-name"
           />
         </FieldColumns>
-        <FormTextField
+        <VenmoUsernameField
           control={control}
           name="venmoUsername"
-          label="Venmo username"
-          hint="Optional. Players who owe you can then pay in one tap."
-          prefix="@"
-          autoCapitalize="none"
-          autoCorrect={false}
+          hint="Optional. It lets players pay you in one tap."
         />
         <ListGroup>
           <SignOutRow />

@@ -51,7 +51,7 @@ export function GroupScreen({ route, navigation }: RootScreenProps<"Group">): Re
           <ListRow
             icon="scale-balance"
             title="Group Handicap"
-            subtitle={isCaptain ? "Everyone's number, and seeds for new players" : "Everyone's number, outdoor and Sim"}
+            subtitle={isCaptain ? "Everyone's number and seeds" : "Everyone's number, outdoor and Sim"}
             onPress={() => navigation.navigate("GroupHandicap", { groupId })}
           />
           <ListRow

@@ -34,7 +34,7 @@ export function MemberScreen({ route, navigation }: RootScreenProps<"Member">): 
         <ListRow
           icon="link-variant"
           title="Link to a member"
-          subtitle="For a guest who signed up under another name"
+          subtitle="If they signed up under another name"
           onPress={() => navigation.navigate("LinkGuest", { groupId, guestId: memberId, guestName: name })}
         />
       </ListGroup>
