@@ -1,9 +1,8 @@
 import type { Page } from "@playwright/test";
 import { createAccount } from "../../dev/fixtures/accounts";
 import { HERON_POINT } from "../../dev/fixtures/courses";
-import { distributeStrokes, enablePersonalHandicap, playTestOuting } from "../../dev/fixtures/groups";
+import { createScoredOuting, enablePersonalHandicap, playTestOuting } from "../../dev/fixtures/groups";
 import { createTestOuting } from "../../dev/fixtures/outings";
-import { writeScores } from "../../dev/fixtures/scores";
 import { findBoardRow, findButton, findLabel, findText, setAirplaneMode, tapButton, tapTab } from "./support/actions";
 import { createTwosome } from "./support/createTwosome";
 import { findHandicap, openGroup } from "./support/groupActions";
@@ -25,8 +24,7 @@ test("finishing a SIM outing changes only the Sim Handicap, and the SIM mark sho
   const captain = await createAccount("Maya Ortiz");
   await enablePersonalHandicap(captain);
   await playTestOuting({ captain }, { "Maya Ortiz": 90 });
-  const simOuting = await createTestOuting({ captain, details: { name: "Winter League", isSim: true } });
-  await writeScores(simOuting, { "Maya Ortiz": distributeStrokes(HERON_POINT.pars, 78) });
+  await createScoredOuting({ captain, details: { name: "Winter League", isSim: true } }, { "Maya Ortiz": 78 });
   const handicapPhone = await openPhone({ user: captain });
   await tapTab(handicapPhone, "My Handicap");
   await tapTab(handicapPhone, "Sim");

@@ -5,8 +5,9 @@ import type { Outing } from "@turncard/lib/schema/outing";
 import type { User } from "@turncard/lib/schema/user";
 import { beforeEach, describe, expect, test } from "vitest";
 import { createAccount } from "../../dev/fixtures/accounts";
-import { reopenTestOuting } from "../../dev/fixtures/finishOuting";
+import { finishTestOuting, reopenTestOuting } from "../../dev/fixtures/finishOuting";
 import {
+  createScoredOuting,
   joinCaptainGroup,
   playTestOuting,
   readGroupHandicap,
@@ -47,12 +48,13 @@ describe("recomputation", () => {
     expect(await readGroupHandicap(groupId, "Cal")).toMatchObject({ index: 18, roundCount: 1 });
   });
 
-  test("counts both of two outings played at once", async () => {
-    const { groupId } = await playTestOuting({ captain }, { Cal: 90 });
+  test("counts both of two outings finished at once", async () => {
+    const firstOuting = await createScoredOuting({ captain }, { Cal: 85 });
+    const secondOuting = await createScoredOuting({ captain }, { Cal: 95 });
 
-    await Promise.all([playTestOuting({ captain }, { Cal: 85 }), playTestOuting({ captain }, { Cal: 95 })]);
+    await Promise.all([finishTestOuting(firstOuting), finishTestOuting(secondOuting)]);
 
-    expect(await readGroupHandicap(groupId, "Cal")).toMatchObject({ index: 13, roundCount: 3 });
+    expect(await readGroupHandicap(firstOuting.groupId, "Cal")).toMatchObject({ index: 13, roundCount: 2 });
   });
 
   test("removes the round at Reopen", async () => {

@@ -42,12 +42,12 @@ async function removeUserFromAllGroups(userId: string): Promise<void> {
     groups.map((group) => group.id),
     formerMembers.map((member) => member.groupId),
   );
-  await forEachAsync(groupIds, (groupId) => removeUserFromGroup(groupId, userId));
+  for (const groupId of groupIds) await removeUserFromGroup(groupId, userId);
 }
 
 async function deleteSharedData({ id: userId, email }: User): Promise<void> {
   await removeUserFromAllGroups(userId);
-  await forEachAsync(await readFormerMembers(userId), ({ groupId, id }) => anonymizeFormerMember(groupId, id));
+  for (const { groupId, id } of await readFormerMembers(userId)) await anonymizeFormerMember(groupId, id);
 
   const [claims, guestEmails] = await Promise.all([readUserClaims(userId), readGuestEmails(email)]);
   await Promise.all([

@@ -2,7 +2,6 @@ import { renameAccountCallable } from "@turncard/lib/callables/account";
 import { OUTING_COLLECTION } from "@turncard/lib/schema/outing";
 import { USER_COLLECTION } from "@turncard/lib/schema/user";
 import { getFullName, getNameKey } from "@turncard/lib/text/names";
-import { forEachAsync } from "es-toolkit";
 import { readUser } from "../access/roles";
 import { implementCallable } from "../callables/implementCallable";
 import { openCollection, readDocuments } from "../database/documents";
@@ -29,6 +28,6 @@ async function renameMember(groupId: string, userId: string, name: string): Prom
 export const renameAccount = implementCallable(renameAccountCallable, async (personName, { userId }) => {
   const user = await readUser(userId);
   await openCollection(USER_COLLECTION).doc(user.id).update(personName);
-  await forEachAsync(await readUserGroups(userId), (group) => renameMember(group.id, userId, getFullName(personName)));
+  for (const group of await readUserGroups(userId)) await renameMember(group.id, userId, getFullName(personName));
   return null;
 });

@@ -28,8 +28,12 @@ export async function transferHistoryToUser(claim: Claim): Promise<void> {
   const { groupId, guestId, userId } = claim;
   const member = await findUserMember(groupId, userId);
   if (!member) return;
-  await updateEntryIdentities(await readMemberEntries([guestId]), { memberId: member.id, userId });
-  await refreshClaimDependents(claim, uniq([guestId, member.id]));
+  const memberIds = uniq([guestId, member.id]);
+  const entries = await readMemberEntries(memberIds);
+  const claimedEntries = entries.filter(({ id, memberId }) => memberId === guestId || claim.entryIds.includes(id));
+
+  await updateEntryIdentities(claimedEntries, { memberId: member.id, userId });
+  await refreshClaimDependents(claim, memberIds);
 }
 
 /** Returns an undone claim's entries to the guest. Rounds that the user played after claiming stay theirs. Idempotent. */
@@ -37,13 +41,12 @@ export async function transferHistoryToGuest(claim: Claim): Promise<void> {
   const { groupId, guestId, userId } = claim;
   const member = await findUserMember(groupId, userId);
   const memberIds = member ? [guestId, member.id] : [guestId];
-  const userEntries = (await readMemberEntries(memberIds)).filter((entry) => entry.userId === userId);
-  const [claimedEntries, ownEntries] = partition(userEntries, (entry) => claim.entryIds.includes(entry.id));
+  const [claimedEntries, otherEntries] = partition(await readMemberEntries(memberIds), ({ id }) =>
+    claim.entryIds.includes(id),
+  );
+  const ownEntries = otherEntries.filter((entry) => entry.userId === userId);
 
   await updateEntryIdentities(claimedEntries, { memberId: guestId, userId: null });
-  if (member) {
-    const entriesOnGuest = ownEntries.filter((entry) => entry.memberId === guestId);
-    await updateEntryIdentities(entriesOnGuest, { memberId: member.id });
-  }
+  if (member) await updateEntryIdentities(ownEntries, { memberId: member.id });
   await refreshClaimDependents(claim, memberIds);
 }

@@ -2,6 +2,7 @@ import { undoClaimCallable } from "@turncard/lib/callables/claims";
 import { RequestError } from "@turncard/lib/errors/RequestError";
 import type { Claim, ClaimKey } from "@turncard/lib/schema/claim";
 import type { Entry } from "@turncard/lib/schema/entry";
+import { isUnclaimedGuest } from "@turncard/lib/schema/group";
 import { getNameKey } from "@turncard/lib/text/names";
 import type { Transaction } from "firebase-admin/firestore";
 import { readGroup, readUser, requireCaptain } from "../access/roles";
@@ -42,11 +43,11 @@ async function separateUserFromGuest(
 
 async function writeUndo(transaction: Transaction, key: ClaimKey, userEntries: readonly Entry[]): Promise<Claim> {
   const claim = await readDocument(getClaimReference(key), transaction);
-  if (claim.status === "undone") return claim;
-  if (claim.status !== "linked") throw new RequestError("claimClosed", `claim ${claim.id} has status ${claim.status}`);
-
   const guestReference = getMemberReference(key.groupId, key.guestId);
   const guest = await readDocument(guestReference, transaction);
+  if (claim.status === "undone" && isUnclaimedGuest(guest)) return claim;
+  if (claim.status !== "linked") throw new RequestError("claimClosed", `claim ${claim.id} has status ${claim.status}`);
+
   if (guest.userId !== null) await separateUserFromGuest(transaction, claim, userEntries);
 
   const undoneClaim: Claim = { ...claim, status: "undone", updatedAt: Date.now() };

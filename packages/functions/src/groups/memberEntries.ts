@@ -1,5 +1,5 @@
 import { type Entry, entrySchema } from "@turncard/lib/schema/entry";
-import { chunk, flatMapAsync, forEachAsync, uniq } from "es-toolkit";
+import { chunk, flatMapAsync, forEachAsync, isEqual, uniq } from "es-toolkit";
 import { refreshBoard } from "../board/refreshBoard";
 import { openCollectionGroup } from "../database/collectionGroups";
 import { findDocument, readDocuments } from "../database/documents";
@@ -13,7 +13,7 @@ import { refreshGroupCompetitions } from "./refreshGroupCompetitions";
 /** Bounds the memory that a member with a long history needs, since each outing's scores are read. */
 const OUTING_CONCURRENCY = 8;
 
-export type EntryIdentity = Pick<Entry, "memberId" | "userId" | "displayName">;
+type EntryIdentity = Partial<Pick<Entry, "memberId" | "userId" | "displayName">>;
 
 /** Returns the members' entries in every outing. */
 export function readMemberEntries(memberIds: readonly string[]): Promise<Entry[]> {
@@ -22,22 +22,26 @@ export function readMemberEntries(memberIds: readonly string[]): Promise<Entry[]
   );
 }
 
+function writeEntryIdentity({ id: entryId, outingId }: Entry, identity: EntryIdentity): Promise<void> {
+  return runOutingTransaction(outingId, async (transaction) => {
+    const outing = await findDocument(getOutingReference(outingId), transaction);
+    if (!outing) return;
+    const storedEntries = await readEntries(outingId, transaction);
+    const entries = storedEntries.map((entry) => (entry.id === entryId ? { ...entry, ...identity } : entry));
+    writeRoster(transaction, outing, storedEntries, entries);
+  });
+}
+
+async function refreshEntryDependents({ outingId }: Entry): Promise<void> {
+  await Promise.all([refreshOutingResult(outingId), refreshBoard(outingId)]);
+}
+
 /** Sets `identity` on each of `entries`, in open and finished outings alike, and refreshes their results and boards. */
-export async function updateEntryIdentities(
-  entries: readonly Entry[],
-  identity: Partial<EntryIdentity>,
-): Promise<void> {
-  async function updateEntry({ id: entryId, outingId }: Entry): Promise<void> {
-    await runOutingTransaction(outingId, async (transaction) => {
-      const outing = await findDocument(getOutingReference(outingId), transaction);
-      if (!outing) return;
-      const storedEntries = await readEntries(outingId, transaction);
-      const roster = storedEntries.map((entry) => (entry.id === entryId ? { ...entry, ...identity } : entry));
-      writeRoster(transaction, outing, storedEntries, roster);
-    });
-    await Promise.all([refreshOutingResult(outingId), refreshBoard(outingId)]);
+export async function updateEntryIdentities(entries: readonly Entry[], identity: EntryIdentity): Promise<void> {
+  for (const entry of entries) {
+    if (!isEqual(entry, { ...entry, ...identity })) await writeEntryIdentity(entry, identity);
   }
-  await forEachAsync(entries, updateEntry, { concurrency: OUTING_CONCURRENCY });
+  await forEachAsync(entries, refreshEntryDependents, { concurrency: OUTING_CONCURRENCY });
 }
 
 /** Carries a change of the members' names or accounts to trips, seasons, ladders and settlements. Idempotent. */

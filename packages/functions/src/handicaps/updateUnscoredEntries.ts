@@ -54,12 +54,10 @@ export async function updateUnscoredEntries(
       .where("isSim", "==", isSim)
       .where("tripId", "==", null),
   );
-  await Promise.all(
-    openOutings.map(async ({ id: outingId }) => {
-      const entries = await readEntries(outingId);
-      if (!entries.some((entry) => findApplicableUpdate(entry, updates))) return;
-      await runOutingTransaction(outingId, (transaction) => writeEntryIndexes(transaction, outingId, updates));
-      await refreshBoard(outingId);
-    }),
-  );
+  for (const { id: outingId } of openOutings) {
+    const entries = await readEntries(outingId);
+    if (!entries.some((entry) => findApplicableUpdate(entry, updates))) continue;
+    await runOutingTransaction(outingId, (transaction) => writeEntryIndexes(transaction, outingId, updates));
+    await refreshBoard(outingId);
+  }
 }
