@@ -8,8 +8,8 @@ import {
   playLadderMatch,
 } from "../../dev/fixtures/ladders";
 import { findButton, findLabel, findText, openCurrentOuting, tapButton, tapTab } from "./support/actions";
+import { openGroup } from "./support/groupActions";
 import { findSystemAlert } from "./support/messages";
-import { openGroup } from "./support/openGroup";
 import { expect, test } from "./support/test";
 
 function findRungs(phone: Page): Locator {

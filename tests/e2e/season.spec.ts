@@ -5,7 +5,7 @@ import { playTestOuting } from "../../dev/fixtures/groups";
 import { writeScores } from "../../dev/fixtures/scores";
 import { createTestSeason } from "../../dev/fixtures/seasons";
 import { findBoardRow, findBoardRows, findButton, findText, tapButton, tapTab } from "./support/actions";
-import { openGroup } from "./support/openGroup";
+import { openGroup } from "./support/groupActions";
 import { expect, test } from "./support/test";
 
 test("a captain creates a season and attaches a finished outing", async ({ openPhone }) => {

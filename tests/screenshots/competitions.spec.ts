@@ -5,7 +5,7 @@ import { seedCompetitions, seedLadder, seedTrip } from "../../dev/seed/seedCompe
 import { seedGroupHistory } from "../../dev/seed/seedGroupHistory";
 import { seedSaturdaySkins } from "../../dev/seed/seedSaturdaySkins";
 import { findBoardRow, findButton, findText, tapButton, tapTab } from "../e2e/support/actions";
-import { openGroup } from "../e2e/support/openGroup";
+import { openGroup } from "../e2e/support/groupActions";
 import { test } from "../e2e/support/test";
 import { captureScreen } from "./captureScreen";
 
