@@ -114,6 +114,7 @@ test("members, a guest and a pasted list go out in a shotgun", async ({ openPhon
   await findLabel(phone, "Name").fill("Cal Foster");
   await findLabel(phone, "Handicap").fill("+2");
   await tapButton(phone, "Add player");
+  await expect(findLabel(phone, "Name")).toBeEmpty();
   await closeSheet(phone);
   await pastePlayers(phone, "Name\tHCP\nMaya Ortiz\t9.2\nLindqvist, Jo\t16\nDev Raman\t");
   await findLabel(phone, "Shotgun start").click();

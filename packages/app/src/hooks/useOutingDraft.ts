@@ -9,6 +9,7 @@ import { toCalendarDate } from "@turncard/lib/text/dates";
 import { getFullName } from "@turncard/lib/text/names";
 import { randomUUID } from "expo-crypto";
 import { useState } from "react";
+import { getActiveSeasonsSource } from "@/api/competitionSources";
 import { getMembersSource } from "@/api/groupSources";
 import { useCurrentUser } from "./useCurrentUser";
 import { useLiveData } from "./useLiveData";
@@ -26,7 +27,7 @@ export interface OutingDraft extends DraftFields {
   hasInput: boolean;
   /** False for a scramble, which has no individual scores. */
   canHaveSeason: boolean;
-  /** Null until the group's members have loaded, and once there is a roster that it would replace. */
+  /** Null until the group has loaded, and once there is a roster that it would replace. */
   repeatOuting: ((outing: Outing, entries: readonly Entry[]) => void) | null;
   updateFields(changes: Partial<DraftFields>): void;
   selectGroup(groupId: string): void;
@@ -44,6 +45,7 @@ export function useOutingDraft(initialGroupId: string | null): OutingDraft {
   const captain = { id: user.id, userId: user.id, name: getFullName(user), foursome: 1, startHole: 1 };
   const { groupId = initialGroupId, sponsors = [] } = changes;
   const members = useLiveData(groupId === null ? null : getMembersSource(groupId)).value;
+  const activeSeasons = useLiveData(groupId === null ? null : getActiveSeasonsSource(groupId)).value;
 
   const [holeRange, gameConfig] = form.watch(["holeRange", "gameConfig"]);
   const canHaveSeason = gameConfig.format !== "scramble";
@@ -63,7 +65,7 @@ export function useOutingDraft(initialGroupId: string | null): OutingDraft {
     form.reset(changeOutingDate(toOutingFormValues(outing), form.getValues("date")));
     updateFields({
       players: repeatRoster(entries, members ?? []),
-      seasonId: outing.seasonId,
+      seasonId: activeSeasons?.find(({ id }) => id === outing.seasonId)?.id ?? null,
       sponsors: outing.sponsors,
     });
   }
@@ -76,7 +78,7 @@ export function useOutingDraft(initialGroupId: string | null): OutingDraft {
     players,
     canHaveSeason,
     hasInput: form.formState.isDirty || changes.players !== undefined,
-    repeatOuting: members && !changes.players ? repeatOuting : null,
+    repeatOuting: members && activeSeasons && !changes.players ? repeatOuting : null,
     updateFields,
     selectGroup(selectedGroupId) {
       // Member ids belong to one group, so in another the same people are found by name.

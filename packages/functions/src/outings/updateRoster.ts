@@ -13,6 +13,8 @@ import { openCollection, readDocument } from "../database/documents";
 import { refreshGroupCompetitions } from "../groups/refreshGroupCompetitions";
 import { seedMissingHandicaps } from "../handicaps/seedMissingHandicaps";
 import { refreshSettlements } from "../settlement/refreshSettlements";
+import { applyFrozenIndex } from "../trips/openTripDay";
+import { readTrip } from "../trips/tripDocuments";
 import { createPlayerEntries } from "./createPlayerEntries";
 import { writeGuestDetails } from "./guestDetails";
 import {
@@ -91,8 +93,10 @@ async function writeRosterChanges(
   const memberEdits = await readMemberEdits(transaction, outing.groupId, edits);
 
   const findListedPlayer = createPlayerLookup(toRosterPlayers(entries));
-  const players = addedPlayers.filter((player) => !findListedPlayer(player));
-  if (players.length > 0) {
+  const unlistedPlayers = addedPlayers.filter((player) => !findListedPlayer(player));
+  if (unlistedPlayers.length > 0) {
+    const tripPlayers = outing.tripId === null ? [] : (await readTrip(outing.tripId, transaction)).players;
+    const players = unlistedPlayers.map((player) => applyFrozenIndex(player, tripPlayers));
     entries.push(...(await createPlayerEntries(transaction, { outing, storedEntries, players, callerId })));
   }
   for (const { member, change } of memberEdits) writeGuestDetails(transaction, member, change);

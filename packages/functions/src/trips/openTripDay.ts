@@ -26,7 +26,7 @@ async function readFrozenPlayers(
   return freezeHandicapIndexes(trip.players, indexByMemberId);
 }
 
-function applyFrozenIndex(player: NewPlayer, tripPlayers: readonly TripPlayer[]): NewPlayer {
+export function applyFrozenIndex(player: NewPlayer, tripPlayers: readonly TripPlayer[]): NewPlayer {
   const frozenIndex = tripPlayers.find(({ entryMemberId }) => entryMemberId === player.memberId)?.handicapIndex;
   return { ...player, handicapIndex: player.handicapIndex ?? frozenIndex ?? null };
 }

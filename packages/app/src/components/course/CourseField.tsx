@@ -8,7 +8,6 @@ import { useLiveData } from "@/hooks/useLiveData";
 import { useRootNavigation } from "@/navigators/rootStack";
 import { useCourseEditorStore } from "@/stores/courseEditorStore";
 import { Button } from "@/ui/Button";
-import { ErrorBanner } from "@/ui/ErrorBanner";
 import { ListGroup } from "@/ui/ListGroup";
 import { ListRow } from "@/ui/ListRow";
 import { RadioRow } from "@/ui/RadioRow";
@@ -23,12 +22,11 @@ interface CourseFieldProps {
   value: Course | null;
   /** The initial name of a new course. */
   suggestedName?: string;
-  errorMessage?: string;
   onChange(course: Course): void;
 }
 
 /** Picks a saved course, or opens the course editor as a screen. */
-export function CourseField({ groupId, value, suggestedName, errorMessage, onChange }: CourseFieldProps): ReactNode {
+export function CourseField({ groupId, value, suggestedName, onChange }: CourseFieldProps): ReactNode {
   const navigation = useRootNavigation();
   const savedCourses = useLiveData(groupId === null ? null : getCoursesSource(groupId)).value ?? [];
   // A course is saved with its outing, so one entered here is kept while another is selected.
@@ -59,40 +57,37 @@ export function CourseField({ groupId, value, suggestedName, errorMessage, onCha
   }
 
   return (
-    <Stack gap={1}>
-      <ListGroup>
-        {shownCourses.map((course) => (
-          <Row key={course.name} gap={0}>
-            <Stack isFlexible>
-              <RadioRow
-                title={course.name}
-                subtitle={describeCourse(course)}
-                isSelected={course === value}
-                onPress={() => onChange(course)}
-              />
-            </Stack>
-            {course === value && (
-              <Button
-                label="Edit"
-                accessibilityLabel={`Edit ${course.name}`}
-                variant="plain"
-                onPress={() => openEditor(course)}
-              />
-            )}
-          </Row>
-        ))}
-        {shownCourses.length < courses.length && (
-          <Button label={`Show all ${courses.length} courses`} variant="plain" onPress={() => setIsExpanded(true)} />
-        )}
-        <ListRow
-          icon="plus"
-          title="Add a course"
-          subtitle="Copy the pars and stroke indexes from the card, once."
-          aria-label="Add a course"
-          onPress={() => openEditor(null)}
-        />
-      </ListGroup>
-      <ErrorBanner message={errorMessage} />
-    </Stack>
+    <ListGroup>
+      {shownCourses.map((course) => (
+        <Row key={course.name} gap={0}>
+          <Stack isFlexible>
+            <RadioRow
+              title={course.name}
+              subtitle={describeCourse(course)}
+              isSelected={course === value}
+              onPress={() => onChange(course)}
+            />
+          </Stack>
+          {course === value && (
+            <Button
+              label="Edit"
+              accessibilityLabel={`Edit ${course.name}`}
+              variant="plain"
+              onPress={() => openEditor(course)}
+            />
+          )}
+        </Row>
+      ))}
+      {shownCourses.length < courses.length && (
+        <Button label={`Show all ${courses.length} courses`} variant="plain" onPress={() => setIsExpanded(true)} />
+      )}
+      <ListRow
+        icon="plus"
+        title="Add a course"
+        subtitle="Copy the pars and stroke indexes from the card, once."
+        aria-label="Add a course"
+        onPress={() => openEditor(null)}
+      />
+    </ListGroup>
   );
 }

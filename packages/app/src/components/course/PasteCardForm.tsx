@@ -1,6 +1,7 @@
 import type { CourseHoles } from "@turncard/lib/courses/courseCard";
 import { parseCourseHoles } from "@turncard/lib/courses/parseCourseHoles";
 import { type ReactNode, useState } from "react";
+import { useSheetDiscardConfirmation } from "@/hooks/useSheetDiscardConfirmation";
 import { Button } from "@/ui/Button";
 import { TextField } from "@/ui/TextField";
 
@@ -10,6 +11,7 @@ interface PasteCardFormProps {
 
 export function PasteCardForm({ onPaste }: PasteCardFormProps): ReactNode {
   const [text, setText] = useState("");
+  useSheetDiscardConfirmation(text !== "");
   const holes = parseCourseHoles(text);
   const hasHoles = holes.pars.length > 0 || holes.strokeIndexes.length > 0;
 

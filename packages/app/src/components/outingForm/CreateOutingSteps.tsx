@@ -1,7 +1,6 @@
-import { usePreventRemove } from "@react-navigation/native";
 import type { Group } from "@turncard/lib/schema/group";
-import { type ReactNode, useState } from "react";
-import { useDiscardConfirmation } from "@/hooks/useDiscardConfirmation";
+import type { ReactNode } from "react";
+import { useFormSteps } from "@/hooks/useFormSteps";
 import { useOutingDraft } from "@/hooks/useOutingDraft";
 import { useRootNavigation } from "@/navigators/rootStack";
 import { CourseStep } from "./CourseStep";
@@ -20,15 +19,7 @@ interface CreateOutingStepsProps {
 export function CreateOutingSteps({ groups, initialGroupId }: CreateOutingStepsProps): ReactNode {
   const navigation = useRootNavigation();
   const draft = useOutingDraft(initialGroupId);
-  const [step, setStep] = useState<(typeof STEPS)[number]>("Course");
-  const stepIndex = STEPS.indexOf(step);
-  const previousStep = STEPS[stepIndex - 1];
-
-  useDiscardConfirmation(!previousStep && draft.hasInput);
-  usePreventRemove(previousStep !== undefined, ({ data: { action } }) => {
-    if (previousStep && (action.type === "GO_BACK" || action.type === "POP")) setStep(previousStep);
-    else navigation.dispatch(action);
-  });
+  const { step, stepIndex, setStep } = useFormSteps(STEPS, draft.hasInput);
 
   return (
     <>

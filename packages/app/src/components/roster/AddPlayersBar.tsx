@@ -2,16 +2,16 @@ import { RequestError } from "@turncard/lib/errors/RequestError";
 import { LIMITS } from "@turncard/lib/limits";
 import type { ListedPlayer } from "@turncard/lib/roster/parsePlayerList";
 import { createPlayerLookup, type PlayerCandidate, type PlayerIdentity } from "@turncard/lib/roster/rosterPlayer";
-import type { Member } from "@turncard/lib/schema/group";
+import { isCurrentMember, type Member } from "@turncard/lib/schema/group";
 import { getNameKey } from "@turncard/lib/text/names";
 import { randomUUID } from "expo-crypto";
 import { type ReactNode, useState } from "react";
 import { getMembersSource } from "@/api/groupSources";
+import { FormSheet } from "@/components/common/FormSheet";
 import { ActionTile } from "@/components/home/ActionTile";
 import { useGroupHandicapIndexes } from "@/hooks/useGroupHandicapIndexes";
 import { useLiveData } from "@/hooks/useLiveData";
 import { Row } from "@/ui/Row";
-import { Sheet } from "@/ui/Sheet";
 import { GuestForm } from "./GuestForm";
 import { MemberPicker } from "./MemberPicker";
 import { PasteListForm } from "./PasteListForm";
@@ -37,7 +37,7 @@ export function AddPlayersBar({ groupId, isSim, players, onAdd }: AddPlayersBarP
   const allMembers = useLiveData(groupId === null ? null : getMembersSource(groupId)).value ?? [];
   const getHandicapIndex = useGroupHandicapIndexes(groupId, isSim);
   const [sheet, setSheet] = useState<keyof typeof SHEET_TITLES | null>(null);
-  const members = allMembers.filter((member) => member.mergedIntoMemberId === null);
+  const members = allMembers.filter(isCurrentMember);
   const findListedPlayer = createPlayerLookup(players);
   const unlistedMembers = members.filter(({ id, name }) => !findListedPlayer({ memberId: id, name }));
 
@@ -72,7 +72,7 @@ export function AddPlayersBar({ groupId, isSim, players, onAdd }: AddPlayersBarP
       <ActionTile icon="account-plus-outline" label={SHEET_TITLES.guest} onPress={() => setSheet("guest")} />
       <ActionTile icon="content-paste" label={SHEET_TITLES.list} onPress={() => setSheet("list")} />
       {sheet && (
-        <Sheet title={SHEET_TITLES[sheet]} onClose={() => setSheet(null)}>
+        <FormSheet title={SHEET_TITLES[sheet]} onClose={() => setSheet(null)}>
           {sheet === "members" && (
             <MemberPicker members={unlistedMembers} getHandicapIndex={getHandicapIndex} onAdd={addMembers} />
           )}
@@ -80,7 +80,7 @@ export function AddPlayersBar({ groupId, isSim, players, onAdd }: AddPlayersBarP
           {sheet === "list" && (
             <PasteListForm onAdd={(listedPlayers) => addCandidates(listedPlayers.map(resolveName))} />
           )}
-        </Sheet>
+        </FormSheet>
       )}
     </Row>
   );

@@ -6,6 +6,7 @@ import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { FieldColumns } from "@/components/common/FieldColumns";
 import { useAction } from "@/hooks/useAction";
+import { useSheetDiscardConfirmation } from "@/hooks/useSheetDiscardConfirmation";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { ErrorBanner } from "@/ui/ErrorBanner";
@@ -20,10 +21,11 @@ interface GuestFormProps {
 
 export function GuestForm({ players, onAdd }: GuestFormProps): ReactNode {
   const [addedName, setAddedName] = useState<string | null>(null);
-  const { control, handleSubmit, reset, setError, setFocus } = useForm({
+  const { control, handleSubmit, reset, setError, setFocus, formState } = useForm({
     resolver: zodResolver(guestFormSchema),
     defaultValues: { name: "", handicapIndex: "", email: "" },
   });
+  useSheetDiscardConfirmation(formState.isDirty);
   const add = useAction(async (guest: ListedPlayer) => {
     setAddedName(null);
     if (createPlayerLookup(players)({ name: guest.name, memberId: null })) {

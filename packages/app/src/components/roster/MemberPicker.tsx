@@ -5,6 +5,7 @@ import { formatCount } from "@turncard/lib/text/phrases";
 import { sortBy, union, xor } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { useAction } from "@/hooks/useAction";
+import { useSheetDiscardConfirmation } from "@/hooks/useSheetDiscardConfirmation";
 import { Button } from "@/ui/Button";
 import { ErrorBanner } from "@/ui/ErrorBanner";
 import { Icon } from "@/ui/Icon";
@@ -29,6 +30,7 @@ interface MemberPickerProps {
 export function MemberPicker({ members, getHandicapIndex, onAdd }: MemberPickerProps): ReactNode {
   const [query, setQuery] = useState("");
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  useSheetDiscardConfirmation(selectedIds.length > 0);
   const add = useAction(() => onAdd(selectedIds.flatMap((id) => members.find((member) => member.id === id) ?? [])));
   const queryKey = getNameKey(query);
   const matches = sortBy(members, ["nameKey"]).filter((member) => member.nameKey.includes(queryKey));

@@ -6,6 +6,7 @@ import { EMPTY_VALUE } from "@turncard/lib/text/scores";
 import { type ReactNode, useMemo, useState } from "react";
 import { ExpandableList } from "@/components/common/ExpandableList";
 import { useAction } from "@/hooks/useAction";
+import { useSheetDiscardConfirmation } from "@/hooks/useSheetDiscardConfirmation";
 import { Button } from "@/ui/Button";
 import { ErrorBanner } from "@/ui/ErrorBanner";
 import { ListGroup } from "@/ui/ListGroup";
@@ -36,6 +37,7 @@ function renderPlayer({ name, handicapIndex, email, foursome }: ListedPlayer): R
 /** Previews how a pasted list was read before anyone is added. */
 export function PasteListForm({ onAdd }: PasteListFormProps): ReactNode {
   const [text, setText] = useState("");
+  useSheetDiscardConfirmation(text !== "");
   const [isLastNameFirst, setIsLastNameFirst] = useState(false);
   const isAmbiguous = canBeLastNameFirst(text);
   const { players, errorMessages } = useMemo(

@@ -5,6 +5,7 @@ import { createPlayerLookup, type RosterPlayer } from "@turncard/lib/roster/rost
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { FieldColumns } from "@/components/common/FieldColumns";
+import { useSheetDiscardConfirmation } from "@/hooks/useSheetDiscardConfirmation";
 import { Button } from "@/ui/Button";
 import { FormTextField } from "@/ui/FormTextField";
 import { Text } from "@/ui/Text";
@@ -21,7 +22,7 @@ interface PlayerFormProps {
 
 export function PlayerForm({ player, otherPlayers, handicapIndex, isPending, onSave }: PlayerFormProps): ReactNode {
   const { name, email, playingHandicapOverride } = player;
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(playerFormSchema),
     defaultValues: {
       name,
@@ -30,6 +31,7 @@ export function PlayerForm({ player, otherPlayers, handicapIndex, isPending, onS
       playingHandicapOverride: playingHandicapOverride === null ? "" : formatPlayingHandicap(playingHandicapOverride),
     },
   });
+  useSheetDiscardConfirmation(formState.isDirty);
 
   function saveFields(fields: PlayerFormOutput): void {
     const isDuplicate = fields.name !== name && createPlayerLookup(otherPlayers)({ name: fields.name, memberId: null });

@@ -4,6 +4,7 @@ import type { PlayerHandicap, RosterPlayer } from "@turncard/lib/roster/rosterPl
 import { getTeamLetter, listFoursomeTeams } from "@turncard/lib/roster/rosterTeams";
 import { formatStrokesReceived } from "@turncard/lib/text/scores";
 import { type ReactNode, useState } from "react";
+import { FormSheet } from "@/components/common/FormSheet";
 import { useAction } from "@/hooks/useAction";
 import type { Roster } from "@/hooks/useOutingRoster";
 import { Button } from "@/ui/Button";
@@ -12,7 +13,6 @@ import { ErrorBanner } from "@/ui/ErrorBanner";
 import { ListGroup } from "@/ui/ListGroup";
 import { ListRow } from "@/ui/ListRow";
 import { SegmentedControl } from "@/ui/SegmentedControl";
-import { Sheet } from "@/ui/Sheet";
 import { SwitchRow } from "@/ui/SwitchRow";
 import { MoveOptions } from "./MoveOptions";
 import { PlayerForm } from "./PlayerForm";
@@ -59,7 +59,7 @@ export function PlayerSheet({ roster, player, handicap, children, onClose }: Pla
   ];
 
   return (
-    <Sheet title={player.name} onClose={onClose}>
+    <FormSheet title={player.name} onClose={onClose}>
       <ErrorBanner message={saveAndClose.errorMessage ?? update.errorMessage} />
       {page === "menu" && (
         <>
@@ -106,6 +106,6 @@ export function PlayerSheet({ roster, player, handicap, children, onClose }: Pla
         />
       )}
       {page === "move" && <MoveOptions roster={{ ...roster, onChange: saveAndClose.run }} player={player} />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -16,6 +16,7 @@ import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { Keyboard, type ScrollView } from "react-native";
 import { FieldColumns } from "@/components/common/FieldColumns";
+import { FormSheet } from "@/components/common/FormSheet";
 import { CourseCardGrid } from "@/components/course/CourseCardGrid";
 import { CourseKeypad } from "@/components/course/CourseKeypad";
 import { PasteCardForm } from "@/components/course/PasteCardForm";
@@ -31,7 +32,6 @@ import { Screen } from "@/ui/Screen";
 import { ScreenBody } from "@/ui/ScreenBody";
 import { ScreenHeader } from "@/ui/ScreenHeader";
 import { SegmentedControl } from "@/ui/SegmentedControl";
-import { Sheet } from "@/ui/Sheet";
 import { Stack } from "@/ui/Stack";
 
 const HOLE_COUNT_OPTIONS = [HOLES_PER_COURSE, HOLES_PER_NINE].map((value) => ({ value, label: `${value} holes` }));
@@ -118,9 +118,9 @@ export function EditCourseScreen({ navigation }: RootScreenProps<"EditCourse">):
         <CourseCardGrid card={card} selectedCell={selectedCell} onSelectCell={selectCell} />
       </ScreenBody>
       {isPasting && (
-        <Sheet title="Paste a scorecard" onClose={() => setIsPasting(false)}>
+        <FormSheet title="Paste a scorecard" onClose={() => setIsPasting(false)}>
           <PasteCardForm onPaste={pasteHoles} />
-        </Sheet>
+        </FormSheet>
       )}
     </Screen>
   );
