@@ -1,4 +1,5 @@
 import type { Account } from "@turncard/lib/schema/ledger";
+import { formatBalance } from "@turncard/lib/text/money";
 import { orderBy } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { BalanceText } from "@/components/games/BalanceText";
@@ -29,6 +30,7 @@ export function BalanceList({ title, accounts }: BalanceListProps): ReactNode {
           <ListRow
             key={account.id}
             title={account.userId === userId ? "You" : account.name}
+            aria-label={`${account.name}: ${formatBalance(account.balanceCents)}`}
             trailing={<BalanceText cents={account.balanceCents} />}
             onPress={() => setOpenAccountId(account.id)}
           />
