@@ -64,7 +64,7 @@ test("a payment that the payer marks reaches the payee, who can undo it", async 
   await Promise.all([openSettleUp(payerPhone), openSettleUp(payeePhone)]);
 
   await tapButton(payerPhone, "I paid another way");
-  await expect(findText(payerPhone, "You're all settled")).toBeVisible();
+  await expect(findText(payerPhone, "All square")).toBeVisible();
   await tapButton(payeePhone, "Sam Whitlock paid Maya Ortiz $15");
   await tapButton(payeePhone, "Mark as not paid");
 

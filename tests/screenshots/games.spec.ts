@@ -154,7 +154,7 @@ test("Settle Up", async ({ openPhone }) => {
   await captureScreen(payerPhone, "settle-username");
   await tapButton(payerPhone, "Close");
   await tapButton(payerPhone, "I paid another way");
-  await expect(findText(payerPhone, "You're all settled")).toBeVisible();
+  await expect(findText(payerPhone, "All square")).toBeVisible();
   await captureScreen(payerPhone, "settle-paid");
 
   const payeePhone = await openPhone({ user: maya });

@@ -9,15 +9,15 @@ export const FORMAT_SUMMARIES: Record<Format, string> = {
 };
 
 export const GAME_SUMMARIES: Record<GameType, string> = {
-  skins: "Win a hole outright to take its skin. Ties carry.",
+  skins: "Win a hole outright. Ties carry over.",
   nassau: "Three bets: the front, the back and all 18.",
   matchPlay: "Win more holes than your opponent.",
-  bestBall: "The team with the lowest best ball takes the pot.",
-  scramble: "The team with the lowest net takes the pot.",
+  bestBall: "The lowest best ball takes the pot.",
+  scramble: "The lowest team net takes the pot.",
   stableford: "The most points takes the pot.",
   wolf: "Pick a partner on the tee, or go it alone.",
-  vegas: "Partners' scores make one number: 4 and 5 is 45.",
-  rabbit: "Win a hole to catch it. Hold it after nine to collect.",
+  vegas: "Your 4 and a partner's 5 make 45.",
+  rabbit: "Win a hole to catch it, then hang on.",
 };
 
 export const JUNK_SUMMARIES: Record<JunkType, string> = {

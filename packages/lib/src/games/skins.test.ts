@@ -50,6 +50,12 @@ test("reads as leading until the whole field has posted the hole", () => {
   ]);
 });
 
+test("reads as leading while an earlier hole could still carry into a won hole", () => {
+  const round = buildRound({ ann: [null, 3], bob: [null, 4] });
+
+  expect(playGame(round, SKINS).status).toBe("Leading: ann 1");
+});
+
 test("stays provisional while a player has yet to tee off", () => {
   const round = buildRound({ ann: [3], bob: [4], cy: { foursome: 2 } });
 

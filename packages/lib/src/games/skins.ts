@@ -27,19 +27,19 @@ interface SkinsHole {
 function playSkins(contest: Contest): SkinsHole[] {
   const { players, holes, hasPendingPlayers } = contest;
   const skinsHoles: SkinsHole[] = [];
-  let carry: SkinsHole | undefined;
+  let carriedSkinCount = 0;
+  // An undecided hole can change the carry, and with it every hole up to the next decided win.
+  let isProvisional = false;
   for (const hole of holes) {
+    const isDecided = !hasPendingPlayers && isHoleDecided(players, hole);
+    isProvisional ||= !isDecided;
     if (players.every((player) => getScore(player, hole) === null)) continue;
+
     const lowNet = findLowNet(players, hole, contest);
-    const skinsHole: SkinsHole = {
-      hole,
-      lowNet,
-      winner: findSoleWinner(lowNet),
-      skinCount: 1 + (carry?.skinCount ?? 0),
-      isProvisional: hasPendingPlayers || !isHoleDecided(players, hole) || carry?.isProvisional === true,
-    };
-    skinsHoles.push(skinsHole);
-    carry = skinsHole.winner ? undefined : skinsHole;
+    const winner = findSoleWinner(lowNet);
+    skinsHoles.push({ hole, lowNet, winner, skinCount: carriedSkinCount + 1, isProvisional });
+    carriedSkinCount = winner ? 0 : carriedSkinCount + 1;
+    if (winner && isDecided) isProvisional = false;
   }
   return skinsHoles;
 }
@@ -82,10 +82,12 @@ export function computeSkins(contest: Contest, game: Game): GameResult {
     const weight = skinCountByPlayer.get(player);
     return weight ? { entryId: player.entryId, weight, label: `Share for ${formatCount(weight, "skin")}` } : [];
   });
+  const tally = formatTally(skinCountByPlayer, MAX_NAMED_PLAYER_COUNT);
+  const isTallyProvisional = skinsHoles.some(({ winner, isProvisional }) => winner && isProvisional);
 
   return {
     status: joinDetails(
-      formatTally(skinCountByPlayer, MAX_NAMED_PLAYER_COUNT) || "No skins won",
+      isTallyProvisional ? `Leading: ${tally}` : tally || "No skins won",
       describeCarry(skinsHoles[skinsHoles.length - 1], contest),
     ),
     lines,

@@ -12,7 +12,7 @@ interface BetHeadingProps {
   terms: string;
 }
 
-/** A row that names a game or a junk bet and opens its page in the Game Guide. */
+/** A row that summarises a game or a junk bet and opens its page in the Game Guide. */
 export function BetHeading({ topic, title, terms }: BetHeadingProps): ReactNode {
   const navigation = useRootNavigation();
   return (
@@ -20,7 +20,7 @@ export function BetHeading({ topic, title, terms }: BetHeadingProps): ReactNode 
       icon={TOPIC_ICONS[topic]}
       title={title}
       subtitle={terms}
-      aria-label={`Guide to ${title}. ${terms}`}
+      aria-label={`${title}. ${terms} Open the guide`}
       trailing={<Icon name="help-circle-outline" color="muted" />}
       hasChevron={false}
       onPress={() => navigation.navigate("GuidePage", { topic })}

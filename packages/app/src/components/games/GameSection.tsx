@@ -1,4 +1,4 @@
-import { describeGameStake } from "@turncard/lib/games/descriptions";
+import { describeGameStake, GAME_SUMMARIES } from "@turncard/lib/games/descriptions";
 import { findResult } from "@turncard/lib/games/money";
 import { findSitOuts, isFieldGame } from "@turncard/lib/games/teams";
 import type { Game, GameType } from "@turncard/lib/schema/gameConfig";
@@ -21,14 +21,14 @@ interface GameSectionProps {
   foursome: FoursomeProgress | undefined;
 }
 
-export function getLinesHeading(gameType: GameType): string {
+function getLinesHeading(gameType: GameType): string {
   if (gameType === "matchPlay") return "Matches";
   return isFieldGame(gameType) && gameType !== "skins" ? "Standings" : "Hole by hole";
 }
 
 /** The money game as the field, or `foursome`, has played it so far. */
 export function GameSection({ state: { phase, ownEntry }, money, game, foursome }: GameSectionProps): ReactNode {
-  const lines = findResult(money.gameResults, foursome?.foursome)?.lines ?? [];
+  const { status = GAME_SUMMARIES[game.type], lines = [] } = findResult(money.gameResults, foursome?.foursome) ?? {};
 
   function renderEmptyState(): ReactNode {
     const [sitOut] = findSitOuts(foursome?.players ?? [], { game });
@@ -41,9 +41,9 @@ export function GameSection({ state: { phase, ownEntry }, money, game, foursome 
   }
 
   return (
-    <Section title="Money game">
+    <Section title={formatGame(game)}>
       <ListGroup>
-        <BetHeading topic={game.type} title={formatGame(game)} terms={describeGameStake(game)} />
+        <BetHeading topic={game.type} title={status} terms={describeGameStake(game)} />
       </ListGroup>
       {lines.length === 0 ? (
         renderEmptyState()

@@ -40,11 +40,13 @@ export function GamesBody({ state, money }: GamesBodyProps): ReactNode {
   return (
     <ScreenBody
       footer={
-        <Button
-          icon="cash-multiple"
-          label={state.phase === "final" ? "Settle up" : "Preview Settle Up"}
-          onPress={() => navigation.navigate("SettleUp", { outingId })}
-        />
+        state.phase !== "beforePlay" && (
+          <Button
+            icon="cash-multiple"
+            label={state.phase === "final" ? "Settle up" : "Preview Settle Up"}
+            onPress={() => navigation.navigate("SettleUp", { outingId })}
+          />
+        )
       }
     >
       <RunningTotal state={state} money={money} />

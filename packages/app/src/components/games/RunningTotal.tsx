@@ -1,13 +1,22 @@
 import { sumBalanceItems } from "@turncard/lib/games/gameResult";
 import { findResult } from "@turncard/lib/games/money";
+import type { RoundPhase } from "@turncard/lib/scoring/round";
 import { GAME_LABELS } from "@turncard/lib/text/labels";
 import { formatBalance } from "@turncard/lib/text/money";
-import { joinDetails } from "@turncard/lib/text/phrases";
 import type { ReactNode } from "react";
-import { AmountCard } from "@/components/settlement/AmountCard";
 import type { MoneyState } from "@/stores/moneyState";
 import type { OutingState } from "@/stores/outingState";
 import { Banner } from "@/ui/Banner";
+import { Card } from "@/ui/Card";
+import { Row } from "@/ui/Row";
+import { Stack } from "@/ui/Stack";
+import { Text } from "@/ui/Text";
+
+const NOTE_BY_PHASE: Record<RoundPhase, string> = {
+  beforePlay: "Everything to play for",
+  live: "As things stand",
+  final: "All the cards are in",
+};
 
 interface RunningTotalProps {
   state: OutingState;
@@ -28,11 +37,23 @@ export function RunningTotal({ state: { outing, ownEntry, phase }, money }: Runn
     outing.junk.length > 0 &&
     phase !== "beforePlay" &&
     `${GAME_LABELS[outing.game.type]} ${formatBalance(balanceCents - junkCents)} · Junk ${formatBalance(junkCents)}`;
+  const label = phase === "final" ? "Your total" : "Your running total";
+  const amount = formatBalance(balanceCents);
   return (
-    <AmountCard
-      label={phase === "final" ? "Your total" : "Your running total"}
-      amount={formatBalance(balanceCents)}
-      note={joinDetails(breakdown || (phase === "live" && "As things stand"))}
-    />
+    <Card background="header" accessible aria-label={`${label} ${amount}`}>
+      <Row>
+        <Stack isFlexible>
+          <Text variant="bodyStrong" color="onHeader">
+            {label}
+          </Text>
+          <Text variant="caption" color="onHeaderMuted">
+            {breakdown || NOTE_BY_PHASE[phase]}
+          </Text>
+        </Stack>
+        <Text variant="numberStepper" color={balanceCents > 0 ? "accent" : "onHeader"}>
+          {amount}
+        </Text>
+      </Row>
+    </Card>
   );
 }

@@ -1,6 +1,6 @@
 import type { Account, Ledger } from "@turncard/lib/schema/ledger";
 import { getAccount } from "@turncard/lib/settlement/accounts";
-import { formatBalance, formatMoney } from "@turncard/lib/text/money";
+import { formatMoney } from "@turncard/lib/text/money";
 import { formatList } from "@turncard/lib/text/names";
 import { sumBy } from "es-toolkit";
 import type { ReactNode } from "react";
@@ -32,15 +32,7 @@ export function OwnPayments({ ledger, account, eventName }: OwnPaymentsProps): R
       />
     ));
   }
-  if (credits.length === 0) {
-    return (
-      <AmountCard
-        label="You're all settled"
-        amount={formatBalance(account.balanceCents)}
-        note="Nothing left to pay or collect"
-      />
-    );
-  }
+  if (credits.length === 0) return <AmountCard label="Nothing to pay or collect" amount="All square" />;
   const payerNames = credits.map((transfer) => getAccount(ledger.accounts, transfer.fromId).name);
   return (
     <>
