@@ -1,11 +1,11 @@
 import type { Page } from "@playwright/test";
 import { renderLogo } from "../../../dev/fixtures/sponsors";
-import { findButton, openCurrentOuting, tapButton, tapTab } from "./actions";
+import { findButton, tapButton } from "./actions";
+import { openManageTab, selectOption, waitForSheetToClose } from "./outingActions";
 
 /** Opens the current outing's sponsors from Home, as a captain. */
 export async function openSponsors(phone: Page): Promise<void> {
-  await openCurrentOuting(phone);
-  await tapTab(phone, "Manage");
+  await openManageTab(phone);
   await tapButton(phone, /^Sponsors/);
 }
 
@@ -18,12 +18,12 @@ export async function chooseLogo(phone: Page): Promise<void> {
 
 export async function saveSponsor(phone: Page): Promise<void> {
   await tapButton(phone, "Save sponsor");
-  await phone.getByRole("dialog").waitFor({ state: "detached" });
+  await waitForSheetToClose(phone);
 }
 
 /** Opens the step of Create Outing that has the sponsors. The captain's group must have played Heron Point. */
 export async function openGameStep(phone: Page): Promise<void> {
   await tapButton(phone, "New outing");
-  await phone.getByRole("radio", { name: /^Heron Point/ }).click();
+  await selectOption(phone, "Heron Point");
   await tapButton(phone, "Next: the game");
 }

@@ -7,7 +7,7 @@ import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 
 const DIMENSIONS_BY_SIZE = {
-  strip: { width: 56, height: 28, padding: 2 },
+  strip: { width: 44, height: 28, padding: 2 },
   row: { width: 80, height: 48, padding: 4 },
   preview: { width: 104, height: 72, padding: 6 },
 };

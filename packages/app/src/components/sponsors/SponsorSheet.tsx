@@ -28,7 +28,7 @@ interface SponsorSheetProps {
 
 export function SponsorSheet({ sponsor, onSave, onRemove, onClose }: SponsorSheetProps): ReactNode {
   const { imagePicker, mediaStore } = useServices();
-  const { control, handleSubmit, setValue, watch } = useForm({
+  const { control, formState, handleSubmit, setValue, watch } = useForm({
     resolver: zodResolver(sponsorSchema),
     defaultValues: sponsor,
   });
@@ -64,7 +64,7 @@ export function SponsorSheet({ sponsor, onSave, onRemove, onClose }: SponsorShee
   }
 
   return (
-    <Sheet title={isNew ? "New sponsor" : "Edit sponsor"} onClose={onClose}>
+    <Sheet title={isNew ? "New sponsor" : "Edit sponsor"} hasUnsavedInput={formState.isDirty} onClose={onClose}>
       <FormTextField control={control} name="name" label="Sponsor name" autoCapitalize="words" returnKeyType="done" />
       <Stack gap={0.5}>
         <Text variant="detailStrong">Tier</Text>

@@ -29,7 +29,7 @@ export function SponsorStrip({ state: { outing } }: SponsorStripProps): ReactNod
       onPress={() => navigation.navigate("Sponsors", { outingId: outing.id })}
       style={styles.strip}
     >
-      <Text variant="overline" color="muted">
+      <Text variant="overline" color="muted" style={styles.label}>
         Presented by
       </Text>
       {sponsor.logoUrl !== null && <SponsorLogo sponsor={sponsor} size="strip" />}
@@ -49,5 +49,6 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: theme.touchTarget - 2 * HIT_SLOP,
     marginBottom: HIT_SLOP,
   },
+  label: { flexShrink: 0 },
   name: { flexShrink: 1, fontFamily: theme.typography.heading.fontFamily },
 }));
