@@ -46,7 +46,7 @@ export const setTripHandicap = implementCallable(
 export const removeTripPlayer = implementCallable(removeTripPlayerCallable, ({ tripId, memberId }, { userId }) =>
   editTripAsCaptain(tripId, userId, async (transaction, trip) => {
     const removedPlayer = trip.players.find((player) => player.memberId === memberId);
-    const entries = (await readDayRosters(transaction, tripId)).flatMap((roster) => roster.entries);
+    const entries = (await readDayRosters(transaction, trip)).flatMap((roster) => roster.entries);
     if (entries.some((entry) => entry.memberId === removedPlayer?.entryMemberId)) {
       throw new RequestError("tripPlayerEntered", `member ${memberId} has an entry in a day of trip ${tripId}`);
     }

@@ -76,7 +76,7 @@ async function writeJoinedPlayer(transaction: Transaction, request: JoinRequest)
   const guest = findRequestedGuest(trip, request);
   if (!guest) requireTripCapacity(trip.players.length + 1);
 
-  const rosters = await readDayRosters(transaction, tripId);
+  const rosters = await readDayRosters(transaction, trip);
   const existingMember = await findUserMember(trip.groupId, user.id, transaction);
   if (!existingMember) await requireMemberCapacity(trip.groupId, 1, transaction);
   // Before the first day opens there is no index to freeze yet.

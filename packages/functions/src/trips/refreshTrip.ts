@@ -26,11 +26,9 @@ export function refreshTrip(tripId: string): Promise<void> {
   return runTripTransaction(tripId, async (transaction) => {
     const trip = await findDocument(getTripReference(tripId), transaction);
     if (!trip) return;
-    const [group, memberById, rosters] = await Promise.all([
-      readGroup(trip.groupId, transaction),
-      readMemberIndex(trip.groupId, transaction),
-      readDayRosters(transaction, tripId),
-    ]);
+    const group = await readGroup(trip.groupId, transaction);
+    const memberById = await readMemberIndex(trip.groupId, transaction);
+    const rosters = await readDayRosters(transaction, trip);
 
     const days = trip.days.map((day) => reconcileDay(day, rosters));
     const ledgerDays = days.flatMap(({ outingId, courseName }, index) =>

@@ -1,14 +1,14 @@
 import { RequestError } from "@turncard/lib/errors/RequestError";
 import { LIMITS } from "@turncard/lib/limits";
 import type { Entry } from "@turncard/lib/schema/entry";
-import { OUTING_COLLECTION, type Outing } from "@turncard/lib/schema/outing";
+import type { Outing } from "@turncard/lib/schema/outing";
 import { TRIP_COLLECTION, type Trip, type TripDay, type TripPlayer } from "@turncard/lib/schema/trip";
 import { compact, uniq } from "es-toolkit";
 import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 import { readGroup, requireCaptain } from "../access/roles";
-import { openCollection, readDocument, readDocuments } from "../database/documents";
+import { findDocument, openCollection, readDocument } from "../database/documents";
 import { runTransaction } from "../database/transactions";
-import { readEntries } from "../outings/outingDocuments";
+import { getOutingReference, readEntries } from "../outings/outingDocuments";
 
 export interface DayRoster {
   outing: Outing;
@@ -49,10 +49,14 @@ export function getTripDay(trip: Trip, dayId: string): TripDay {
   return day;
 }
 
-/** Returns the outing and the entries of every opened day. */
-export async function readDayRosters(transaction: Transaction, tripId: string): Promise<DayRoster[]> {
-  const outings = await readDocuments(openCollection(OUTING_COLLECTION).where("tripId", "==", tripId), transaction);
-  return Promise.all(outings.map(async (outing) => ({ outing, entries: await readEntries(outing.id, transaction) })));
+/** Returns the outing and the entries of every opened day, less any whose outing has just been deleted. */
+export async function readDayRosters(transaction: Transaction, { id, days }: Trip): Promise<DayRoster[]> {
+  const rosters: DayRoster[] = [];
+  for (const outingId of compact(days.map((day) => day.outingId))) {
+    const outing = await findDocument(getOutingReference(outingId), transaction);
+    if (outing?.tripId === id) rosters.push({ outing, entries: await readEntries(outingId, transaction) });
+  }
+  return rosters;
 }
 
 /** Replaces the roster and derives `participantUserIds`: the players' accounts, and the creator's while it is listed. */

@@ -1,7 +1,7 @@
 import { createSeasonCallable, seasonNameSchema } from "@turncard/lib/callables/seasons";
 import { randomUUID } from "expo-crypto";
 import { type ReactNode, useState } from "react";
-import { NameSheet } from "@/components/competitions/NameSheet";
+import { NameSheet } from "@/components/common/NameSheet";
 import { useSession } from "@/hooks/useSession";
 import { useRootNavigation } from "@/navigators/rootStack";
 import { ListGroup } from "@/ui/ListGroup";

@@ -23,7 +23,7 @@ export function TripRoundsScreen({ route }: RootScreenProps<"TripRounds">): Reac
 
   function renderDay({ dayNumber, outingId, courseName, isFinished, players }: ScoredDay): ReactNode {
     const title = `Day ${dayNumber}`;
-    const round = players.find((candidate) => candidate.memberId === memberId);
+    const round = players.find((candidate) => [memberId, player?.replacedGuestId].includes(candidate.memberId));
     if (!round) {
       return (
         <ListRow
