@@ -2,6 +2,7 @@ import { type GameRecords, resolveGameRecords } from "@turncard/lib/games/gameRe
 import { computeMoney, hasMoney } from "@turncard/lib/games/money";
 import type { Entry } from "@turncard/lib/schema/entry";
 import { getJunkEventCollection } from "@turncard/lib/schema/junkEvent";
+import type { Account } from "@turncard/lib/schema/ledger";
 import type { Outing } from "@turncard/lib/schema/outing";
 import { getWolfPickCollection } from "@turncard/lib/schema/wolfPick";
 import type { Round } from "@turncard/lib/scoring/round";
@@ -26,12 +27,18 @@ async function readGameRecords(transaction: Transaction, { outing, entries }: Fi
   return resolveGameRecords({ junkDocuments, wolfDocuments }, entries);
 }
 
+export async function computeOutingAccounts(transaction: Transaction, finished: FinishedOuting): Promise<Account[]> {
+  const { outing, entries, round } = finished;
+  if (!hasMoney(outing)) return [];
+  const { balanceItems } = computeMoney(round, outing, await readGameRecords(transaction, finished));
+  return createAccounts(entries, balanceItems);
+}
+
 /** Computes and stores the final money. It reads and then writes, so the caller's other reads come first. */
 export async function writeOutingLedger(transaction: Transaction, finished: FinishedOuting): Promise<void> {
-  const { outing, entries, round } = finished;
+  const { outing, entries } = finished;
   const { id, groupId, tripId } = outing;
-  const { balanceItems } = computeMoney(round, outing, await readGameRecords(transaction, finished));
-  const accounts = hasMoney(outing) ? createAccounts(entries, balanceItems) : [];
+  const accounts = await computeOutingAccounts(transaction, finished);
   await reconcileLedger(
     transaction,
     { scope: { kind: "outing", id }, groupId, tripId, days: [], accounts, transfers: [] },

@@ -1,17 +1,38 @@
+import type { Entry } from "@turncard/lib/schema/entry";
 import { type EventScope, getEventPath } from "@turncard/lib/schema/eventScope";
+import type { Account, Ledger } from "@turncard/lib/schema/ledger";
+import { createRound } from "@turncard/lib/scoring/round";
 import { partition, uniqBy } from "es-toolkit";
-import { readEntries } from "../outings/outingDocuments";
+import type { Transaction } from "firebase-admin/firestore";
+import { readEntries, readOuting, readScores } from "../outings/outingDocuments";
 import { findLedger, findLedgerLocations, runLedgerTransaction } from "./ledgerDocuments";
+import { computeOutingAccounts } from "./outingLedger";
 import { readTripAccounts } from "./tripLedger";
 import { reconcileLedger } from "./writeLedger";
+
+/** Item labels name other players, so a changed name needs the items computed again. */
+async function relabelAccounts(
+  transaction: Transaction,
+  { scope, accounts }: Ledger,
+  entries: readonly Entry[],
+): Promise<Account[]> {
+  const hasRenamedEntry = entries.some(({ id, displayName }) =>
+    accounts.some(({ entryId, name }) => entryId === id && name !== displayName),
+  );
+  if (!hasRenamedEntry) return accounts;
+  const [outing, scores] = await Promise.all([readOuting(scope.id, transaction), readScores(scope.id, transaction)]);
+  return computeOutingAccounts(transaction, { outing, entries, round: createRound(outing, entries, scores) });
+}
 
 function refreshLedger(scope: EventScope): Promise<void> {
   return runLedgerTransaction(scope, async (transaction) => {
     const ledger = await findLedger(scope, transaction);
     if (!ledger) return;
     const isTrip = scope.kind === "trip";
-    const accounts = isTrip ? await readTripAccounts(transaction, ledger.days) : ledger.accounts;
     const entries = isTrip ? [] : await readEntries(scope.id, transaction);
+    const accounts = await (isTrip
+      ? readTripAccounts(transaction, ledger.days)
+      : relabelAccounts(transaction, ledger, entries));
     await reconcileLedger(transaction, { ...ledger, accounts }, { entries });
   });
 }

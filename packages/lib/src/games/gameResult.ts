@@ -51,10 +51,17 @@ export interface BalanceItem {
   amountCents: number;
 }
 
+export interface TallyEntry {
+  player: RoundPlayer;
+  count: number;
+}
+
 /** The state of one game, or of the junk, in one contest. */
 export interface GameResult {
   /** One line, for the leaderboard's band. */
   status: string;
+  /** Every skin winner, where `status` has room for only the first two. */
+  skinTally?: TallyEntry[];
   lines: GameLine[];
   /** The amounts sum to zero. */
   balanceItems: BalanceItem[];
@@ -124,13 +131,16 @@ export function sumBalanceItems(items: readonly BalanceItem[]): Map<string, numb
   return centsByEntryId;
 }
 
-/** Returns "Maya 5, Dev 3", highest count first. */
-export function formatTally(countByPlayer: ReadonlyMap<RoundPlayer, number>, maxPlayerCount: number): string {
+/** Returns the highest count first. */
+export function createTally(countByPlayer: ReadonlyMap<RoundPlayer, number>): TallyEntry[] {
   return [...countByPlayer]
-    .sort((first, second) => second[1] - first[1])
-    .slice(0, maxPlayerCount)
-    .map(([player, count]) => `${player.name} ${count}`)
-    .join(", ");
+    .map(([player, count]) => ({ player, count }))
+    .sort((first, second) => second.count - first.count);
+}
+
+/** Returns "Maya 5, Dev 3". */
+export function formatTally(tally: readonly TallyEntry[]): string {
+  return tally.map(({ player, count }) => `${player.name} ${count}`).join(", ");
 }
 
 /** Returns "Maya up $15" for the players with the highest balance, or "All even". */

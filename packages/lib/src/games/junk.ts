@@ -9,6 +9,7 @@ import { type Contest, isHoleDecided } from "./contest";
 import {
   collectFromOthers,
   createHoleLine,
+  createTally,
   formatTally,
   type GameResult,
   itemizeHoleLines,
@@ -65,7 +66,7 @@ function computeBonus(contest: Contest, { type, valueCents }: JunkBet, awards: r
   const countByPlayer = new Map<RoundPlayer, number>();
   for (const { player } of awards) countByPlayer.set(player, (countByPlayer.get(player) ?? 0) + 1);
   return {
-    status: `${JUNK_LABELS[type]}: ${formatTally(countByPlayer, contest.players.length)}`,
+    status: `${JUNK_LABELS[type]}: ${formatTally(createTally(countByPlayer))}`,
     lines,
     balanceItems: itemizeHoleLines(lines, JUNK_LABELS[type]),
   };

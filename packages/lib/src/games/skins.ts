@@ -6,6 +6,7 @@ import { type Contest, findLowNet, findSoleWinner, isHoleDecided, joinNames, typ
 import {
   collectFromOthers,
   createHoleLine,
+  createTally,
   formatTally,
   type GameResult,
   type HoleLine,
@@ -82,14 +83,16 @@ export function computeSkins(contest: Contest, game: Game): GameResult {
     const weight = skinCountByPlayer.get(player);
     return weight ? { entryId: player.entryId, weight, label: `Share for ${formatCount(weight, "skin")}` } : [];
   });
-  const tally = formatTally(skinCountByPlayer, MAX_NAMED_PLAYER_COUNT);
+  const tally = createTally(skinCountByPlayer);
+  const leaders = formatTally(tally.slice(0, MAX_NAMED_PLAYER_COUNT));
   const isTallyProvisional = skinsHoles.some(({ winner, isProvisional }) => winner && isProvisional);
 
   return {
     status: joinDetails(
-      isTallyProvisional ? `Leading: ${tally}` : tally || "No skins won",
+      isTallyProvisional ? `Leading: ${leaders}` : leaders || "No skins won",
       describeCarry(skinsHoles[skinsHoles.length - 1], contest),
     ),
+    skinTally: tally,
     lines,
     balanceItems:
       game.payout === "pot" ? splitPot(contest, game.stakeCents, potShares) : itemizeHoleLines(lines, "Skins"),

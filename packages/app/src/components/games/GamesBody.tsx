@@ -30,6 +30,7 @@ export function GamesBody({ state, money }: GamesBodyProps): ReactNode {
   const foursomePicker = foursome && state.foursomes.length > 1 && (
     <Row style={styles.picker}>
       <FoursomePicker
+        title="Show bets for"
         foursomes={state.foursomes}
         selectedFoursome={foursome.foursome}
         onSelect={setRequestedFoursome}

@@ -29,7 +29,10 @@ export function VenmoRecipientSheet({
   onSubmit,
   onClose,
 }: VenmoRecipientSheetProps): ReactNode {
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(formSchema), defaultValues: { username: "" } });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { username: "" },
+  });
   const submitForm = handleSubmit(({ username }) => onSubmit(username));
 
   function copyAmount(): void {
@@ -39,7 +42,11 @@ export function VenmoRecipientSheet({
   }
 
   return (
-    <Sheet title={`Pay ${getFirstName(payeeName)} ${formatMoney(amountCents)}`} onClose={onClose}>
+    <Sheet
+      title={`Pay ${getFirstName(payeeName)} ${formatMoney(amountCents)}`}
+      hasUnsavedInput={formState.isDirty}
+      onClose={onClose}
+    >
       <Text variant="detail" color="muted">
         {payeeName} hasn't added a Venmo username. Type it if you know it, or copy the amount.
       </Text>
