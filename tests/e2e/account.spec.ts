@@ -66,9 +66,11 @@ test("signing out warns about unsent scores, which post after the next sign-in",
   const { maya, sam } = await createTwosome();
   const phone = await openPhone({ user: sam });
   await tapButton(phone, "Score hole 1");
+  await findButton(phone, "Save hole 1").waitFor();
   await setAirplaneMode(phone, true);
   await tapButton(phone, "Save hole 1");
   await findButton(phone, "Save hole 2").waitFor();
+  await tapTab(phone, "Leaderboard");
   await tapButton(phone, "Back");
   await tapButton(phone, "Account");
 

@@ -48,6 +48,7 @@ test("a captain's group", async ({ openPhone }) => {
   await tapButton(phone, "Save seed");
   await captureWithText(phone, "A handicap is between", "group-handicap-seed");
   await tapButton(phone, "Close");
+  await tapButton(phone, "Discard");
   await tapButton(phone, "Back");
   await tapButton(phone, /^Members and guests/);
   await captureWithText(phone, "Sam Whitlock", "group-members");

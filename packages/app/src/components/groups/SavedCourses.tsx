@@ -4,15 +4,14 @@ import type { SavedCourse } from "@turncard/lib/schema/course";
 import { sortBy } from "es-toolkit";
 import type { ReactNode } from "react";
 import { getCoursesSource } from "@/api/groupSources";
+import { ListSection } from "@/components/common/ListSection";
 import { useAction } from "@/hooks/useAction";
 import type { GroupState } from "@/hooks/useGroupState";
 import { useLiveData } from "@/hooks/useLiveData";
 import { useSession } from "@/hooks/useSession";
 import { confirmAction } from "@/ui/Dialog";
 import { IconButton } from "@/ui/IconButton";
-import { ListGroup } from "@/ui/ListGroup";
 import { ListRow } from "@/ui/ListRow";
-import { Section } from "@/ui/Section";
 import { showToast } from "@/ui/Toast";
 
 interface SavedCoursesProps {
@@ -33,30 +32,27 @@ export function SavedCourses({ state: { group, isCaptain } }: SavedCoursesProps)
     if (isConfirmed) await callFunction(deleteCourseCallable, { groupId: group.id, courseId: course.id });
   }, showToast);
 
-  if (courses.length === 0) return null;
   return (
-    <Section title="Saved courses">
-      <ListGroup>
-        {sortBy(courses, ["name"]).map((course) => (
-          <ListRow
-            key={course.id}
-            icon="map-marker-outline"
-            title={course.name}
-            subtitle={describeCourse(course)}
-            trailing={
-              isCaptain && (
-                <IconButton
-                  icon="trash-can-outline"
-                  color="muted"
-                  accessibilityLabel={`Remove ${course.name}`}
-                  isDisabled={deleteCourse.isPending}
-                  onPress={() => deleteCourse.run(course)}
-                />
-              )
-            }
-          />
-        ))}
-      </ListGroup>
-    </Section>
+    <ListSection title="Saved courses">
+      {sortBy(courses, ["name"]).map((course) => (
+        <ListRow
+          key={course.id}
+          icon="map-marker-outline"
+          title={course.name}
+          subtitle={describeCourse(course)}
+          trailing={
+            isCaptain && (
+              <IconButton
+                icon="trash-can-outline"
+                color="muted"
+                accessibilityLabel={`Remove ${course.name}`}
+                isDisabled={deleteCourse.isPending}
+                onPress={() => deleteCourse.run(course)}
+              />
+            )
+          }
+        />
+      ))}
+    </ListSection>
   );
 }

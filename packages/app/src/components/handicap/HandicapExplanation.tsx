@@ -1,9 +1,8 @@
 import { formatIndexFormula } from "@turncard/lib/handicap/handicapDescriptions";
 import type { HistoryRound } from "@turncard/lib/handicap/handicapHistory";
 import type { ReactNode } from "react";
-import { ListGroup } from "@/ui/ListGroup";
+import { ListSection } from "@/components/common/ListSection";
 import { ListRow } from "@/ui/ListRow";
-import { Section } from "@/ui/Section";
 
 interface HandicapExplanationProps {
   /** The rounds behind the index shown, when it is not a seed. */
@@ -13,29 +12,27 @@ interface HandicapExplanationProps {
 export function HandicapExplanation({ rounds }: HandicapExplanationProps): ReactNode {
   const formula = rounds.length > 0 ? ` Here that's ${formatIndexFormula(rounds)}.` : "";
   return (
-    <Section title="How it works">
-      <ListGroup>
-        <ListRow
-          icon="flag-checkered"
-          title="Complete rounds count"
-          subtitle="They're added when the outing is finished. Two nines make one round, and scrambles are left out."
-        />
-        <ListRow
-          icon="calculator-variant-outline"
-          title="Each gets a differential"
-          subtitle="(Score − course rating) × 113 ÷ slope. With no rating, par stands in."
-        />
-        <ListRow
-          icon="chart-line"
-          title="The best are averaged"
-          subtitle={`The best 8 of the last 20, or the best half until then, up to 54.${formula}`}
-        />
-        <ListRow
-          icon="information-outline"
-          title="Not an official handicap"
-          subtitle="It keeps games among friends fair. Outdoor and Sim rounds never mix."
-        />
-      </ListGroup>
-    </Section>
+    <ListSection title="How it works">
+      <ListRow
+        icon="flag-checkered"
+        title="Complete rounds count"
+        subtitle="They're added when the outing is finished. Two nines make one round, and scrambles are left out."
+      />
+      <ListRow
+        icon="calculator-variant-outline"
+        title="Each gets a differential"
+        subtitle="(Score − course rating) × 113 ÷ slope. With no rating, par stands in."
+      />
+      <ListRow
+        icon="chart-line"
+        title="The best are averaged"
+        subtitle={`The best 8 of the last 20, or the best half until then, up to 54.${formula}`}
+      />
+      <ListRow
+        icon="information-outline"
+        title="Not an official handicap"
+        subtitle="It keeps games among friends fair. Outdoor and Sim rounds never mix."
+      />
+    </ListSection>
   );
 }

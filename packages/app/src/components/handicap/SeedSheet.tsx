@@ -26,7 +26,7 @@ interface SeedSheetProps {
 export function SeedSheet({ member, handicap, onClose }: SeedSheetProps): ReactNode {
   const { isSim } = handicap;
   const { callFunction } = useSession();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(seedFormSchema),
     defaultValues: { seedIndex: handicap.seedIndex === null ? "" : formatHandicapIndex(handicap.seedIndex) },
   });
@@ -38,7 +38,7 @@ export function SeedSheet({ member, handicap, onClose }: SeedSheetProps): ReactN
   const submitForm = handleSubmit(({ seedIndex }) => saveSeed.run(seedIndex));
 
   return (
-    <Sheet title={`Seed ${member.name}`} onClose={onClose}>
+    <Sheet title={`Seed ${member.name}`} hasUnsavedInput={formState.isDirty} onClose={onClose}>
       <Text variant="detail" color="muted">
         {getFirstName(member.name)} plays off this number until they have {ROUND_COUNT_TO_REPLACE_SEED}{" "}
         {isSim ? "Sim" : "outdoor"} rounds with the group.

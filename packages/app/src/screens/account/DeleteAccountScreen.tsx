@@ -2,6 +2,7 @@ import { deleteAccountCallable } from "@turncard/lib/callables/account";
 import { DELETED_MEMBER_NAME } from "@turncard/lib/schema/group";
 import type { ReactNode } from "react";
 import { signOutUser } from "@/api/auth";
+import { ListSection } from "@/components/common/ListSection";
 import { useAction } from "@/hooks/useAction";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useServices } from "@/hooks/useServices";
@@ -10,12 +11,10 @@ import { clearUserStorage } from "@/stores/clearUserStorage";
 import { Button } from "@/ui/Button";
 import { confirmAction } from "@/ui/Dialog";
 import { ErrorBanner } from "@/ui/ErrorBanner";
-import { ListGroup } from "@/ui/ListGroup";
 import { ListRow } from "@/ui/ListRow";
 import { Screen } from "@/ui/Screen";
 import { ScreenBody } from "@/ui/ScreenBody";
 import { ScreenHeader } from "@/ui/ScreenHeader";
-import { Section } from "@/ui/Section";
 import { showToast } from "@/ui/Toast";
 
 export function DeleteAccountScreen(): ReactNode {
@@ -54,31 +53,27 @@ export function DeleteAccountScreen(): ReactNode {
           </>
         }
       >
-        <Section title="What goes">
-          <ListGroup>
-            <ListRow icon="account-remove-outline" title="Your details" subtitle="Name, email and Venmo username" />
-            <ListRow icon="chart-line" title="Your personal handicap" subtitle="Outdoor and Sim" />
-            <ListRow
-              icon="image-remove-outline"
-              title="Your messages and card photos"
-              subtitle="In every outing and trip"
-            />
-          </ListGroup>
-        </Section>
-        <Section title="What stays">
-          <ListGroup>
-            <ListRow
-              icon="format-list-numbered"
-              title="Everyone's results"
-              subtitle={`Your scores and balances show as “${DELETED_MEMBER_NAME.name}”, so settle up first.`}
-            />
-            <ListRow
-              icon="account-group-outline"
-              title="Your groups"
-              subtitle="Where you're the only captain, the longest-standing member takes over."
-            />
-          </ListGroup>
-        </Section>
+        <ListSection title="What goes">
+          <ListRow icon="account-remove-outline" title="Your details" subtitle="Name, email and Venmo username" />
+          <ListRow icon="chart-line" title="Your personal handicap" subtitle="Outdoor and Sim" />
+          <ListRow
+            icon="image-remove-outline"
+            title="Your messages and card photos"
+            subtitle="In every outing and trip"
+          />
+        </ListSection>
+        <ListSection title="What stays">
+          <ListRow
+            icon="format-list-numbered"
+            title="Everyone's results"
+            subtitle={`Your scores and balances show as “${DELETED_MEMBER_NAME.name}”, so settle up first.`}
+          />
+          <ListRow
+            icon="account-group-outline"
+            title="Your groups"
+            subtitle="Where you're the only captain, the longest-standing member takes over."
+          />
+        </ListSection>
       </ScreenBody>
     </Screen>
   );

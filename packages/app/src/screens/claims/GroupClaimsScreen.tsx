@@ -4,24 +4,20 @@ import type { ReactNode } from "react";
 import { getClaimsSource, getGroupSource } from "@/api/groupSources";
 import { ClaimRequestCard } from "@/components/claims/ClaimRequestCard";
 import { DecidedClaimRow } from "@/components/claims/DecidedClaimRow";
+import { ListSection } from "@/components/common/ListSection";
 import { LiveScreen } from "@/components/common/LiveScreen";
 import { useLiveData } from "@/hooks/useLiveData";
 import type { RootScreenProps } from "@/navigators/rootStack";
 import { EmptyState } from "@/ui/EmptyState";
-import { ListGroup } from "@/ui/ListGroup";
 import { ScreenBody } from "@/ui/ScreenBody";
-import { Section } from "@/ui/Section";
 
 function renderDecidedClaims(title: string, claims: readonly Claim[]): ReactNode {
-  if (claims.length === 0) return null;
   return (
-    <Section title={title}>
-      <ListGroup>
-        {claims.map((claim) => (
-          <DecidedClaimRow key={claim.id} claim={claim} />
-        ))}
-      </ListGroup>
-    </Section>
+    <ListSection title={title}>
+      {claims.map((claim) => (
+        <DecidedClaimRow key={claim.id} claim={claim} />
+      ))}
+    </ListSection>
   );
 }
 
