@@ -20,6 +20,7 @@ import { readEntryByName } from "../../dev/fixtures/outings";
 import { writeScores } from "../../dev/fixtures/scores";
 import { callAs } from "../../dev/fixtures/server";
 import { createSkinsOuting, type SkinsOuting } from "../../dev/fixtures/skinsOuting";
+import { createTestTrip, playTestDay } from "../../dev/fixtures/trips";
 
 /** Scores that win all three skins from Maya. */
 const WINNING_SCORES = [2, 3, 1];
@@ -171,6 +172,34 @@ describe("undoPayment", () => {
     const request = { scope: getScope(outing), paymentId: await markPaid(maya, outing, { payer: "Cal Foster" }) };
 
     await expect(callAs(sam, undoPaymentCallable, request)).rejects.toMatchObject({ code: "notPaymentParty" });
+  });
+});
+
+describe("a trip", () => {
+  async function playTripDay(): Promise<{ maya: User; scope: EventScope; day: Outing }> {
+    const maya = await createAccount("Maya Ortiz");
+    const trip = await createTestTrip({ captain: maya, players: ["Sam Whitlock"] });
+    const details = { game: { type: "matchPlay", stakeCents: 1500 } } as const;
+    const day = await playTestDay(trip, 1, { "Maya Ortiz": 72, "Sam Whitlock": 90 }, { details });
+    return { maya, scope: { kind: "trip", id: trip.id }, day };
+  }
+
+  test("refuses a payment on one of its days", async () => {
+    const { maya, day } = await playTripDay();
+
+    await expect(markPaid(maya, day)).rejects.toMatchObject({ code: "transferChanged" });
+  });
+
+  test("keeps a payment when a day is reopened and finished again", async () => {
+    const { maya, scope, day } = await playTripDay();
+    const [from, to] = await Promise.all([readEntryByName(day, "Sam Whitlock"), readEntryByName(day, "Maya Ortiz")]);
+    const transfer = { fromId: from.memberId, toId: to.memberId, amountCents: 1500 };
+    const { paymentId } = await callAs(maya, markPaidCallable, { scope, transfer });
+
+    await reopenTestOuting(day);
+    await finishTestOuting(day);
+
+    expect((await readDocument(getLedgerReference(scope))).transfers).toEqual([{ ...transfer, paymentId }]);
   });
 });
 

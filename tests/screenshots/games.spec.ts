@@ -120,6 +120,12 @@ test("wolf", async ({ openPhone }) => {
   await tapTab(phone, "Score");
   await findLabel(phone, "Partner with Jo Lindqvist").click();
   await captureScreen(phone, "games-wolf-pick");
+  await tapTab(phone, "Manage");
+  await captureFrom(phone, "Wolf $5", "games-status-card");
+  await tapButton(phone, "Finish outing");
+  await captureFrom(phone, "Missing wolf picks", "games-missing-picks");
+  await tapButton(phone, /^Foursome 1.*Hole 4$/);
+  await captureScreen(phone, "games-add-picks");
 });
 
 test("no money", async ({ openPhone }) => {

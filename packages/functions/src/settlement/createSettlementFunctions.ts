@@ -1,13 +1,13 @@
 import { getSettingsCollection, SETTINGS_DOCUMENT_ID } from "@turncard/lib/schema/userSettings";
 import { onDocumentWritten } from "firebase-functions/firestore";
-import { findLedger, findLedgerLocations, runLedgerTransaction } from "./ledgerDocuments";
+import { findLedger, findLedgerScopes, runLedgerTransaction } from "./ledgerDocuments";
 import { writeLedger } from "./writeLedger";
 
 /** Copies the user's stored Venmo username, rather than an event's, so the order of events does not matter. */
-export async function refreshPayee(userId: string): Promise<void> {
-  const locations = await findLedgerLocations("owedUserIds", userId);
+async function refreshPayee(userId: string): Promise<void> {
+  const scopes = await findLedgerScopes("owedUserIds", userId);
   await Promise.all(
-    locations.map(({ scope }) =>
+    scopes.map((scope) =>
       runLedgerTransaction(scope, async (transaction) => {
         const ledger = await findLedger(scope, transaction);
         if (ledger) await writeLedger(transaction, ledger);

@@ -1,16 +1,13 @@
-import { type EventScope, getEventPath } from "@turncard/lib/schema/eventScope";
+import { type EventScope, eventScopeSchema, getEventPath } from "@turncard/lib/schema/eventScope";
 import {
   getLedgerCollection,
   LEDGER_COLLECTION_ID,
   LEDGER_DOCUMENT_ID,
   type Ledger,
-  ledgerSchema,
 } from "@turncard/lib/schema/ledger";
 import { type DocumentReference, getFirestore, type Transaction } from "firebase-admin/firestore";
 import { findDocument, openCollection, readDocuments } from "../database/documents";
 import { runTransaction } from "../database/transactions";
-
-const ledgerLocationSchema = ledgerSchema.pick({ scope: true, tripId: true });
 
 export function getLedgerReference(scope: EventScope): DocumentReference<Ledger> {
   return openCollection(getLedgerCollection(scope)).doc(LEDGER_DOCUMENT_ID);
@@ -27,13 +24,12 @@ export function runLedgerTransaction<Result>(
   return runTransaction(getEventPath(scope), update);
 }
 
-/** Locates every outing's and trip's ledger whose `field` lists `id`. */
-export async function findLedgerLocations(
+/** Returns every outing and trip whose ledger lists `id` in `field`. */
+export async function findLedgerScopes(
   field: "memberIds" | "owedMemberIds" | "owedUserIds",
   id: string,
-  transaction?: Transaction,
-): Promise<Pick<Ledger, "scope" | "tripId">[]> {
+): Promise<EventScope[]> {
   const query = getFirestore().collectionGroup(LEDGER_COLLECTION_ID).where(field, "array-contains", id);
-  const documents = await readDocuments(query.select("scope", "tripId"), transaction);
-  return documents.map((fields) => ledgerLocationSchema.parse(fields));
+  const documents = await readDocuments(query.select("scope"));
+  return documents.map(({ scope }) => eventScopeSchema.parse(scope));
 }

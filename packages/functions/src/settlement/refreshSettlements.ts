@@ -5,7 +5,7 @@ import { createRound } from "@turncard/lib/scoring/round";
 import { partition, uniqBy } from "es-toolkit";
 import type { Transaction } from "firebase-admin/firestore";
 import { readEntries, readOuting, readScores } from "../outings/outingDocuments";
-import { findLedger, findLedgerLocations, runLedgerTransaction } from "./ledgerDocuments";
+import { findLedger, findLedgerScopes, runLedgerTransaction } from "./ledgerDocuments";
 import { computeOutingAccounts } from "./outingLedger";
 import { readTripAccounts } from "./tripLedger";
 import { reconcileLedger } from "./writeLedger";
@@ -42,11 +42,8 @@ function refreshLedger(scope: EventScope): Promise<void> {
  * account. Call it once the member and entry writes have committed, with both members of a merge. Idempotent.
  */
 export async function refreshSettlements(memberIds: readonly string[]): Promise<void> {
-  const locations = await Promise.all(memberIds.map((memberId) => findLedgerLocations("memberIds", memberId)));
-  const scopes = uniqBy(
-    locations.flat().map((location) => location.scope),
-    getEventPath,
-  );
+  const scopeLists = await Promise.all(memberIds.map((memberId) => findLedgerScopes("memberIds", memberId)));
+  const scopes = uniqBy(scopeLists.flat(), getEventPath);
   const [outingScopes, tripScopes] = partition(scopes, (scope) => scope.kind === "outing");
   // A trip sums its days' ledgers, so those come first.
   await Promise.all(outingScopes.map(refreshLedger));

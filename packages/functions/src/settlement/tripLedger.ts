@@ -2,7 +2,7 @@ import type { EventScope } from "@turncard/lib/schema/eventScope";
 import type { Account, LedgerDay } from "@turncard/lib/schema/ledger";
 import { combineDayAccounts } from "@turncard/lib/settlement/accounts";
 import type { Transaction } from "firebase-admin/firestore";
-import { findLedger, getLedgerReference } from "./ledgerDocuments";
+import { findLedger } from "./ledgerDocuments";
 import { reconcileLedger } from "./writeLedger";
 
 interface TripDays {
@@ -28,9 +28,4 @@ export async function writeTripLedger(transaction: Transaction, { tripId, groupI
   const transfers = (await findLedger(scope, transaction))?.transfers ?? [];
   const accounts = await readTripAccounts(transaction, days);
   await reconcileLedger(transaction, { scope, groupId, tripId: null, days, accounts, transfers }, { entries: [] });
-}
-
-/** Payments stay, so the next ledger holds only the difference. */
-export function deleteTripLedger(transaction: Transaction, tripId: string): void {
-  transaction.delete(getLedgerReference({ kind: "trip", id: tripId }));
 }

@@ -11,8 +11,7 @@ import { getLedgerReference } from "./ledgerDocuments";
 /** A ledger without the fields that `writeLedger` derives. */
 type LedgerContent = Pick<Ledger, "scope" | "groupId" | "tripId" | "days" | "accounts" | "transfers">;
 
-function findOwedAccounts({ tripId, accounts, transfers }: LedgerContent): Account[] {
-  if (tripId !== null) return accounts.filter((account) => account.balanceCents > 0);
+function findOwedAccounts({ accounts, transfers }: LedgerContent): Account[] {
   return accounts.filter(({ id }) => transfers.some(({ toId, paymentId }) => toId === id && paymentId === null));
 }
 
@@ -31,14 +30,13 @@ async function readPayees(transaction: Transaction, accounts: readonly Account[]
 /** Stores `content` with its payees' current Venmo usernames. It reads and then writes. */
 export async function writeLedger(transaction: Transaction, content: LedgerContent): Promise<void> {
   const owedAccounts = findOwedAccounts(content);
-  const payableAccounts = content.tripId === null ? owedAccounts : [];
   transaction.set(getLedgerReference(content.scope), {
     ...content,
     id: LEDGER_DOCUMENT_ID,
-    payees: await readPayees(transaction, payableAccounts),
+    payees: await readPayees(transaction, owedAccounts),
     memberIds: content.accounts.map((account) => account.id),
     owedMemberIds: owedAccounts.map((account) => account.id),
-    owedUserIds: payableAccounts.flatMap((account) => account.userId ?? []),
+    owedUserIds: owedAccounts.flatMap((account) => account.userId ?? []),
   });
 }
 

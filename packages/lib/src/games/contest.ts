@@ -82,6 +82,17 @@ export function isHoleDecided(players: readonly RoundPlayer[], hole: Hole): bool
   return players.every((player) => getScore(player, hole) !== null);
 }
 
+/** Returns the side's best net on `hole`, or null until all its players have posted it. */
+export function findSideNet(side: readonly RoundPlayer[], hole: Hole, contest: Contest): number | null {
+  let bestNet = PICKUP_NET;
+  for (const player of side) {
+    const result = getPlayerResult(player, hole, contest);
+    if (!result) return null;
+    if (!result.isPickedUp) bestNet = Math.min(bestNet, result.net);
+  }
+  return bestNet;
+}
+
 export interface LowNet {
   /** `PICKUP_NET` when no player holed out. */
   net: number;

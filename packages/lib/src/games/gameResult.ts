@@ -80,9 +80,16 @@ export function collectFromOthers(winners: readonly RoundPlayer[], { players }: 
 
 export function createHoleLine(
   hole: Hole,
-  { title, detail, payout, value, isProvisional = false }: Pick<GameLine, "title" | "detail"> & Partial<GameLine>,
+  {
+    title,
+    detail,
+    section,
+    payout,
+    value,
+    isProvisional = false,
+  }: Pick<GameLine, "title" | "detail"> & Partial<GameLine>,
 ): HoleLine {
-  return { hole: hole.number, marker: String(hole.number), title, detail, payout, value, isProvisional };
+  return { hole: hole.number, marker: String(hole.number), title, detail, section, payout, value, isProvisional };
 }
 
 export function itemizePayout(payout: Payout, winLabel: string, lossLabel: string = winLabel): BalanceItem[] {
@@ -96,10 +103,13 @@ type HoleTotals = Map<string, { holes: number[]; amountCents: number }>;
 
 function addToTotals(totals: HoleTotals, entryIds: readonly string[], hole: number, amountCents: number): void {
   for (const entryId of entryIds) {
-    const total = totals.get(entryId) ?? { holes: [], amountCents: 0 };
-    if (!total.holes.includes(hole)) total.holes.push(hole);
-    total.amountCents += amountCents;
-    totals.set(entryId, total);
+    const total = totals.get(entryId);
+    if (total) {
+      if (!total.holes.includes(hole)) total.holes.push(hole);
+      total.amountCents += amountCents;
+    } else {
+      totals.set(entryId, { holes: [hole], amountCents });
+    }
   }
 }
 

@@ -1,16 +1,7 @@
 import type { Hole } from "../scoring/holes";
 import type { RoundPlayer } from "../scoring/round";
 import { formatCount, joinDetails } from "../text/phrases";
-import {
-  type Contest,
-  findLowNet,
-  getEntryIds,
-  getHoleValue,
-  type HoleValues,
-  isHoleDecided,
-  joinNames,
-  mapHoles,
-} from "./contest";
+import { type Contest, findSideNet, getEntryIds, getHoleValue, type HoleValues, joinNames, mapHoles } from "./contest";
 import {
   type BalanceItem,
   describeMoneyLeader,
@@ -50,14 +41,13 @@ export interface Bet {
   twoDownIndex: number | null;
 }
 
-function subtractLowestHandicap(pairing: Pairing): Pairing {
-  const [firstSide, secondSide] = pairing;
+function subtractStrokes(side: readonly RoundPlayer[], strokeCount: number): RoundPlayer[] {
+  return side.map((player) => ({ ...player, playingHandicap: player.playingHandicap - strokeCount }));
+}
+
+function subtractLowestHandicap([firstSide, secondSide]: Pairing): Pairing {
   const lowestHandicap = Math.min(...[...firstSide, ...secondSide].map((player) => player.playingHandicap));
-  const adjustPlayer = (player: RoundPlayer): RoundPlayer => ({
-    ...player,
-    playingHandicap: player.playingHandicap - lowestHandicap,
-  });
-  return [firstSide.map(adjustPlayer), secondSide.map(adjustPlayer)];
+  return [subtractStrokes(firstSide, lowestHandicap), subtractStrokes(secondSide, lowestHandicap)];
 }
 
 /**
@@ -76,7 +66,7 @@ function createSide(players: readonly RoundPlayer[], contest: Contest): MatchSid
   return {
     name: joinNames(players),
     entryIds: getEntryIds(players),
-    values: mapHoles(contest, (hole) => (isHoleDecided(players, hole) ? findLowNet(players, hole, contest).net : null)),
+    values: mapHoles(contest, (hole) => findSideNet(players, hole, contest)),
   };
 }
 

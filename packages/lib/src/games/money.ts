@@ -44,28 +44,34 @@ export function hasMoney({ game, junk }: Pick<GameConfig, "game" | "junk">): boo
   return game !== null || junk.length > 0;
 }
 
+function createGameContests(round: Round, gameType: GameType): Contest[] {
+  if (gameType === "scramble") return [createScrambleContest(round)];
+  return isFieldGame(gameType) ? [createFieldContest(round)] : createFoursomeContests(round);
+}
+
 /** Derives an outing's money from its scores. The phone calls it for live state and the server for the ledger. */
 export function computeMoney(
   round: Round,
   { game, junk }: Pick<GameConfig, "game" | "junk">,
   records: GameRecords,
 ): Money {
-  const foursomeContests = createFoursomeContests(round);
   const gameResults = new Map<number | null, GameResult>();
   const junkResults = new Map<number | null, GameResult>();
 
   if (game) {
-    const createContest = game.type === "scramble" ? createScrambleContest : createFieldContest;
-    for (const contest of isFieldGame(game.type) ? [createContest(round)] : foursomeContests) {
+    for (const contest of createGameContests(round, game.type)) {
       if (!canPlayGame(game.type, contest.players)) continue;
       gameResults.set(contest.foursome, ENGINE_BY_GAME_TYPE[game.type](contest, game, records.wolfPicks));
     }
   }
-  for (const contest of foursomeContests) {
-    if (contest.players.length > 1) junkResults.set(contest.foursome, computeJunk(contest, junk, records.junkEvents));
+  if (junk.length > 0) {
+    for (const contest of createFoursomeContests(round)) {
+      if (contest.players.length > 1) junkResults.set(contest.foursome, computeJunk(contest, junk, records.junkEvents));
+    }
   }
 
-  const balanceItems = [...gameResults.values(), ...junkResults.values()].flatMap((result) => result.balanceItems);
+  const balanceItems: BalanceItem[] = [];
+  for (const result of [...gameResults.values(), ...junkResults.values()]) balanceItems.push(...result.balanceItems);
   return { gameResults, junkResults, balanceItems };
 }
 

@@ -1,3 +1,4 @@
+import { flatMap } from "es-toolkit";
 import type { Game } from "../schema/gameConfig";
 import { nineSchema } from "../schema/score";
 import { getNine, HOLES_PER_NINE } from "../scoring/holes";
@@ -65,12 +66,12 @@ function itemizeMatch(match: Match, bets: readonly NassauBet[], stakeCents: numb
 /** Each match has a bet on each nine, with its presses, and a bet on all 18 holes. */
 export function computeNassau(contest: Contest, { stakeCents, pressRule }: Game): GameResult {
   const nassaus = createMatches(contest).map((match) => ({ match, bets: playNassau(match, contest, pressRule) }));
-  const allBets = nassaus.flatMap(({ bets }) => bets);
+  const allBets = flatMap(nassaus, ({ bets }) => bets);
   const lines = allBets.map(({ bet, title, isPress }) =>
     createBetLine(bet, stakeCents, { title, isPress, section: bet.match.title }),
   );
   if (nassaus.length > 1) {
-    const balanceItems = nassaus.flatMap(({ match, bets }) => itemizeMatch(match, bets, stakeCents));
+    const balanceItems = flatMap(nassaus, ({ match, bets }) => itemizeMatch(match, bets, stakeCents));
     return { status: describeRoundRobin(contest, nassaus.length, balanceItems), lines, balanceItems };
   }
 

@@ -20,14 +20,14 @@ interface Chase {
   lines: GameLine[];
 }
 
-function chaseRabbit(holes: readonly Hole[], contest: Contest): Chase {
+function chaseRabbit(holes: readonly Hole[], contest: Contest, section: string): Chase {
   const chase: Chase = { holder: undefined, lines: [] };
   for (const hole of holes) {
     const lowNet = findLowNet(contest.players, hole, contest);
     const winner = findSoleWinner(lowNet);
     if (!winner || winner === chase.holder) continue;
     const title = `${winner.name} ${chase.holder ? "set it free" : "caught it"}`;
-    chase.lines.push(createHoleLine(hole, { title, detail: `Won the hole with net ${lowNet.net}` }));
+    chase.lines.push(createHoleLine(hole, { section, title, detail: `Won the hole with net ${lowNet.net}` }));
     chase.holder = chase.holder ? undefined : winner;
   }
   return chase;
@@ -48,7 +48,7 @@ export function computeRabbit(contest: Contest, { stakeCents }: Game): GameResul
     if (decidedHoles.length === 0) return;
 
     const section = nineIndex === 0 ? "First nine" : "Second nine";
-    const chase = chaseRabbit(decidedHoles, contest);
+    const chase = chaseRabbit(decidedHoles, contest, section);
     const isProvisional = decidedHoles.length < holes.length;
     const nineCents = stakeCents + carriedCents;
     const payout = chase.holder && collectFromOthers([chase.holder], contest, nineCents);
@@ -57,10 +57,10 @@ export function computeRabbit(contest: Contest, { stakeCents }: Game): GameResul
       `Worth ${formatMoney(nineCents)} a player`,
       carriedCents > 0 && "First nine carried over",
     );
-    const summary = { marker: formatHoleSpan(holes), title, detail, isProvisional, payout };
+    const summary = { marker: formatHoleSpan(holes), section, title, detail, isProvisional, payout };
 
     result.status = joinDetails(title, section);
-    result.lines.push(...[...chase.lines, summary].map((line) => ({ ...line, section })));
+    result.lines.push(...chase.lines, summary);
     if (payout) result.balanceItems.push(...itemizePayout(payout, joinDetails(section, title)));
     carriedCents = payout ? 0 : nineCents;
   });

@@ -31,13 +31,15 @@ function createTeam(players: RoundPlayer[]): VegasTeam {
 }
 
 function getTeamScore({ players }: VegasTeam, hole: Hole, contest: Contest): TeamScore {
-  const results = players.map((player) => getPlayerResult(player, hole, contest)).filter((result) => result !== null);
-  const nets = results.map((result) => Math.max(result.net, 1));
-  return {
-    lowNet: Math.min(...nets),
-    highNet: Math.max(...nets),
-    hasGrossBirdie: results.some((result) => !result.isPickedUp && result.gross < hole.par),
-  };
+  const teamScore = { lowNet: Number.POSITIVE_INFINITY, highNet: 1, hasGrossBirdie: false };
+  for (const player of players) {
+    const result = getPlayerResult(player, hole, contest);
+    if (!result) continue;
+    teamScore.lowNet = Math.min(teamScore.lowNet, Math.max(result.net, 1));
+    teamScore.highNet = Math.max(teamScore.highNet, result.net);
+    teamScore.hasGrossBirdie ||= !result.isPickedUp && result.gross < hole.par;
+  }
+  return teamScore;
 }
 
 function getVegasNumber({ lowNet, highNet }: TeamScore, isFlipped: boolean): number {
@@ -56,12 +58,14 @@ function playHole(hole: Hole, first: TeamScore, second: TeamScore): VegasHole {
 
 function createVegasLine(vegasHole: VegasHole, first: VegasTeam, second: VegasTeam, stakeCents: number): HoleLine {
   const { hole, firstNumber, secondNumber, isFlipped } = vegasHole;
+  const section = `${first.name} v ${second.name}`;
   const title = `${firstNumber} v ${secondNumber}`;
-  if (firstNumber === secondNumber) return createHoleLine(hole, { title, detail: "Halved" });
+  if (firstNumber === secondNumber) return createHoleLine(hole, { section, title, detail: "Halved" });
   const [winner, loser] = firstNumber < secondNumber ? [first, second] : [second, first];
   const points = Math.abs(firstNumber - secondNumber);
   const cents = points * stakeCents;
   return createHoleLine(hole, {
+    section,
     title,
     detail: `${winner.name} by ${points}${isFlipped ? " · Birdie flip" : ""}`,
     payout: { winnerIds: winner.entryIds, loserIds: loser.entryIds, winCents: cents, lossCents: cents },
@@ -77,8 +81,7 @@ export function computeVegas(contest: Contest, { stakeCents }: Game): GameResult
   const vegasHoles = contest.holes
     .filter((hole) => isHoleDecided(contest.players, hole))
     .map((hole) => playHole(hole, getTeamScore(first, hole, contest), getTeamScore(second, hole, contest)));
-  const section = `${first.name} v ${second.name}`;
-  const lines = vegasHoles.map((vegasHole) => ({ ...createVegasLine(vegasHole, first, second, stakeCents), section }));
+  const lines = vegasHoles.map((vegasHole) => createVegasLine(vegasHole, first, second, stakeCents));
 
   const lead = sumBy(vegasHoles, ({ firstNumber, secondNumber }) => secondNumber - firstNumber);
   const leader = lead > 0 ? first : second;

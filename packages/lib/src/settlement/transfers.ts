@@ -1,7 +1,7 @@
 import { sumBy } from "es-toolkit";
 
 /** The search visits at most 2^20 subsets. */
-export const MAX_EXACT_BALANCE_COUNT = 20;
+const MAX_EXACT_BALANCE_COUNT = 20;
 
 export interface Balance {
   id: string;

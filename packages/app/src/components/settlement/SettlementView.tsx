@@ -6,6 +6,7 @@ import { getLedgerSource } from "@/api/gameSources";
 import { LoadBoundary } from "@/components/common/LoadBoundary";
 import { useLiveData } from "@/hooks/useLiveData";
 import { useSession } from "@/hooks/useSession";
+import { Banner } from "@/ui/Banner";
 import { EmptyState } from "@/ui/EmptyState";
 import { ScreenBody } from "@/ui/ScreenBody";
 import { Section } from "@/ui/Section";
@@ -19,10 +20,12 @@ interface SettlementViewProps {
   scope: EventScope;
   eventName: string;
   isCaptain: boolean;
+  /** True while a trip has days left that can change the amounts. */
+  hasDaysLeft?: boolean;
 }
 
 /** The body of an outing's or a trip's final settlement: the user's own payments, then everyone's. */
-export function SettlementView({ scope, eventName, isCaptain }: SettlementViewProps): ReactNode {
+export function SettlementView({ scope, eventName, isCaptain, hasDaysLeft = false }: SettlementViewProps): ReactNode {
   const { userId } = useSession();
   const data = useLiveData(getLedgerSource(scope));
   const [openTransfer, setOpenTransfer] = useState<ListedTransfer | null>(null);
@@ -35,6 +38,9 @@ export function SettlementView({ scope, eventName, isCaptain }: SettlementViewPr
     const ownAccount = ledger.accounts.find((account) => account.userId === userId);
     return (
       <ScreenBody>
+        {hasDaysLeft && (
+          <Banner icon="timer-sand" message="There's more golf to play. Wait for the last day and you only pay once." />
+        )}
         {ownAccount && (
           <>
             <OwnPayments ledger={ledger} account={ownAccount} eventName={eventName} />
