@@ -9,7 +9,10 @@ const VARIANTS = [
   { suffix: "light", colorScheme: "light", viewport: PHONE_VIEWPORT },
 ] as const;
 
-/** Saves `screenshots/{name}-{light,dark,narrow}.png`, at 390, 430 and 320 points wide. */
+// A browser has no system text size. This also enlarges text whose scale the app caps, so it shows a worst case.
+const LARGE_TEXT_STYLE = "[dir=auto]:not([aria-hidden]) { zoom: 1.3 }";
+
+/** Saves `screenshots/{name}-{light,dark,narrow}.png`, at 390, 430 and 320 points wide, and `-large` with 130% text. */
 export async function captureScreen(phone: Page, name: string): Promise<void> {
   for (const { suffix, colorScheme, viewport } of VARIANTS) {
     await phone.emulateMedia({ colorScheme });
@@ -17,4 +20,5 @@ export async function captureScreen(phone: Page, name: string): Promise<void> {
     await phone.waitForTimeout(TRANSITION_DURATION_MS);
     await phone.screenshot({ path: `screenshots/${name}-${suffix}.png` });
   }
+  await phone.screenshot({ path: `screenshots/${name}-large.png`, style: LARGE_TEXT_STYLE });
 }

@@ -1,10 +1,13 @@
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 
 const HIT_SLOP = 4;
+/** On a narrower screen the code would leave no room for the title. */
+const MIN_WIDTH_WITH_CODE = 360;
 
 interface CodePillProps {
   code: string;
@@ -13,6 +16,7 @@ interface CodePillProps {
 
 /** The join code in a dark header. */
 export function CodePill({ code, onPress }: CodePillProps): ReactNode {
+  const { width } = useWindowDimensions();
   return (
     <Touchable
       aria-label={`Invite and share. Code ${code}`}
@@ -20,9 +24,11 @@ export function CodePill({ code, onPress }: CodePillProps): ReactNode {
       onPress={() => onPress()}
       style={styles.pill}
     >
-      <Text variant="numberCaption" color="onHeader" maxFontSizeMultiplier={1.1} style={styles.code}>
-        {code}
-      </Text>
+      {width >= MIN_WIDTH_WITH_CODE && (
+        <Text variant="numberCaption" color="onHeader" maxFontSizeMultiplier={1.1} style={styles.code}>
+          {code}
+        </Text>
+      )}
       <Icon name="qrcode" size={16} color="onHeader" />
     </Touchable>
   );

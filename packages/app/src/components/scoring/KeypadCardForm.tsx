@@ -1,3 +1,4 @@
+import { MIN_TOUCH_TARGET } from "@turncard/lib/design/tokens";
 import type { Nine, ScoreValue } from "@turncard/lib/schema/score";
 import type { FoursomeProgress } from "@turncard/lib/scoring/foursomes";
 import { getNine, HOLES_PER_NINE, type Hole } from "@turncard/lib/scoring/holes";
@@ -8,7 +9,8 @@ import { HOLE_RANGE_LABELS } from "@turncard/lib/text/labels";
 import { getFirstName } from "@turncard/lib/text/names";
 import { formatCount } from "@turncard/lib/text/phrases";
 import { chunk } from "es-toolkit";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import type { ScrollView } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { CellText } from "@/components/scorecard/CellText";
 import { type GridRow, ScorecardGrid } from "@/components/scorecard/ScorecardGrid";
@@ -50,6 +52,14 @@ export function KeypadCardForm({ state, foursome, onSaved }: KeypadCardFormProps
   );
   const selectedCell = cells[selectedIndex];
   const nine = getNine(selectedCell?.hole.number ?? foursome.players[0].startHole);
+
+  const selectedRowIndex = Math.floor(selectedIndex / HOLES_PER_NINE) % Math.max(rows.length, 1);
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // On a short screen the keypad covers the last rows.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: selectedRowIndex * MIN_TOUCH_TARGET });
+  }, [selectedRowIndex]);
 
   function getShownScore(player: RoundPlayer, hole: Hole): ScoreValue {
     const draft = drafts.getDraft({ player, hole });
@@ -102,6 +112,7 @@ export function KeypadCardForm({ state, foursome, onSaved }: KeypadCardFormProps
 
   return (
     <ScreenBody
+      scrollViewRef={scrollViewRef}
       footer={
         <>
           <ErrorBanner message={save.errorMessage} />

@@ -38,7 +38,7 @@ export function LeaderboardScreen({ outingId }: LeaderboardScreenProps): ReactNo
               action={{ label: "Invite players", onPress: () => navigation.navigate("Invite", { outingId }) }}
             />
           )}
-          {!isKeyboardVisible && <LeaderboardActions state={state} />}
+          {state.entries.length > 0 && !isKeyboardVisible && <LeaderboardActions state={state} />}
         </>
       )}
     </OutingTabScreen>
