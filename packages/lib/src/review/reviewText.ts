@@ -10,6 +10,8 @@ import type { SumName } from "./rowDrafts";
 import type { ScanStage } from "./scans";
 import { findBalancingStrokes, type SumMismatch } from "./sumMismatches";
 
+const EN_SPACE = "\u2002";
+
 const SUM_LABELS: Record<SumName, string> = { out: "front nine", in: "back nine", total: "total" };
 
 export const STAGE_LABELS: Record<ScanStage["name"], string> = {
@@ -81,5 +83,5 @@ export function describeProgress(rows: readonly RowReview[]): string {
 /** Returns "4 5 3 …", the first nine scores of a row, for comparing it with its photo. */
 export function formatFirstScores({ cells }: RowInterpretation): string {
   const scores = compact(cells.map(({ strokes }) => strokes));
-  return [...scores.slice(0, HOLES_PER_NINE), ...(scores.length > HOLES_PER_NINE ? ["…"] : [])].join("  ");
+  return [...scores.slice(0, HOLES_PER_NINE), ...(scores.length > HOLES_PER_NINE ? ["…"] : [])].join(EN_SPACE);
 }

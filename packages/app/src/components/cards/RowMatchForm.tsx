@@ -61,7 +61,7 @@ export function RowMatchForm({
               <Text variant="bodyStrong" numberOfLines={1}>
                 {name}
               </Text>
-              <Text variant="caption" color={row ? "muted" : "warning"}>
+              <Text variant="numberCaption" color={row ? "muted" : "warning"}>
                 {describeRow(row)}
               </Text>
             </Stack>

@@ -68,7 +68,7 @@ export function RowSheet({
         />
         <Stack gap={0.5} isFlexible>
           <RowCrop photo={photo} candidate={candidate} />
-          <Text variant="caption" color="muted" numberOfLines={1}>
+          <Text variant="numberCaption" color="muted">
             {description}
           </Text>
         </Stack>
