@@ -92,7 +92,12 @@ export function CaptureForm({ state, foursome: { foursome }, onSelectFoursome }:
       }
     >
       {state.isCaptain && state.foursomes.length > 1 && (
-        <FoursomePicker foursomes={state.foursomes} selectedFoursome={foursome} onSelect={onSelectFoursome} />
+        <FoursomePicker
+          title="Whose card is it?"
+          foursomes={state.foursomes}
+          selectedFoursome={foursome}
+          onSelect={onSelectFoursome}
+        />
       )}
       <Card background="header" gap={0.5}>
         <FramingIllustration />

@@ -67,6 +67,7 @@ export function CardReview({ state, scan, readJson, scannedFoursome, isOffline }
 
   const foursomePicker = isCaptain && foursomes.length > 1 && (
     <FoursomePicker
+      title="Whose card is it?"
       foursomes={foursomes}
       selectedFoursome={foursome}
       onSelect={(selected) => selected !== foursome && updateDraft({ foursome: selected, rowDrafts: undefined })}
@@ -101,6 +102,7 @@ export function CardReview({ state, scan, readJson, scannedFoursome, isOffline }
           foursomePicker={foursomePicker}
           onChange={(rowDrafts) => updateDraft({ rowDrafts })}
           onContinue={() => updateDraft({ rowDrafts: drafts, areRowsConfirmed: true })}
+          onTypeScores={() => navigation.navigate("TypeFromPhoto", { outingId, cardId })}
         />
       )}
     </Screen>

@@ -26,6 +26,7 @@ interface RowMatchFormProps {
   foursomePicker: ReactNode;
   onChange(drafts: RowDrafts): void;
   onContinue(): void;
+  onTypeScores(): void;
 }
 
 function describeRow(row: RowReview | undefined): string {
@@ -43,6 +44,7 @@ export function RowMatchForm({
   foursomePicker,
   onChange,
   onContinue,
+  onTypeScores,
 }: RowMatchFormProps): ReactNode {
   const [editedEntryId, setEditedEntryId] = useState<string>();
   const editedPlayer = players.find(({ entryId }) => entryId === editedEntryId);
@@ -78,7 +80,16 @@ export function RowMatchForm({
   return (
     <ScreenBody footer={<Button label="These rows are right" isDisabled={rows.length === 0} onPress={onContinue} />}>
       {players.map(renderPlayer)}
-      {foursomePicker}
+      <Stack>
+        {foursomePicker}
+        <Button
+          variant="plain"
+          isCompact
+          icon="pencil-outline"
+          label="Type the scores instead"
+          onPress={onTypeScores}
+        />
+      </Stack>
       {editedPlayer && (
         <RowSheet
           player={editedPlayer}

@@ -9,7 +9,7 @@ import { ProgressBar } from "./ProgressBar";
 import { ScanStatusLayout } from "./ScanStatusLayout";
 
 const MESSAGE_BY_PROGRESS: Record<ScanProgress["name"], string> = {
-  waiting: "The photo is saved on this phone. It will be read when you have signal, and the leaderboard will tell you.",
+  waiting: "The photo is saved on this phone. We'll read it as soon as you have signal.",
   uploading: "The photo is saved on this phone, so a weak signal loses nothing.",
   reading: "This takes a few seconds. You check the scores before anything posts.",
 };

@@ -3,7 +3,7 @@ import { Image, type LayoutRectangle, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { fitContainer, ResumableZoom, useImageResolution } from "react-native-zoom-toolkit";
 
-const MAX_SCALE = 8;
+const MAX_SCALE = 5;
 /** Out of the layout flow: the zoom area takes a fixed size once measured, which would stop the frame from shrinking. */
 const ZOOM_AREA_STYLE = { position: "absolute", width: "100%", height: "100%" } as const;
 
