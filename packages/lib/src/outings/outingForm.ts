@@ -23,7 +23,7 @@ export const outingFormSchema = z
 export type OutingFormValues = z.input<typeof outingFormSchema>;
 
 /** Returns "Saturday Golf". */
-export function getDefaultOutingName(calendarDate: string): string {
+function getDefaultOutingName(calendarDate: string): string {
   return `${format(parseCalendarDate(calendarDate), "EEEE")} Golf`;
 }
 

@@ -40,7 +40,7 @@ export function applyEntryChange(
   };
 }
 
-export function isHoleCountChanged(
+function isHoleCountChanged(
   previous: Pick<StrokeSettings, "holeRange">,
   next: Pick<StrokeSettings, "holeRange">,
 ): boolean {

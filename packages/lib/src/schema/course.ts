@@ -37,7 +37,7 @@ export const courseSchema = z.object({
 });
 export type Course = z.infer<typeof courseSchema>;
 
-export const savedCourseSchema = courseSchema.extend({ id: idSchema });
+const savedCourseSchema = courseSchema.extend({ id: idSchema });
 export type SavedCourse = z.infer<typeof savedCourseSchema>;
 
 export function getCourseCollection(groupId: string): CollectionDefinition<SavedCourse> {

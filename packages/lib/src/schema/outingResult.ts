@@ -23,7 +23,7 @@ export type PlayerResult = z.infer<typeof playerResultSchema>;
  * The totals of a finished outing, so that handicaps, seasons and trips read no hole scores.
  * The id is the outing id. It exists only while the outing is finished.
  */
-export const outingResultSchema = z.object({
+const outingResultSchema = z.object({
   id: idSchema,
   groupId: idSchema,
   outingName: z.string(),
