@@ -98,7 +98,7 @@ test("deleting an account clears the phone, keeps the results and hands over cap
   await expect(findButton(phone, "Email me a code")).toBeVisible();
   await expect.poll(() => readUserStorageKeys(phone)).toEqual([]);
   const samPhone = await openPhone({ user: sam });
-  await openGroup(samPhone);
+  await openGroup(samPhone, "Golf group");
   await expect(findText(samPhone, "Captain Sam Whitlock")).toBeVisible();
   await tapButton(samPhone, /^Opening Day/);
   await expect(findBoardRow(samPhone, "Former player")).toHaveAccessibleName(/^1, Former player, 3 over/);

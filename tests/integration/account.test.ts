@@ -99,6 +99,15 @@ describe("deleteAccount", () => {
     expect(await readGroup(outing.groupId)).toMatchObject({ captainIds: [lena.id], userIds: [lena.id] });
   });
 
+  test("renames the group that was named after the user", async () => {
+    const captain = await createAccount("Maya Ortiz");
+    const { groupId } = await createTestOuting({ captain });
+
+    await callAs(captain, deleteAccountCallable, null);
+
+    expect(await readGroup(groupId)).toMatchObject({ name: "Golf group" });
+  });
+
   test("makes the first guest to claim by email the captain of a group with no account left", async () => {
     const { maya, lena, key } = await playGuestRound({ hasEmail: true });
     await callAs(maya, deleteAccountCallable, null);

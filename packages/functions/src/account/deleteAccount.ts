@@ -9,11 +9,14 @@ import { implementCallable } from "../callables/implementCallable";
 import { getClaimReference, getGuestEmailReference, readGuestEmails, readUserClaims } from "../claims/claimDocuments";
 import { readFormerMembers } from "../claims/knownGuests";
 import { findDocument, openCollection, readDocument, readDocuments } from "../database/documents";
-import { getMemberReference, readUserGroups } from "../groups/groupDocuments";
+import { getGroupReference, getMemberReference, readUserGroups } from "../groups/groupDocuments";
+import { getDefaultGroupName } from "../groups/insertGroup";
 import { readMemberEntries, refreshMemberDependents, updateEntryIdentities } from "../groups/memberEntries";
 import { removeUserFromGroup } from "../groups/removeGroupUser";
 import { deleteUserPhotos } from "../media/deleteMedia";
 import { deleteUserMessages } from "../messages/deleteUserMessages";
+
+const ANONYMOUS_GROUP_NAME = "Golf group";
 
 /** Erases the name and email of `member` and of every guest that was merged into it. */
 async function eraseMemberIdentity({ groupId, id }: Member): Promise<void> {
@@ -35,18 +38,24 @@ async function anonymizeFormerMember(groupId: string, memberId: string): Promise
   await refreshMemberDependents(groupId, [memberId]);
 }
 
-async function removeUserFromAllGroups(userId: string): Promise<void> {
-  const [groups, formerMembers] = await Promise.all([readUserGroups(userId), readFormerMembers(userId)]);
+async function removeUserFromAllGroups(user: User): Promise<void> {
+  const [groups, formerMembers] = await Promise.all([readUserGroups(user.id), readFormerMembers(user.id)]);
+  for (const { id, name, userIds } of groups) {
+    const isNamedAfterUser = name === getDefaultGroupName(user) && userIds[0] === user.id;
+    if (isNamedAfterUser) await getGroupReference(id).update({ name: ANONYMOUS_GROUP_NAME });
+  }
+
   // Groups that the user has already left are included, so that a retry completes a partial removal.
   const groupIds = union(
     groups.map((group) => group.id),
     formerMembers.map((member) => member.groupId),
   );
-  for (const groupId of groupIds) await removeUserFromGroup(groupId, userId);
+  for (const groupId of groupIds) await removeUserFromGroup(groupId, user.id);
 }
 
-async function deleteSharedData({ id: userId, email }: User): Promise<void> {
-  await removeUserFromAllGroups(userId);
+async function deleteSharedData(user: User): Promise<void> {
+  const { id: userId, email } = user;
+  await removeUserFromAllGroups(user);
   for (const { groupId, id } of await readFormerMembers(userId)) await anonymizeFormerMember(groupId, id);
 
   const [claims, guestEmails] = await Promise.all([readUserClaims(userId), readGuestEmails(email)]);

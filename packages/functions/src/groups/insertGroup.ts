@@ -17,11 +17,15 @@ export function insertGroup(transaction: Transaction, name: string, captain: Use
   return group;
 }
 
+export function getDefaultGroupName({ firstName }: User): string {
+  return `${firstName}'s group`.slice(0, LIMITS.nameLength);
+}
+
 /** Returns the oldest group that `user` captains, or a new one named after them. */
 export function findOrCreateDefaultGroup(user: User): Promise<Group> {
   return runTransaction(`users/${user.id}`, async (transaction) => {
     const query = openCollection(GROUP_COLLECTION).where("captainIds", "array-contains", user.id);
     const oldestGroup = minBy(await readDocuments(query, transaction), (group) => group.createdAt);
-    return oldestGroup ?? insertGroup(transaction, `${user.firstName}'s group`.slice(0, LIMITS.nameLength), user);
+    return oldestGroup ?? insertGroup(transaction, getDefaultGroupName(user), user);
   });
 }

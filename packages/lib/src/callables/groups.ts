@@ -2,18 +2,18 @@ import { z } from "zod";
 import { createNameSchema, idSchema } from "../schema/primitives";
 import { defineCallable } from "./defineCallable";
 
-export const groupDetailsSchema = z.object({ name: createNameSchema("Name the group.") });
+export const groupNameSchema = createNameSchema("Name the group.");
 
 export const createGroupCallable = defineCallable({
   name: "createGroup",
   /** The phone generates `groupId`, so that a retried request creates one group. */
-  requestSchema: groupDetailsSchema.extend({ groupId: idSchema }),
+  requestSchema: z.object({ groupId: idSchema, name: groupNameSchema }),
   responseSchema: z.null(),
 });
 
 export const renameGroupCallable = defineCallable({
   name: "renameGroup",
-  requestSchema: groupDetailsSchema.extend({ groupId: idSchema }),
+  requestSchema: z.object({ groupId: idSchema, name: groupNameSchema }),
   responseSchema: z.null(),
 });
 

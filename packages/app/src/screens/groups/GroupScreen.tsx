@@ -1,4 +1,4 @@
-import { renameGroupCallable } from "@turncard/lib/callables/groups";
+import { groupNameSchema, renameGroupCallable } from "@turncard/lib/callables/groups";
 import { describeCaptains, describeMemberCounts } from "@turncard/lib/groups/memberText";
 import type { Outing } from "@turncard/lib/schema/outing";
 import { partition } from "es-toolkit";
@@ -6,8 +6,8 @@ import { type ReactNode, useState } from "react";
 import { getGroupOutingsSource } from "@/api/outingSources";
 import { ClaimRequestsBanner } from "@/components/claims/ClaimRequestsBanner";
 import { LiveScreen } from "@/components/common/LiveScreen";
+import { NameSheet } from "@/components/common/NameSheet";
 import { GroupCompetitions } from "@/components/competitions/GroupCompetitions";
-import { GroupNameSheet } from "@/components/groups/GroupNameSheet";
 import { GroupStats } from "@/components/groups/GroupStats";
 import { LeaveGroupButton } from "@/components/groups/LeaveGroupButton";
 import { SavedCourses } from "@/components/groups/SavedCourses";
@@ -83,8 +83,10 @@ export function GroupScreen({ route, navigation }: RootScreenProps<"Group">): Re
         <SavedCourses state={state} />
         <LeaveGroupButton state={state} />
         {isRenaming && (
-          <GroupNameSheet
+          <NameSheet
             title="Rename group"
+            label="Group name"
+            nameSchema={groupNameSchema}
             submitLabel="Save name"
             initialName={group.name}
             onSubmit={(name) => callFunction(renameGroupCallable, { groupId, name })}

@@ -1,11 +1,11 @@
-import { createGroupCallable } from "@turncard/lib/callables/groups";
+import { createGroupCallable, groupNameSchema } from "@turncard/lib/callables/groups";
 import { sortBy } from "es-toolkit";
 import { randomUUID } from "expo-crypto";
 import { type ReactNode, useState } from "react";
 import { getUserGroupsSource } from "@/api/groupSources";
 import { LiveScreen } from "@/components/common/LiveScreen";
+import { NameSheet } from "@/components/common/NameSheet";
 import { GroupCard } from "@/components/groups/GroupCard";
-import { GroupNameSheet } from "@/components/groups/GroupNameSheet";
 import { useLiveData } from "@/hooks/useLiveData";
 import { useSession } from "@/hooks/useSession";
 import { useRootNavigation } from "@/navigators/rootStack";
@@ -48,8 +48,11 @@ export function GroupsScreen(): ReactNode {
             <GroupCard key={group.id} group={group} />
           ))}
           {newGroupId !== null && (
-            <GroupNameSheet
+            <NameSheet
               title="New group"
+              label="Group name"
+              nameSchema={groupNameSchema}
+              initialName=""
               submitLabel="Create group"
               onSubmit={(name) => createGroup(newGroupId, name)}
               onClose={() => setNewGroupId(null)}
