@@ -63,9 +63,14 @@ test("counts held scores while the phone does not reply", async () => {
   expect(screen.getByText("Phone out of reach · 1 held")).toBeOnTheScreen();
 });
 
+test("marks all four pages of a simulator round", async () => {
+  await renderWatch(buildWatchSnapshot([], { isSim: true }));
+
+  expect(screen.getAllByText("SIM")).toHaveLength(4);
+});
+
 test.each([
   ["No outing", null],
-  ["SIM", buildWatchSnapshot([], { isSim: true })],
   ["Round complete", buildWatchSnapshot(repeatScore(4, 18))],
   ["Hole 7 didn't post", buildWatchSnapshot([], { rejection: { hole: 7, code: "outingFinished" } })],
 ])("shows the state %j", async (expectedText, snapshot) => {

@@ -1,8 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
+import { AppState } from "react-native";
 import { create } from "zustand";
 import { type FirebaseClient, setNetworkEnabled } from "@/api/firebaseClient";
-
-const OFFLINE_REFRESH_INTERVAL_MS = 3000;
 
 export const useConnectivityStore = create(() => ({ isOnline: true }));
 
@@ -17,12 +16,10 @@ export function trackConnectivity(client: FirebaseClient): () => void {
     useConnectivityStore.setState({ isOnline });
   });
   // iOS delivers no network event to a suspended app, and one missed event would leave the queue unsent.
-  const refreshTimer = setInterval(() => {
-    if (!useConnectivityStore.getState().isOnline) void NetInfo.refresh();
-  }, OFFLINE_REFRESH_INTERVAL_MS);
+  const subscription = AppState.addEventListener("change", (status) => status === "active" && NetInfo.refresh());
 
   return () => {
     unsubscribe();
-    clearInterval(refreshTimer);
+    subscription.remove();
   };
 }
