@@ -8,9 +8,11 @@ import { createAccount } from "../../dev/fixtures/accounts";
 import { HERON_POINT } from "../../dev/fixtures/courses";
 import { finishTestOuting } from "../../dev/fixtures/finishOuting";
 import { generatePlayers } from "../../dev/fixtures/generatePlayers";
+import { playTestOuting } from "../../dev/fixtures/groups";
 import { createTestOuting, joinGuestSpot, type OutingFixture, readEntryByName } from "../../dev/fixtures/outings";
 import { writeScores } from "../../dev/fixtures/scores";
 import { callAs } from "../../dev/fixtures/server";
+import { createTestTrip, openTestDay, playTestDay } from "../../dev/fixtures/trips";
 
 type Changes = Omit<CallableRequest<typeof updateRosterCallable>, "outingId">;
 
@@ -60,6 +62,18 @@ test("strokes are frozen after the first score", async () => {
   await changeSam(outing, { handicapIndex: 20 });
 
   expect(await readEntryByName(outing, SAM)).toMatchObject({ handicapIndex: 20, playingHandicap: 10 });
+});
+
+test("a player added to a trip day plays off the trip's frozen index", async () => {
+  const captain = await createAccount("Maya Ortiz");
+  await playTestOuting({ captain }, { Jo: 92 });
+  const trip = await createTestTrip({ captain, players: ["Jo"] });
+  const { memberId } = await readEntryByName(await playTestDay(trip, 1, { Jo: 74 }), "Jo");
+  const outing = await openTestDay(trip, 2, { sittingOutNames: ["Jo"] });
+
+  await updateRoster(outing, { addedPlayers: [{ name: "Jo", memberId, foursome: 1, startHole: 1 }] });
+
+  expect(await readEntryByName(outing, "Jo")).toMatchObject({ handicapIndex: 20 });
 });
 
 test("renaming a guest renames their member", async () => {

@@ -1,3 +1,4 @@
+import { LIMITS } from "@turncard/lib/limits";
 import type { Entry } from "@turncard/lib/schema/entry";
 import type { Outing } from "@turncard/lib/schema/outing";
 import { maxBy } from "es-toolkit";
@@ -7,18 +8,21 @@ import { useLiveData } from "@/hooks/useLiveData";
 import { Button } from "@/ui/Button";
 import { OutingSummaryCard } from "./OutingSummaryCard";
 
-/** Outings are listed by date, and several can share one. */
-const RECENT_OUTING_COUNT = 3;
+/** Enough to include an outing from before the longest trip. */
+const RECENT_OUTING_COUNT = LIMITS.daysPerTrip + 1;
 
 interface LastOutingCardProps {
   groupId: string;
   onRepeat(outing: Outing, entries: readonly Entry[]): void;
 }
 
-/** Offers to repeat the outing that was created last. Renders nothing when there is none. */
+/** Offers to repeat the outing that was created last, trip days aside. Renders nothing when there is none. */
 export function LastOutingCard({ groupId, onRepeat }: LastOutingCardProps): ReactNode {
   const recentOutings = useLiveData(getGroupOutingsSource(groupId, RECENT_OUTING_COUNT)).value ?? [];
-  const outing = maxBy(recentOutings, ({ createdAt }) => createdAt);
+  const outing = maxBy(
+    recentOutings.filter(({ tripId }) => tripId === null),
+    ({ createdAt }) => createdAt,
+  );
   const { value: entries, isOffline } = useLiveData(outing ? getEntriesSource(outing.id) : null);
   if (!outing || (isOffline && !entries)) return null;
   return (
