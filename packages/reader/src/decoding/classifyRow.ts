@@ -1,5 +1,5 @@
 import type { Notation } from "@turncard/lib/review/cardReading";
-import { meanBy, sum, sumBy } from "es-toolkit";
+import { meanBy, range, sum, sumBy } from "es-toolkit";
 import { findMode, multiplyDistributions } from "./distribution";
 import type { HoleObservation, NineObservation } from "./observations";
 import { getScoreLikelihoods, getScorePrior, getWrittenValueProbability, SKILL_PROFILES } from "./scoreModel";
@@ -14,7 +14,7 @@ export interface RowClassification {
 }
 
 /** The likelihood of one hole's cell under a hypothesis about its row. */
-type RowHypothesis = (hole: HoleObservation) => number;
+type RowHypothesis = (hole: HoleObservation, previousHole: HoleObservation | undefined) => number;
 
 /** The cells of a row share a writer and a purpose, so each counts as less than one independent observation. */
 const CELL_EVIDENCE_WEIGHT = 0.5;
@@ -35,11 +35,23 @@ function matchFrequencies({ prediction }: HoleObservation, frequencies: number[]
   );
 }
 
+/** The standing of a match changes by at most one a hole. */
+function matchRunningTally({ prediction }: HoleObservation, previousHole: HoleObservation | undefined): number {
+  return sumBy(range(10), (value) => {
+    const previousProbability = previousHole ? getWrittenValueProbability(previousHole.prediction, value) : Number(value === 0);
+    return previousProbability * meanBy([-1, 0, 1], (step) => getWrittenValueProbability(prediction, Math.abs(value + step)));
+  });
+}
+
 const OTHER_ROWS: { prior: number; hypothesis: RowHypothesis }[] = [
   { prior: 0.1, hypothesis: (hole) => matchFrequencies(hole, PUTT_FREQUENCIES) },
   { prior: 0.06, hypothesis: (hole) => matchFrequencies(hole, POINT_FREQUENCIES) + 0.1 * hole.prediction.kind.dash },
   { prior: 0.03, hypothesis: (hole) => matchFrequencies(hole, SHOTS_TO_GREEN_FREQUENCIES, hole.par - 3) },
-  // Ticks, crosses, words and match status.
+  { prior: 0.03, hypothesis: matchRunningTally },
+  // Printed rows whose typeface passes for handwriting.
+  { prior: 0.01, hypothesis: ({ prediction, par }) => getWrittenValueProbability(prediction, par) },
+  { prior: 0.01, hypothesis: ({ prediction, holeNumber }) => getWrittenValueProbability(prediction, holeNumber) },
+  // Ticks, crosses, words and signed numbers.
   {
     prior: 0.1,
     hypothesis: ({ prediction: { kind, sign } }) =>
@@ -49,11 +61,11 @@ const OTHER_ROWS: { prior: number; hypothesis: RowHypothesis }[] = [
 const NOTATION_PRIORS: Record<Notation, number> = { strokes: 0.5, toPar: 0.2 };
 
 function computeEvidence(holes: HoleObservation[], hypothesis: RowHypothesis): number {
-  const logEvidence = sumBy(holes, (hole) => {
+  const logLikelihoods = holes.map((hole, index) => {
     const { empty, dash, cross } = hole.prediction.kind;
-    return Math.log(hypothesis(hole) + empty + STRUCK_OUT_FREQUENCY * (dash + cross) + MISREAD_LIKELIHOOD);
+    return Math.log(hypothesis(hole, holes[index - 1]) + empty + STRUCK_OUT_FREQUENCY * (dash + cross) + MISREAD_LIKELIHOOD);
   });
-  return Math.exp(CELL_EVIDENCE_WEIGHT * logEvidence);
+  return Math.exp(CELL_EVIDENCE_WEIGHT * sum(logLikelihoods));
 }
 
 /** Returns the likelihood that a player with `skillProfile` wrote `holes` in `notation`. */

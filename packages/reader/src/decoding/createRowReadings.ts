@@ -15,6 +15,8 @@ interface RowReadingContext {
 }
 
 const MAX_SPARE_ROW_COUNT = 6;
+/** When the card has fewer players than the outing, a stray row must not be ordered among theirs. */
+const MIN_RELATIVE_PLAYER_RANK = 0.25;
 
 function getBoundingBox(quad: Quad, { imageSize }: RowReadingContext): PhotoBox {
   const xs = quad.map((corner) => round(clamp(corner.x / imageSize.width, 0, 1), 4));
@@ -49,16 +51,25 @@ function createRowReading(row: WrittenRow, classification: RowClassification, co
   };
 }
 
+function hasScore({ interpretations, notation }: RowReading): boolean {
+  return interpretations[notation].cells.some(({ strokes, confidence }) => strokes !== null && confidence > 0.5);
+}
+
 /** Returns the `playerCount` likeliest score rows in the card's order, then the other rows, most likely first. */
 export function createRowReadings(rows: WrittenRow[], context: RowReadingContext): RowReading[] {
   const candidates = rows
     .map((row, cardIndex) => {
       const classification = classifyRow(getObservations(row, context.pars));
       const rank = Math.sqrt(classification.scoreRowProbability) * classification.legibleCellCount;
-      return { row, cardIndex, classification, rank };
+      return { reading: createRowReading(row, classification, context), cardIndex, rank };
     })
+    .filter(({ reading }) => hasScore(reading))
     .sort((first, second) => second.rank - first.rank);
-  const players = candidates.slice(0, context.playerCount).sort((first, second) => first.cardIndex - second.cardIndex);
-  const spares = candidates.slice(context.playerCount, context.playerCount + MAX_SPARE_ROW_COUNT);
-  return [...players, ...spares].map(({ row, classification }) => createRowReading(row, classification, context));
+  const minPlayerRank = MIN_RELATIVE_PLAYER_RANK * (candidates[0]?.rank ?? 0);
+  const players = candidates
+    .slice(0, context.playerCount)
+    .filter(({ rank }) => rank >= minPlayerRank)
+    .sort((first, second) => first.cardIndex - second.cardIndex);
+  const spares = candidates.slice(players.length, context.playerCount + MAX_SPARE_ROW_COUNT);
+  return [...players, ...spares].map(({ reading }) => reading);
 }

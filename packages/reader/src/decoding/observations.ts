@@ -1,10 +1,11 @@
 import { range, zip } from "es-toolkit";
 import type { CellPrediction } from "../cells/cellPrediction";
-import { getNineCount, sliceNine } from "../course";
+import { getNineCount, HOLES_PER_NINE, sliceNine } from "../course";
 import type { WrittenRow } from "../layout/readWrittenRows";
 
 export interface HoleObservation {
   prediction: CellPrediction;
+  holeNumber: number;
   par: number;
 }
 
@@ -22,7 +23,7 @@ export function getObservations({ nines }: WrittenRow, pars: readonly number[]):
     if (!nine) {
       return { holes: [], sums: [] };
     }
-    const holes = zip(nine.holes, sliceNine(pars, nineIndex)).map(([prediction, par]) => ({ prediction, par }));
+    const holes = zip(nine.holes, sliceNine(pars, nineIndex)).map(([prediction, par], position) => ({ prediction, holeNumber: nineIndex * HOLES_PER_NINE + position + 1, par }));
     return { holes, sums: nine.sums };
   });
 }

@@ -15,12 +15,13 @@ export const SKILL_PROFILES = [
   [0.001, 0.01, 0.08, 0.22, 0.28, 0.2, 0.12, 0.05, 0.02, 0.008, 0.003],
 ];
 const RARE_SCORE_FREQUENCY = 0.0006;
-const HOLE_IN_ONE_FREQUENCY = 0.0002;
+const HOLE_IN_ONE_FREQUENCY = 0.0004;
 
 /** In a to-par row a circled 1 or 2 is usually under par. Indexed by the value: how often it is over par instead. */
 const CIRCLED_OVER_PAR_RATES = [0.3, 0.01, 0.02];
-/** A slash and a 1 are the same stroke. */
-const SLASH_CONFUSION_RATE = 0.3;
+/** A slash and a 1 are the same stroke. The first rate leaves a lone 1 in doubt, so that Review asks about it. */
+const SLASH_READ_AS_ONE_RATE = 0.03;
+const ONE_READ_AS_SLASH_RATE = 0.3;
 
 export function getScorePrior(skillProfile: number[], par: number): Distribution {
   const frequencies = STROKE_VALUES.map((strokes) => skillProfile[strokes - par + 2] ?? RARE_SCORE_FREQUENCY);
@@ -34,7 +35,7 @@ export function getWrittenValueProbability(prediction: CellPrediction, value: nu
 function getStrokesLikelihood(prediction: CellPrediction, strokes: number): number {
   const { kind, sign } = prediction;
   if (strokes === NO_SCORE) {
-    return kind.empty + kind.dash + kind.cross + SLASH_CONFUSION_RATE * getWrittenValueProbability(prediction, 1);
+    return kind.empty + kind.dash + kind.cross + SLASH_READ_AS_ONE_RATE * getWrittenValueProbability(prediction, 1);
   }
   return getWrittenValueProbability(prediction, strokes) * Math.max(sign.none, 0.1);
 }
@@ -50,7 +51,7 @@ function getToParLikelihood({ prediction, par }: HoleObservation, strokes: numbe
     return digits * (sign.minus + sign.none * enclosure.circle) + (toPar === -1 ? kind.triangle : 0);
   }
   const circledRate = CIRCLED_OVER_PAR_RATES[toPar] ?? 1;
-  const marks = [kind.dash, SLASH_CONFUSION_RATE * kind.cross][toPar] ?? 0;
+  const marks = [kind.dash, ONE_READ_AS_SLASH_RATE * kind.cross][toPar] ?? 0;
   return digits * (sign.plus + sign.none * (1 - enclosure.circle * (1 - circledRate))) + marks;
 }
 

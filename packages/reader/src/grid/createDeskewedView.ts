@@ -13,12 +13,13 @@ const VIEW_SIZE = 1600;
 const MAX_ZOOM = 1.2;
 const BINS_PER_QUARTER_TURN = 180;
 const SKEW_SAMPLE_STEP = 3;
-const MIN_GRADIENT = 12;
-const MAX_GRADIENT_WEIGHT = 120;
+const SKEW_SMOOTHING_RADIUS = 10;
+const MIN_GRADIENT = 30;
+const MAX_GRADIENT_WEIGHT = 250;
 
 /** Returns the dominant edge direction in radians, from -π/4 to π/4. */
 function measureSkew({ pixels, width }: GrayImage): number {
-  const histogram = new Float32Array(BINS_PER_QUARTER_TURN);
+  const histogram = new Float32Array(2 * BINS_PER_QUARTER_TURN);
   const getDifference = (index: number, step: number) => (pixels[index + step] ?? 0) - (pixels[index - step] ?? 0);
   // Scharr weights, whose gradient direction has little bias towards the pixel axes.
   const getGradient = (index: number, step: number, sideStep: number) =>
@@ -29,13 +30,17 @@ function measureSkew({ pixels, width }: GrayImage): number {
     const magnitude = Math.abs(gradientX) + Math.abs(gradientY);
     if (magnitude > MIN_GRADIENT) {
       const quarterTurns = Math.atan2(gradientY, gradientX) / (Math.PI / 2) + 2.5;
-      const bin = Math.round(quarterTurns * BINS_PER_QUARTER_TURN) % BINS_PER_QUARTER_TURN;
+      const bin = Math.round(quarterTurns * BINS_PER_QUARTER_TURN) % histogram.length;
       histogram[bin] = (histogram[bin] ?? 0) + Math.min(magnitude, MAX_GRADIENT_WEIGHT);
     }
   }
   const wrapped = Float32Array.of(...histogram, ...histogram, ...histogram);
-  const smoothed = smoothProfile(wrapped, 6).subarray(BINS_PER_QUARTER_TURN, 2 * BINS_PER_QUARTER_TURN);
-  return ((smoothed.indexOf(Math.max(...smoothed)) / BINS_PER_QUARTER_TURN - 0.5) * Math.PI) / 2;
+  const smoothed = smoothProfile(wrapped, SKEW_SMOOTHING_RADIUS).subarray(histogram.length);
+  // A grid has edges in two perpendicular directions, whereas wood grain or a striped background has one.
+  const scores = smoothed
+    .subarray(0, BINS_PER_QUARTER_TURN)
+    .map((weight, bin) => weight * (smoothed[bin + BINS_PER_QUARTER_TURN] ?? 0));
+  return ((scores.indexOf(Math.max(...scores)) / BINS_PER_QUARTER_TURN - 0.5) * Math.PI) / 2;
 }
 
 /** Returns a view of `region` in which most lines are close to horizontal or vertical. */

@@ -1,4 +1,4 @@
-import { maxBy, median, range, sumBy } from "es-toolkit";
+import { maxBy, median, range, sumBy, uniq } from "es-toolkit";
 import { HOLES_PER_NINE } from "../course";
 import { createIntervals, getLength, type Interval } from "./grid";
 import { findPeaks, type Profile } from "./profile";
@@ -94,4 +94,10 @@ export function findEdges(profile: Profile, minDistance: number): number[] {
 export function repairRows(edges: number[]): Interval[] {
   const rowHeight = getMedianSpacing(edges);
   return createIntervals(removeExtraEdges(edges, rowHeight)).flatMap((row) => restoreMissingEdges(row, rowHeight));
+}
+
+/** Returns the intervals between `edges`, each followed by its parts where a line inside it may be missing. */
+export function createCandidateIntervals(edges: number[]): Interval[] {
+  const spacing = getMedianSpacing(edges);
+  return createIntervals(edges).flatMap((interval) => uniq([interval, ...restoreMissingEdges(interval, spacing)]));
 }

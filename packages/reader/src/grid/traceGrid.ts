@@ -1,7 +1,7 @@
 import { type GrayImage, renderView, transposeImage, type View } from "../image/grayImage";
 import { alignStrips, straightenProjection, sumAlongLines } from "./alignStrips";
-import { findEdges } from "./fitLines";
-import { createIntervals, type Grid } from "./grid";
+import { createCandidateIntervals, findEdges } from "./fitLines";
+import type { Grid } from "./grid";
 import { measureStrips, STRIP_STEP } from "./measureStrips";
 import { type Profile, sumProfile } from "./profile";
 
@@ -35,7 +35,7 @@ export function traceGrid(photo: GrayImage, view: View): Grid {
   return {
     project: straightenProjection(view.project, rowLines, columnLines),
     isTransposed: false,
-    rows: createIntervals(findEdges(sumAlongLines(crossedRowStrips, rowLines), MIN_LINE_DISTANCE)),
-    columns: createIntervals(findEdges(sumAlongLines(crossedColumnStrips, columnLines), MIN_LINE_DISTANCE)),
+    rows: createCandidateIntervals(findEdges(sumAlongLines(crossedRowStrips, rowLines), MIN_LINE_DISTANCE)),
+    columns: createCandidateIntervals(findEdges(sumAlongLines(crossedColumnStrips, columnLines), MIN_LINE_DISTANCE)),
   };
 }

@@ -16,6 +16,8 @@ export interface Panel extends Plane {
   rows: Interval[];
   /** The location's anchors in this panel's coordinates. */
   anchors: (number | undefined)[];
+  /** Converts a y of this panel to a y of the location's plane. */
+  getPlaneY(y: number): number;
 }
 
 export interface PanelLocation {
@@ -51,8 +53,9 @@ function trimUnruledRows(rows: Interval[], measureRuling: (row: Interval) => num
 export function tracePanel(photo: GrayImage, location: PanelLocation): Panel {
   const { plane, span, rowSpan } = location;
   const scale = getLength(span) / getLength(HOLE_SPAN);
+  const getPlaneY = (y: number) => rowSpan.start + y * scale;
   const view: View = {
-    project: (x, y) => plane.project(span.start + (x - HOLE_SPAN.start) * scale, rowSpan.start + y * scale),
+    project: (x, y) => plane.project(span.start + (x - HOLE_SPAN.start) * scale, getPlaneY(y)),
     width: VIEW_WIDTH,
     height: Math.round(getLength(rowSpan) / scale),
   };
@@ -91,5 +94,6 @@ export function tracePanel(photo: GrayImage, location: PanelLocation): Panel {
     namedSpan: { start: HOLE_SPAN.start - NAME_WIDTH, end: sumColumns[0]?.end ?? HOLE_SPAN.end },
     rows: trimUnruledRows(rows, measureRuling),
     anchors,
+    getPlaneY,
   };
 }

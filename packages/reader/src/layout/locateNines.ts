@@ -37,12 +37,20 @@ function getRowSpan(grid: Grid, match: NineMatch, matches: NineMatch[]): Interva
   return heading < otherHeading ? { start, end: otherHeading } : { start: heading - pitch, end };
 }
 
+async function matchGrid(grid: Grid, classifier: CellClassifier, course: Course): Promise<NineMatch[]> {
+  const matchRows = async (includesHandwriting: boolean) =>
+    matchNines(grid.columns, await readPrintedRows(grid, classifier, { includesHandwriting }), course);
+  const matches = await matchRows(false);
+  // Some typefaces pass for handwriting. Considering that costs time, so it waits until a nine is missing.
+  return matches.length === getNineCount(course) ? matches : matchRows(true);
+}
+
 async function searchGrid(tracedGrid: Grid, classifier: CellClassifier, course: Course): Promise<LocatedNine[]> {
   const quarterTurnCounts = await rankRotations(tracedGrid, classifier);
   for (const quarterTurnCount of quarterTurnCounts.slice(0, ROTATION_ATTEMPT_COUNT)) {
     const uprightGrid = rotateGrid(tracedGrid, quarterTurnCount);
     for (const grid of [uprightGrid, transposeGrid(uprightGrid)]) {
-      const matches = matchNines(grid.columns, await readPrintedRows(grid, classifier), course);
+      const matches = await matchGrid(grid, classifier, course);
       if (matches.length > 0) {
         return matches.map((match) => ({
           ...match,
@@ -80,7 +88,7 @@ function getAdjacentRegion(photo: GrayImage, nine: LocatedNine): Region | null {
   };
 }
 
-function isOtherNine(nine: LocatedNine, other: LocatedNine): boolean {
+function isAdjacentNine(nine: LocatedNine, other: LocatedNine): boolean {
   const start = projectAnchorRow(nine, nine.span.start);
   const length = getDistance(start, projectAnchorRow(nine, nine.span.end));
   return (
@@ -107,7 +115,7 @@ export async function locateNines(
     if (nine) {
       const adjacentRegion = getAdjacentRegion(photo, nine);
       const adjacentNines = adjacentRegion ? await searchRegion(adjacentRegion) : [];
-      const otherNines = adjacentNines.filter((other) => isOtherNine(nine, other));
+      const otherNines = adjacentNines.filter((other) => isAdjacentNine(nine, other));
       return [nine, ...otherNines].sort((first, second) => first.nineIndex - second.nineIndex);
     }
   }

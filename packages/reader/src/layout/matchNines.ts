@@ -20,12 +20,17 @@ interface ColumnRun {
   columnIndexes: number[];
 }
 
+export const PAR_ANCHOR_INDEX = 2;
+
 const CHANCE_MATCH_COUNT = 1.5;
 /** Half of all pars are 4, so any row of pars matches in part. */
 const CHANCE_PAR_MATCH_COUNT = 4.5;
 /** Courses with named nines number the back nine from 1 as well. */
 const RENUMBERED_WEIGHT = 0.6;
+const HANDWRITING_WEIGHT = 0.7;
 const MIN_SCORE = 3.5;
+/** Enough for a nine that continues a printed row of the other nine. */
+const MIN_CONTINUATION_SCORE = 1.2;
 /** Positions within a nine that two grid columns may have. The outer columns are the likeliest to be lost. */
 const REFERENCE_POSITIONS = [
   [0, 8],
@@ -65,7 +70,7 @@ function countMatches({ predictions }: PrintedRow, { columnIndexes }: ColumnRun,
     values.map((value, position) => {
       const prediction = predictions[columnIndexes[position] ?? -1];
       return prediction
-        ? (prediction.kind.printed + prediction.kind.written / 2) * getValueProbability(prediction, value)
+        ? (prediction.kind.printed + HANDWRITING_WEIGHT * prediction.kind.written) * getValueProbability(prediction, value)
         : 0;
     }),
   );
@@ -98,10 +103,16 @@ export function shareColumns(first: NineMatch, second: NineMatch): boolean {
   return overlap > getLength(first.span) / HOLES_PER_NINE / 2;
 }
 
-function areDistinct(first: NineMatch, second: NineMatch): boolean {
-  const haveHoleNumbers = first.anchors[0] !== undefined && second.anchors[0] !== undefined;
-  const shareRow = first.anchors.some((anchor) => anchor !== undefined && second.anchors.includes(anchor));
-  return first.nineIndex !== second.nineIndex && (!shareColumns(first, second) || (haveHoleNumbers && !shareRow));
+function isOtherNine(match: NineMatch, other: NineMatch): boolean {
+  if (other.nineIndex === match.nineIndex) {
+    return false;
+  }
+  const shareRow = match.anchors.some((anchor, index) => anchor !== undefined && anchor === other.anchors[index]);
+  if (shareColumns(match, other)) {
+    const haveHoleNumbers = match.anchors[0] !== undefined && other.anchors[0] !== undefined;
+    return other.score >= MIN_SCORE && haveHoleNumbers && !shareRow;
+  }
+  return other.score >= MIN_SCORE || shareRow;
 }
 
 /** Two tables numbered 1 to 9 that nothing else tells apart are taken in reading order. */
@@ -114,10 +125,10 @@ function scoreSelection([first, second]: NineMatch[]): number {
 export function matchNines(columns: Interval[], printedRows: PrintedRow[], course: Course): NineMatch[] {
   const matches = findColumnRuns(columns)
     .flatMap((run) => range(getNineCount(course)).map((nineIndex) => scoreRun(printedRows, run, course, nineIndex)))
-    .filter(({ score }) => score >= MIN_SCORE)
+    .filter(({ score }) => score >= MIN_CONTINUATION_SCORE)
     .sort((first, second) => second.score - first.score);
-  const selections = matches.map((match) => {
-    const other = matches.find((candidate) => areDistinct(match, candidate));
+  const selections = matches.filter(({ score }) => score >= MIN_SCORE).map((match) => {
+    const other = matches.find((candidate) => isOtherNine(match, candidate));
     return other ? [match, other].sort((first, second) => first.nineIndex - second.nineIndex) : [match];
   });
   return maxBy(selections, scoreSelection) ?? [];

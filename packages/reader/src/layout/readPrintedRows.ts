@@ -26,8 +26,10 @@ function getProbeQuads(grid: Grid, classifier: CellClassifier): Quad[][] {
   );
 }
 
-function getSmallNumberProbability(prediction: CellPrediction): number {
-  return prediction.kind.printed * sumBy(SMALL_NUMBERS, (value) => getValueProbability(prediction, value));
+function getSmallNumberProbability(prediction: CellPrediction, includesHandwriting: boolean): number {
+  const { printed, written } = prediction.kind;
+  const numberProbability = includesHandwriting ? printed + written : printed;
+  return numberProbability * sumBy(SMALL_NUMBERS, (value) => getValueProbability(prediction, value));
 }
 
 /** Returns the numbers of clockwise quarter turns that may make the card upright, most likely first. */
@@ -41,12 +43,12 @@ export async function rankRotations(grid: Grid, classifier: CellClassifier): Pro
 }
 
 /** Classifies a sample of each row's cells, and the whole row when the sample holds printed numbers up to 18. */
-export async function readPrintedRows(grid: Grid, classifier: CellClassifier): Promise<PrintedRow[]> {
+export async function readPrintedRows(grid: Grid, classifier: CellClassifier, { includesHandwriting }: { includesHandwriting: boolean }): Promise<PrintedRow[]> {
   const probeQuads = getProbeQuads(grid, classifier);
   const printedRows: PrintedRow[] = [];
   for (const [rowIndex, row] of grid.rows.entries()) {
     const probes = await classifier.classifyCells(probeQuads[rowIndex] ?? []);
-    if (sumBy(probes, getSmallNumberProbability) < MIN_PROBE_MATCH_COUNT) {
+    if (sumBy(probes, (probe) => getSmallNumberProbability(probe, includesHandwriting)) < MIN_PROBE_MATCH_COUNT) {
       continue;
     }
     const quads = grid.columns.map((column) => getCellQuad(grid, column, row));

@@ -6,6 +6,7 @@ import { type Panel, tracePanel } from "../grid/tracePanel";
 import type { GrayImage } from "../image/grayImage";
 import { alignRows, type RowContent, type RowDescription } from "./alignRows";
 import type { LocatedNine } from "./locateNines";
+import { PAR_ANCHOR_INDEX, shareColumns } from "./matchNines";
 
 export interface WrittenNine {
   holes: CellPrediction[];
@@ -50,19 +51,22 @@ async function classifyContent(quads: Quad[], classifier: CellClassifier): Promi
   return printedCount > MIN_PRINTED_CELL_COUNT ? "printed" : "empty";
 }
 
-async function describeRows(photo: GrayImage, nine: LocatedNine, classifier: CellClassifier): Promise<PanelRow[]> {
-  const panel = tracePanel(photo, nine);
+async function describeRows(panel: Panel, nineIndex: number, isSideBySide: boolean, classifier: CellClassifier): Promise<PanelRow[]> {
   const medianHeight = median(panel.rows.map(getLength));
   const panelRows: PanelRow[] = [];
   for (const row of panel.rows) {
     const quads = panel.holeColumns.map((column) => getCellQuad(panel, column, row));
+    const anchorIndex = panel.anchors.findIndex((anchor) => anchor !== undefined && contains(row, anchor));
+    // A good player's scores can match the pars, but not the hole numbers or stroke indexes.
+    const isPrinted = anchorIndex >= 0 && anchorIndex !== PAR_ANCHOR_INDEX;
     panelRows.push({
-      nineIndex: nine.nineIndex,
+      nineIndex,
       panel,
       row,
-      content: await classifyContent(quads, classifier),
+      content: isPrinted ? "printed" : await classifyContent(quads, classifier),
       relativeHeight: getLength(row) / medianHeight,
-      anchorIndex: panel.anchors.findIndex((anchor) => anchor !== undefined && contains(row, anchor)),
+      anchorIndex,
+      sharedSpan: isSideBySide ? { start: panel.getPlaneY(row.start), end: panel.getPlaneY(row.end) } : undefined,
     });
   }
   return panelRows;
@@ -87,8 +91,10 @@ export async function readWrittenRows(
   classifier: CellClassifier,
 ): Promise<WrittenRow[]> {
   const [firstNine, secondNine] = nines;
-  const firstRows = firstNine ? await describeRows(photo, firstNine, classifier) : [];
-  const secondRows = secondNine ? await describeRows(photo, secondNine, classifier) : [];
+  const isSideBySide = !!firstNine && firstNine.plane === secondNine?.plane && !shareColumns(firstNine, secondNine);
+  const describeNine = (nine: LocatedNine) => describeRows(tracePanel(photo, nine), nine.nineIndex, isSideBySide, classifier);
+  const firstRows = firstNine ? await describeNine(firstNine) : [];
+  const secondRows = secondNine ? await describeNine(secondNine) : [];
   const pairs = alignRows(firstRows, secondRows);
   const cardRows = [
     ...firstRows.map((row) => pairs.find(([first]) => first === row) ?? [row]),
