@@ -1,4 +1,4 @@
-export const HOLES_PER_NINE = 9;
+import { HOLES_PER_NINE } from "@turncard/lib/scoring/holes";
 
 /** What the app knows about the card before a scan. Both arrays have one item per hole. */
 export interface Course {

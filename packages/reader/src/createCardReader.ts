@@ -41,7 +41,7 @@ async function readCard(
     photoWidth: originalWidth,
     photoHeight: originalHeight,
     rotationDegrees: nines[0].quarterTurnCount * 90,
-    rows: createRowReadings(writtenRows, { pars, playerCount, imageSize: image }),
+    rows: createRowReadings(writtenRows, { pars, strokeIndexes, playerCount, imageSize: image }),
   });
 }
 

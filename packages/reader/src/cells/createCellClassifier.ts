@@ -1,4 +1,4 @@
-import { mean, memoize, unzip } from "es-toolkit";
+import { mean, memoize, unzip, zip } from "es-toolkit";
 import type { Quad } from "../grid/grid";
 import type { GrayImage } from "../image/grayImage";
 import { type CellPrediction, parseLogits } from "./cellPrediction";
@@ -12,6 +12,7 @@ export interface CellClassifier {
   classifyCells(quads: Quad[]): Promise<CellPrediction[]>;
   /** Also averages several framings of each doubtful cell, which is slower and more accurate. */
   classifyCellsWithAugmentation(quads: Quad[]): Promise<CellPrediction[]>;
+  getClassifiedCellCount(): number;
 }
 
 const AUGMENTED_FRAMINGS: CropFraming[] = [
@@ -29,25 +30,35 @@ function isCertain({ kind, tens, ones }: CellPrediction): boolean {
 }
 
 export function createCellClassifier(model: CellModel, photo: GrayImage): CellClassifier {
-  const computeLogits = (quad: Quad, framings: CropFraming[]) =>
-    model(framings.map((framing) => cropCell(photo, quad, framing)));
-  const computeStandardLogits = memoize((quad: Quad) => computeLogits(quad, [STANDARD_FRAMING]), {
-    getCacheKey: (quad) => JSON.stringify(quad),
-  });
+  const logitsByKey = new Map<string, number[]>();
+  const getKey = ([topLeft, , bottomRight]: Quad) =>
+    [topLeft.x, topLeft.y, bottomRight.x, bottomRight.y].map(Math.round).join();
+  const getLogits = (quad: Quad) => logitsByKey.get(getKey(quad)) ?? [];
 
-  async function classifyEach(quads: Quad[], extraFramings: CropFraming[]): Promise<CellPrediction[]> {
+  async function classifyCells(quads: Quad[]): Promise<CellPrediction[]> {
+    const newQuads = quads.filter((quad) => !logitsByKey.has(getKey(quad)));
+    const newLogits = await model(newQuads.map((quad) => cropCell(photo, quad, STANDARD_FRAMING)));
+    for (const [quad, logits] of zip(newQuads, newLogits)) {
+      logitsByKey.set(getKey(quad), logits);
+    }
+    return quads.map((quad) => parseLogits(getLogits(quad)));
+  }
+
+  async function classifyCellsWithAugmentation(quads: Quad[]): Promise<CellPrediction[]> {
     const predictions: CellPrediction[] = [];
-    for (const quad of quads) {
-      const logits = await computeStandardLogits(quad);
-      const extraLogits = isCertain(parseLogits(logits.flat())) ? [] : await computeLogits(quad, extraFramings);
-      predictions.push(parseLogits(unzip([...logits, ...extraLogits]).map(mean)));
+    for (const [quad, prediction] of zip(quads, await classifyCells(quads))) {
+      const framings = isCertain(prediction) ? [] : AUGMENTED_FRAMINGS;
+      const augmentedLogits = await model(framings.map((framing) => cropCell(photo, quad, framing)));
+      predictions.push(parseLogits(unzip([getLogits(quad), ...augmentedLogits]).map(mean)));
     }
     return predictions;
   }
 
+  const measureContrast = memoize((quad: Quad) => measureCellContrast(photo, quad), { getCacheKey: getKey });
   return {
-    measureContrast: (quad) => measureCellContrast(photo, quad),
-    classifyCells: (quads) => classifyEach(quads, []),
-    classifyCellsWithAugmentation: (quads) => classifyEach(quads, AUGMENTED_FRAMINGS),
+    measureContrast,
+    classifyCells,
+    classifyCellsWithAugmentation,
+    getClassifiedCellCount: () => logitsByKey.size,
   };
 }

@@ -6,7 +6,7 @@ import {
   type GrayImage,
   getDistance,
   interpolatePoints,
-  renderView,
+  sampleBilinear,
 } from "../image/grayImage";
 
 export const CROP_SIZE = 48;
@@ -27,13 +27,20 @@ const INTERIOR_FRAMING: CropFraming = { margin: -0.2, offsetX: 0, offsetY: 0 };
 function renderCell(photo: GrayImage, quad: Quad, { margin, offsetX, offsetY }: CropFraming, size: number): GrayImage {
   const [topLeft, topRight, bottomRight, bottomLeft] = quad;
   const getFraction = (position: number) => (position / size) * (1 + 2 * margin) - margin;
-  const project = (x: number, y: number) =>
-    interpolatePoints(
-      interpolatePoints(topLeft, topRight, getFraction(x) + offsetX),
-      interpolatePoints(bottomLeft, bottomRight, getFraction(x) + offsetX),
-      getFraction(y) + offsetY,
-    );
-  return renderView(photo, { project, width: size, height: size });
+  const pixels = new Float32Array(size * size);
+  for (let y = 0; y < size; y++) {
+    const left = interpolatePoints(topLeft, bottomLeft, getFraction(y) + offsetY);
+    const right = interpolatePoints(topRight, bottomRight, getFraction(y) + offsetY);
+    for (let x = 0; x < size; x++) {
+      const fraction = getFraction(x) + offsetX;
+      pixels[y * size + x] = sampleBilinear(
+        photo,
+        left.x + (right.x - left.x) * fraction,
+        left.y + (right.y - left.y) * fraction,
+      );
+    }
+  }
+  return { pixels, width: size, height: size };
 }
 
 /** Returns the classifier's input for one cell: `CROP_SIZE` squared levels from 0 to 1. */

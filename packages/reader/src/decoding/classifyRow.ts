@@ -1,5 +1,6 @@
 import type { Notation } from "@turncard/lib/review/cardReading";
 import { meanBy, range, sum, sumBy } from "es-toolkit";
+import { getValueProbability } from "../cells/cellPrediction";
 import { findMode, multiplyDistributions } from "./distribution";
 import type { HoleObservation, NineObservation } from "./observations";
 import { getScoreLikelihoods, getScorePrior, getWrittenValueProbability, SKILL_PROFILES } from "./scoreModel";
@@ -35,21 +36,26 @@ function matchFrequencies({ prediction }: HoleObservation, frequencies: number[]
   );
 }
 
-/** The standing of a match changes by at most one a hole. */
+/** The standing of a match changes by at most one a hole. A level match is rarely written as 0. */
 function matchRunningTally({ prediction }: HoleObservation, previousHole: HoleObservation | undefined): number {
   return sumBy(range(10), (value) => {
-    const previousProbability = previousHole ? getWrittenValueProbability(previousHole.prediction, value) : Number(value === 0);
-    return previousProbability * meanBy([-1, 0, 1], (step) => getWrittenValueProbability(prediction, Math.abs(value + step)));
+    const previousProbability = previousHole
+      ? getWrittenValueProbability(previousHole.prediction, value)
+      : Number(value === 0);
+    const nextValues = [value - 1, value, value + 1].filter((nextValue) => nextValue > 0);
+    return (
+      (previousProbability * sumBy(nextValues, (nextValue) => getWrittenValueProbability(prediction, nextValue))) / 3
+    );
   });
 }
 
 const OTHER_ROWS: { prior: number; hypothesis: RowHypothesis }[] = [
   { prior: 0.1, hypothesis: (hole) => matchFrequencies(hole, PUTT_FREQUENCIES) },
-  { prior: 0.06, hypothesis: (hole) => matchFrequencies(hole, POINT_FREQUENCIES) + 0.1 * hole.prediction.kind.dash },
+  { prior: 0.02, hypothesis: (hole) => matchFrequencies(hole, POINT_FREQUENCIES) + 0.1 * hole.prediction.kind.dash },
   { prior: 0.03, hypothesis: (hole) => matchFrequencies(hole, SHOTS_TO_GREEN_FREQUENCIES, hole.par - 3) },
   { prior: 0.03, hypothesis: matchRunningTally },
   // Printed rows whose typeface passes for handwriting.
-  { prior: 0.01, hypothesis: ({ prediction, par }) => getWrittenValueProbability(prediction, par) },
+  { prior: 0.03, hypothesis: ({ prediction, par }) => getWrittenValueProbability(prediction, par) },
   { prior: 0.01, hypothesis: ({ prediction, holeNumber }) => getWrittenValueProbability(prediction, holeNumber) },
   // Ticks, crosses, words and signed numbers.
   {
@@ -63,7 +69,9 @@ const NOTATION_PRIORS: Record<Notation, number> = { strokes: 0.5, toPar: 0.2 };
 function computeEvidence(holes: HoleObservation[], hypothesis: RowHypothesis): number {
   const logLikelihoods = holes.map((hole, index) => {
     const { empty, dash, cross } = hole.prediction.kind;
-    return Math.log(hypothesis(hole, holes[index - 1]) + empty + STRUCK_OUT_FREQUENCY * (dash + cross) + MISREAD_LIKELIHOOD);
+    return Math.log(
+      hypothesis(hole, holes[index - 1]) + empty + STRUCK_OUT_FREQUENCY * (dash + cross) + MISREAD_LIKELIHOOD,
+    );
   });
   return Math.exp(CELL_EVIDENCE_WEIGHT * sum(logLikelihoods));
 }
@@ -78,10 +86,10 @@ export function computeSkillEvidence(holes: HoleObservation[], notation: Notatio
 /** Putts and points are never summed to gross strokes, so such a sum marks a row of scores and its notation. */
 function computeGrossSumEvidence({ holes, sums: [sumPrediction] }: NineObservation, notation: Notation): number {
   const grossSum = sumBy(holes, (hole) => findMode(getScoreLikelihoods(hole, notation)));
-  const isScoreSized = grossSum > MIN_SUM_TO_PAR_RATIO * sumBy(holes, ({ par }) => par);
-  return sumPrediction && isScoreSized
-    ? 1 + GROSS_SUM_EVIDENCE * getWrittenValueProbability(sumPrediction, grossSum)
-    : 1;
+  if (!sumPrediction || grossSum < MIN_SUM_TO_PAR_RATIO * sumBy(holes, ({ par }) => par)) {
+    return 1;
+  }
+  return 1 + GROSS_SUM_EVIDENCE * sumPrediction.kind.written * getValueProbability(sumPrediction, grossSum);
 }
 
 function getLegibility({ prediction: { kind, ones } }: HoleObservation): number {

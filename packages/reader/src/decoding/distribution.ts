@@ -15,9 +15,10 @@ export function multiplyDistributions(first: Distribution, second: Distribution)
 /** Returns the distribution of the sum of two independent values. */
 export function convolveDistributions(first: Distribution, second: Distribution): Distribution {
   const result = new Array<number>(first.length + second.length - 1).fill(0);
-  for (const [firstIndex, firstWeight] of first.entries()) {
-    for (const [secondIndex, secondWeight] of second.entries()) {
-      result[firstIndex + secondIndex] = (result[firstIndex + secondIndex] ?? 0) + firstWeight * secondWeight;
+  for (let firstIndex = 0; firstIndex < first.length; firstIndex++) {
+    for (let secondIndex = 0; secondIndex < second.length; secondIndex++) {
+      const weight = (first[firstIndex] ?? 0) * (second[secondIndex] ?? 0);
+      result[firstIndex + secondIndex] = (result[firstIndex + secondIndex] ?? 0) + weight;
     }
   }
   return result;

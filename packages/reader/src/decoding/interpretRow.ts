@@ -1,6 +1,6 @@
 import type { CellReading, Notation, RowInterpretation } from "@turncard/lib/review/cardReading";
+import { HOLES_PER_NINE } from "@turncard/lib/scoring/holes";
 import { clamp, meanBy, range, round, sum, unzip, zipWith } from "es-toolkit";
-import { HOLES_PER_NINE } from "../course";
 import { applyWrittenSum, getSumLikelihoods, readWrittenSum } from "./applyWrittenSum";
 import { computeSkillEvidence } from "./classifyRow";
 import { type Distribution, findMode, multiplyDistributions, normalizeDistribution } from "./distribution";
@@ -45,10 +45,10 @@ function getPlayedPar(distributions: Distribution[], holes: HoleObservation[]): 
   return sum(zipWith(holes, distributions, ({ par }, distribution) => (findMode(distribution) === NO_SCORE ? 0 : par)));
 }
 
-function createCellReading(distribution: Distribution, notationProbability: number): CellReading {
+function createCellReading(distribution: Distribution, maxConfidence: number): CellReading {
   const createOption = (strokes: number) => ({
     strokes: strokes === NO_SCORE ? null : strokes,
-    confidence: round((distribution[strokes] ?? 0) * (strokes === NO_SCORE ? 1 : notationProbability), 3),
+    confidence: round(Math.min(distribution[strokes] ?? 0, strokes === NO_SCORE ? 1 : maxConfidence), 3),
   });
   const mode = findMode(distribution);
   const alternatives = range(distribution.length)
@@ -59,8 +59,8 @@ function createCellReading(distribution: Distribution, notationProbability: numb
   return { ...createOption(mode), alternatives: alternatives.slice(0, MAX_ALTERNATIVE_COUNT) };
 }
 
-/** Reads a row in `notation`. `notationProbability` scales the confidence of every score. */
-export function interpretRow(nines: NineObservation[], notation: Notation, notationProbability = 1): InterpretedRow {
+/** Reads a row in `notation`. No score is given a higher confidence than `maxConfidence`. */
+export function interpretRow(nines: NineObservation[], notation: Notation, maxConfidence = 1): InterpretedRow {
   const allHoles = nines.flatMap(({ holes }) => holes);
   const skillWeights = normalizeDistribution(
     SKILL_PROFILES.map((profile) => computeSkillEvidence(allHoles, notation, profile)),
@@ -88,9 +88,7 @@ export function interpretRow(nines: NineObservation[], notation: Notation, notat
   );
 
   const cells = decodedNines.flatMap(({ distributions }) =>
-    range(HOLES_PER_NINE).map((position) =>
-      createCellReading(distributions[position] ?? UNSEEN_HOLE, notationProbability),
-    ),
+    range(HOLES_PER_NINE).map((position) => createCellReading(distributions[position] ?? UNSEEN_HOLE, maxConfidence)),
   );
   return {
     interpretation: {

@@ -1,6 +1,7 @@
+import { HOLES_PER_NINE } from "@turncard/lib/scoring/holes";
 import { range, zip } from "es-toolkit";
 import type { CellPrediction } from "../cells/cellPrediction";
-import { getNineCount, HOLES_PER_NINE, sliceNine } from "../course";
+import { getNineCount, sliceNine } from "../course";
 import type { WrittenRow } from "../layout/readWrittenRows";
 
 export interface HoleObservation {
@@ -23,7 +24,11 @@ export function getObservations({ nines }: WrittenRow, pars: readonly number[]):
     if (!nine) {
       return { holes: [], sums: [] };
     }
-    const holes = zip(nine.holes, sliceNine(pars, nineIndex)).map(([prediction, par], position) => ({ prediction, holeNumber: nineIndex * HOLES_PER_NINE + position + 1, par }));
+    const holes = zip(nine.holes, sliceNine(pars, nineIndex)).map(([prediction, par], position) => ({
+      prediction,
+      holeNumber: nineIndex * HOLES_PER_NINE + position + 1,
+      par,
+    }));
     return { holes, sums: nine.sums };
   });
 }

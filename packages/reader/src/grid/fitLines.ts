@@ -1,8 +1,17 @@
-import { maxBy, median, range, sumBy, uniq } from "es-toolkit";
-import { HOLES_PER_NINE } from "../course";
+import { HOLES_PER_NINE } from "@turncard/lib/scoring/holes";
+import { maxBy, median, range, uniq } from "es-toolkit";
 import { createIntervals, getLength, type Interval } from "./grid";
 import { findPeaks, type Profile } from "./profile";
 
+interface EdgePath {
+  edges: number[];
+  score: number;
+}
+
+/** How far a hole edge may lie from its evenly spaced position, in column widths. */
+const MAX_EDGE_OFFSET = 0.75;
+const SPACING_PENALTY = 4;
+const OFFSET_PENALTY = 0.3;
 /** OUT or IN, and two more columns, one of which may be the total. */
 const SUM_COLUMN_COUNT = 3;
 const MAX_RESTORED_ROW_COUNT = 4;
@@ -14,30 +23,29 @@ function getMedianSpacing(edges: number[]): number {
   return median(createIntervals(edges).map(getLength));
 }
 
-function getOffsets(limit: number, step: number): number[] {
-  const stepCount = Math.floor(limit / step);
-  return range(-stepCount, stepCount + 1)
-    .map((index) => index * step)
-    .sort((first, second) => Math.abs(first) - Math.abs(second));
-}
-
-/** Returns the ten edges of the hole columns near `span`. Their spacing may change steadily, as in perspective. */
+/**
+ * Returns the ten edges of the hole columns near `span`, by Viterbi search. Edges prefer even spacing, which restores a
+ * missing line, but follow the evidence through perspective or a fold.
+ */
 export function fitHoleEdges(profile: Profile, span: Interval): number[] {
   const pitch = getLength(span) / HOLES_PER_NINE;
-  const getEvidence = (position: number) => profile[Math.round(position)] ?? 0;
-  const fractions = range(HOLES_PER_NINE + 1).map((index) => index / HOLES_PER_NINE);
-  const createComb = (start: number, end: number, bulge: number) =>
-    fractions.map((fraction) => start + (end - start) * fraction + 4 * bulge * fraction * (1 - fraction));
-  const offsets = getOffsets(0.42 * pitch, 3);
-  const combs = offsets.flatMap((startOffset) =>
-    offsets.flatMap((endOffset) =>
-      offsets.map((bulge) => createComb(span.start + startOffset, span.end + endOffset, bulge)),
-    ),
-  );
-  const bestComb = maxBy(combs, (comb) => sumBy(comb, getEvidence)) ?? [];
-  return bestComb.map(
-    (edge) => edge + (maxBy(getOffsets(0.16 * pitch, 1), (offset) => getEvidence(edge + offset)) ?? 0),
-  );
+  const maxEvidence = Math.max(...profile) || 1;
+  const maxOffset = Math.round(MAX_EDGE_OFFSET * pitch);
+  const emptyPath: EdgePath = { edges: [], score: 0 };
+  const scoreStep = ({ edges, score }: EdgePath, edge: number) =>
+    score - SPACING_PENALTY * ((edge - (edges.at(-1) ?? edge - pitch)) / pitch - 1) ** 2;
+
+  let paths = [emptyPath];
+  for (const edgeIndex of range(HOLES_PER_NINE + 1)) {
+    const previousPaths = paths;
+    paths = range(-maxOffset, maxOffset + 1).map((offset) => {
+      const edge = Math.round(span.start + edgeIndex * pitch) + offset;
+      const previous = maxBy(previousPaths, (path) => scoreStep(path, edge)) ?? emptyPath;
+      const evidence = (profile[edge] ?? 0) / maxEvidence - OFFSET_PENALTY * (offset / pitch) ** 2;
+      return { edges: [...previous.edges, edge], score: scoreStep(previous, edge) + evidence };
+    });
+  }
+  return maxBy(paths, ({ score }) => score)?.edges ?? [];
 }
 
 /** Returns the columns that follow the ninth hole's edge at `lastHoleEdge`. */

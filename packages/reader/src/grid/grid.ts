@@ -45,6 +45,12 @@ export function getCellQuad({ project, isTransposed }: Plane, column: Interval, 
   return isTransposed ? [topLeft, alongY, bottomRight, alongX] : [topLeft, alongX, bottomRight, alongY];
 }
 
+/** Returns the quad whose crop shows the cell rotated clockwise by `quarterTurnCount` right angles. */
+export function rotateQuad(quad: Quad, quarterTurnCount: number): Quad {
+  const [topLeft, topRight, bottomRight, bottomLeft] = quad;
+  return quarterTurnCount === 0 ? quad : rotateQuad([bottomLeft, topLeft, topRight, bottomRight], quarterTurnCount - 1);
+}
+
 export function transposeGrid({ project, isTransposed, columns, rows }: Grid): Grid {
   return { project: (x, y) => project(y, x), isTransposed: !isTransposed, columns: rows, rows: columns };
 }

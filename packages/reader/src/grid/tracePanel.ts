@@ -1,5 +1,5 @@
+import { HOLES_PER_NINE } from "@turncard/lib/scoring/holes";
 import { dropRightWhile, dropWhile, median } from "es-toolkit";
-import { HOLES_PER_NINE } from "../course";
 import { type GrayImage, renderView, transposeImage, type View } from "../image/grayImage";
 import { alignStrips, straightenProjection, sumAlongLines } from "./alignStrips";
 import { findEdges, fitHoleEdges, fitSumColumns, repairRows } from "./fitLines";

@@ -37,7 +37,7 @@ export function interpolatePoints(start: Point, end: Point, fraction: number): P
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
-function sampleBilinear({ pixels, width, height }: GrayImage, x: number, y: number): number {
+export function sampleBilinear({ pixels, width, height }: GrayImage, x: number, y: number): number {
   const clampedX = Math.max(0, Math.min(width - 1.001, x - 0.5));
   const clampedY = Math.max(0, Math.min(height - 1.001, y - 0.5));
   if (Math.abs(x - clampedX) + Math.abs(y - clampedY) > BORDER_WIDTH) {

@@ -40,7 +40,12 @@ function getDisplacementPenalty(first: Interval | undefined, second: Interval | 
 function scorePair(first: RowDescription, second: RowDescription): number {
   const shareAnchor = first.anchorIndex >= 0 && first.anchorIndex === second.anchorIndex;
   const heightDifference = Math.abs(Math.log(first.relativeHeight / second.relativeHeight));
-  return CONTENT_SCORES[first.content][second.content] + (shareAnchor ? ANCHOR_SCORE : 0) - HEIGHT_PENALTY * heightDifference - getDisplacementPenalty(first.sharedSpan, second.sharedSpan);
+  return (
+    CONTENT_SCORES[first.content][second.content] +
+    (shareAnchor ? ANCHOR_SCORE : 0) -
+    HEIGHT_PENALTY * heightDifference -
+    getDisplacementPenalty(first.sharedSpan, second.sharedSpan)
+  );
 }
 
 /**

@@ -1,13 +1,14 @@
+import { HOLES_PER_NINE } from "@turncard/lib/scoring/holes";
 import { clamp, mean } from "es-toolkit";
 import type { CellClassifier } from "../cells/createCellClassifier";
-import { type Course, getNineCount, HOLES_PER_NINE } from "../course";
+import { type Course, getNineCount } from "../course";
 import { createDeskewedView, type Region } from "../grid/createDeskewedView";
-import { type Grid, getLength, type Interval, rotateGrid, transposeGrid } from "../grid/grid";
+import { type Grid, getLength, type Interval, rotateGrid } from "../grid/grid";
 import { traceGrid } from "../grid/traceGrid";
 import type { PanelLocation } from "../grid/tracePanel";
 import { type GrayImage, getDistance, interpolatePoints, type Point } from "../image/grayImage";
 import { matchNines, type NineMatch, shareColumns } from "./matchNines";
-import { rankRotations, readPrintedRows } from "./readPrintedRows";
+import { rankOrientations, rankRotations, readPrintedRows } from "./readPrintedRows";
 
 export interface LocatedNine extends NineMatch, PanelLocation {
   /** The clockwise quarter turns that make the photo upright. */
@@ -22,6 +23,8 @@ const SEARCH_REGIONS: Region[] = [
   { x: 0.1, y: 0, width: 0.8, height: 0.62 },
 ];
 const ROTATION_ATTEMPT_COUNT = 2;
+/** Bounds the time spent on a photo of some other table. */
+const MAX_SEARCHED_CELL_COUNT = 2000;
 /** The usual distance between the centres of the two nines, in lengths of one nine. */
 const NINE_SPACING = 1.35;
 
@@ -41,15 +44,14 @@ async function matchGrid(grid: Grid, classifier: CellClassifier, course: Course)
   const matchRows = async (includesHandwriting: boolean) =>
     matchNines(grid.columns, await readPrintedRows(grid, classifier, { includesHandwriting }), course);
   const matches = await matchRows(false);
-  // Some typefaces pass for handwriting. Considering that costs time, so it waits until a nine is missing.
-  return matches.length === getNineCount(course) ? matches : matchRows(true);
+  // Some typefaces pass for handwriting. Considering that costs time, so it waits until one nine is missing.
+  return matches.length > 0 && matches.length < getNineCount(course) ? matchRows(true) : matches;
 }
 
 async function searchGrid(tracedGrid: Grid, classifier: CellClassifier, course: Course): Promise<LocatedNine[]> {
   const quarterTurnCounts = await rankRotations(tracedGrid, classifier);
   for (const quarterTurnCount of quarterTurnCounts.slice(0, ROTATION_ATTEMPT_COUNT)) {
-    const uprightGrid = rotateGrid(tracedGrid, quarterTurnCount);
-    for (const grid of [uprightGrid, transposeGrid(uprightGrid)]) {
+    for (const grid of await rankOrientations(rotateGrid(tracedGrid, quarterTurnCount), classifier)) {
       const matches = await matchGrid(grid, classifier, course);
       if (matches.length > 0) {
         return matches.map((match) => ({
@@ -117,6 +119,9 @@ export async function locateNines(
       const adjacentNines = adjacentRegion ? await searchRegion(adjacentRegion) : [];
       const otherNines = adjacentNines.filter((other) => isAdjacentNine(nine, other));
       return [nine, ...otherNines].sort((first, second) => first.nineIndex - second.nineIndex);
+    }
+    if (classifier.getClassifiedCellCount() > MAX_SEARCHED_CELL_COUNT) {
+      break;
     }
   }
   return [];

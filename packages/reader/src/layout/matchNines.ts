@@ -1,6 +1,7 @@
+import { HOLES_PER_NINE } from "@turncard/lib/scoring/holes";
 import { maxBy, range, sum, sumBy } from "es-toolkit";
 import { getValueProbability } from "../cells/cellPrediction";
-import { type Course, getNineCount, HOLES_PER_NINE, sliceNine } from "../course";
+import { type Course, getNineCount, sliceNine } from "../course";
 import { getCenter, getLength, type Interval } from "../grid/grid";
 import type { PrintedRow } from "./readPrintedRows";
 
@@ -39,14 +40,21 @@ const REFERENCE_POSITIONS = [
   [3, 8],
 ] as const;
 
+function hasPitch(column: Interval, pitch: number): boolean {
+  return Math.abs(getLength(column) - pitch) < 0.25 * pitch;
+}
+
 function createColumnRun(columns: Interval[], firstCenter: number, pitch: number): ColumnRun {
-  const centers = range(HOLES_PER_NINE).map((position) => firstCenter + position * pitch);
-  return {
-    span: { start: firstCenter - pitch / 2, end: firstCenter + (HOLES_PER_NINE - 0.5) * pitch },
-    columnIndexes: centers.map((center) =>
-      columns.findIndex((column) => Math.abs(getCenter(column) - center) < 0.4 * pitch),
-    ),
+  const columnIndexes = range(HOLES_PER_NINE).map((position) =>
+    columns.findIndex((column) => Math.abs(getCenter(column) - firstCenter - position * pitch) < 0.4 * pitch),
+  );
+  const getRegularColumn = (position: number) => {
+    const column = columns[columnIndexes[position] ?? -1];
+    return column && hasPitch(column, pitch) ? column : undefined;
   };
+  const start = getRegularColumn(0)?.start ?? firstCenter - pitch / 2;
+  const end = getRegularColumn(HOLES_PER_NINE - 1)?.end ?? firstCenter + (HOLES_PER_NINE - 0.5) * pitch;
+  return { span: { start, end }, columnIndexes };
 }
 
 /** Returns every way to lay nine equal columns over `columns`, which tolerates missing and extra grid lines. */
@@ -56,7 +64,7 @@ function findColumnRuns(columns: Interval[]): ColumnRun[] {
     for (const first of columns) {
       for (const last of columns) {
         const pitch = (getCenter(last) - getCenter(first)) / (lastPosition - firstPosition);
-        if ([first, last].every((column) => Math.abs(getLength(column) - pitch) < 0.25 * pitch)) {
+        if ([first, last].every((column) => hasPitch(column, pitch))) {
           runs.push(createColumnRun(columns, getCenter(first) - firstPosition * pitch, pitch));
         }
       }
@@ -70,7 +78,8 @@ function countMatches({ predictions }: PrintedRow, { columnIndexes }: ColumnRun,
     values.map((value, position) => {
       const prediction = predictions[columnIndexes[position] ?? -1];
       return prediction
-        ? (prediction.kind.printed + HANDWRITING_WEIGHT * prediction.kind.written) * getValueProbability(prediction, value)
+        ? (prediction.kind.printed + HANDWRITING_WEIGHT * prediction.kind.written) *
+            getValueProbability(prediction, value)
         : 0;
     }),
   );
@@ -127,9 +136,11 @@ export function matchNines(columns: Interval[], printedRows: PrintedRow[], cours
     .flatMap((run) => range(getNineCount(course)).map((nineIndex) => scoreRun(printedRows, run, course, nineIndex)))
     .filter(({ score }) => score >= MIN_CONTINUATION_SCORE)
     .sort((first, second) => second.score - first.score);
-  const selections = matches.filter(({ score }) => score >= MIN_SCORE).map((match) => {
-    const other = matches.find((candidate) => isOtherNine(match, candidate));
-    return other ? [match, other].sort((first, second) => first.nineIndex - second.nineIndex) : [match];
-  });
+  const selections = matches
+    .filter(({ score }) => score >= MIN_SCORE)
+    .map((match) => {
+      const other = matches.find((candidate) => isOtherNine(match, candidate));
+      return other ? [match, other].sort((first, second) => first.nineIndex - second.nineIndex) : [match];
+    });
   return maxBy(selections, scoreSelection) ?? [];
 }

@@ -51,7 +51,12 @@ async function classifyContent(quads: Quad[], classifier: CellClassifier): Promi
   return printedCount > MIN_PRINTED_CELL_COUNT ? "printed" : "empty";
 }
 
-async function describeRows(panel: Panel, nineIndex: number, isSideBySide: boolean, classifier: CellClassifier): Promise<PanelRow[]> {
+async function describeRows(
+  panel: Panel,
+  nineIndex: number,
+  isSideBySide: boolean,
+  classifier: CellClassifier,
+): Promise<PanelRow[]> {
   const medianHeight = median(panel.rows.map(getLength));
   const panelRows: PanelRow[] = [];
   for (const row of panel.rows) {
@@ -92,7 +97,8 @@ export async function readWrittenRows(
 ): Promise<WrittenRow[]> {
   const [firstNine, secondNine] = nines;
   const isSideBySide = !!firstNine && firstNine.plane === secondNine?.plane && !shareColumns(firstNine, secondNine);
-  const describeNine = (nine: LocatedNine) => describeRows(tracePanel(photo, nine), nine.nineIndex, isSideBySide, classifier);
+  const describeNine = (nine: LocatedNine) =>
+    describeRows(tracePanel(photo, nine), nine.nineIndex, isSideBySide, classifier);
   const firstRows = firstNine ? await describeNine(firstNine) : [];
   const secondRows = secondNine ? await describeNine(secondNine) : [];
   const pairs = alignRows(firstRows, secondRows);

@@ -34,7 +34,9 @@ export function buildPrediction(text: string, numberKind: Kind = "written"): Cel
 /** Builds a nine of par 4s from the space-separated texts of its hole cells and its sum cells. */
 export function buildNine(holeTexts: string, sumTexts = "."): NineObservation {
   return {
-    holes: holeTexts.split(" ").map((text, index) => ({ prediction: buildPrediction(text), holeNumber: index + 1, par: 4 })),
+    holes: holeTexts
+      .split(" ")
+      .map((text, index) => ({ prediction: buildPrediction(text), holeNumber: index + 1, par: 4 })),
     sums: sumTexts.split(" ").map((text) => buildPrediction(text)),
   };
 }
