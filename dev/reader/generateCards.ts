@@ -1,10 +1,11 @@
 /** Draws the seeded outing's sample card and the reader's test fixtures: `npx tsx dev/reader/generateCards.ts`. */
 import { writeFile } from "node:fs/promises";
 import { range, sum } from "es-toolkit";
+import { HERON_POINT } from "../fixtures/courses";
 import type { TableRow } from "./drawTable";
 import { SAMPLE_CARD_PATH } from "./paths";
 import { type CardDesign, renderCardPhoto } from "./renderCardPhoto";
-import { SAMPLE_COURSE, SAMPLE_STROKES_BY_NAME } from "./sampleCard";
+import { SAMPLE_STROKES_BY_NAME } from "./sampleCard";
 
 interface Column {
   heading: string;
@@ -30,12 +31,12 @@ function createRows(columns: Column[], valuesByName: Record<string, number[]>): 
       const terms = holeIndexes.flatMap((holeIndex) => values[holeIndex] ?? []);
       return terms.length === holeIndexes.length ? String(sum(terms)) : "";
     });
-  const strokeIndexTexts = columns.map(({ heading }) => String(SAMPLE_COURSE.strokeIndexes[Number(heading) - 1] ?? ""));
+  const strokeIndexTexts = columns.map(({ heading }) => String(HERON_POINT.strokeIndexes[Number(heading) - 1] ?? ""));
   return [
     { texts: ["HOLE", ...columns.map(({ heading }) => heading)], fill: "#1f4a38", color: "#fff" },
     { texts: ["BLUE", ...formatSums(BLUE_YARDS)], fill: "#3f6fa8", color: "#fff" },
     { texts: ["WHITE", ...formatSums(WHITE_YARDS)] },
-    { texts: ["PAR", ...formatSums(SAMPLE_COURSE.pars)], fill: "#cfdcc6" },
+    { texts: ["PAR", ...formatSums(HERON_POINT.pars)], fill: "#cfdcc6" },
     ...Object.entries(valuesByName).map(([name, values]) => ({
       texts: [name, ...formatSums(values)],
       isHandwritten: true,
@@ -47,7 +48,7 @@ function createRows(columns: Column[], valuesByName: Record<string, number[]>): 
 function createFoldedCard(valuesByName: Record<string, number[]>): CardDesign {
   const rows = createRows(ALL_COLUMNS, valuesByName);
   return {
-    courseName: SAMPLE_COURSE.name,
+    courseName: HERON_POINT.name,
     width: 1636,
     height: 230 + 60 * rows.length,
     tables: [{ x: 40, y: 130, rows }],
@@ -66,13 +67,13 @@ const FIXTURE_BY_FILE: Record<string, CardDesign> = {
     Maya: [0, 0, 0, 1, 0, 1, 0, 0, 0, 1, 0, 0, 1, 0, -1, 1, 2, 0],
   }),
   "vertical.jpg": {
-    courseName: SAMPLE_COURSE.name,
+    courseName: HERON_POINT.name,
     width: 864,
     height: 1550,
     tables: [{ x: 40, y: 130, rows: createRows(ALL_COLUMNS, FULL_ROUND), isVertical: true }],
   },
   "stacked.jpg": {
-    courseName: SAMPLE_COURSE.name,
+    courseName: HERON_POINT.name,
     width: 976,
     height: 1110,
     tables: [

@@ -1,10 +1,4 @@
 /** What `sample-card.jpg` shows. It matches the seeded outing. */
-export const SAMPLE_COURSE = {
-  name: "Heron Point",
-  pars: [4, 5, 3, 4, 4, 4, 3, 5, 4, 4, 4, 3, 5, 4, 3, 4, 5, 4],
-  strokeIndexes: [7, 13, 17, 1, 5, 9, 15, 11, 3, 8, 2, 16, 12, 6, 18, 4, 14, 10],
-};
-
 export const SAMPLE_STROKES_BY_NAME = {
   Maya: [4, 5, 3, 5, 4, 5, 3, 5, 4],
   Sam: [5, 4, 3, 5, 6, 4, 3, 6, 5],
