@@ -17,6 +17,11 @@
   field-sizing: content;
 }
 
+/* react-native-web ignores `thumbColor` on a switch that is on. */
+.phone div:has(+ input[role="switch"]:checked) {
+  filter: brightness(0) invert(1);
+}
+
 @media (min-width: 600px) {
   #root {
     align-items: center;

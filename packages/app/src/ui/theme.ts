@@ -1,6 +1,9 @@
 import { CORNER_RADIUS, DARK_COLORS, LIGHT_COLORS, MIN_TOUCH_TARGET, SPACING_STEP } from "@turncard/lib/design/tokens";
 import { StyleSheet } from "react-native-unistyles";
 
+/** Below this screen width, layouts drop or stack their secondary content. */
+export const MIN_REGULAR_WIDTH = 360;
+
 const TITLE_FONT = { fontFamily: "Fraunces_600SemiBold" };
 const REGULAR_FONT = { fontFamily: "Barlow_400Regular" };
 const MEDIUM_FONT = { fontFamily: "Barlow_500Medium" };

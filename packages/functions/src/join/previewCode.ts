@@ -42,7 +42,11 @@ async function previewOuting(outingId: string, user: User): Promise<OutingPrevie
     hasJoined,
     guestSpots: guestSpots.map((spot) => {
       const otherEntries = entries.filter((entry) => entry !== spot);
-      return { ...previewFoursome(spot, otherEntries), entryId: spot.id, playingHandicap: spot.playingHandicap };
+      return {
+        ...previewFoursome(spot, otherEntries),
+        entryId: spot.id,
+        playingHandicap: outing.format === "scramble" ? null : spot.playingHandicap,
+      };
     }),
     openFoursomes: sortBy(foursomes, ["foursome"]).filter(({ playerNames }) => playerNames.length < capacity),
   };

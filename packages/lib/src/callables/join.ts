@@ -27,7 +27,11 @@ const foursomePreviewSchema = z.object({
 export type FoursomePreview = z.infer<typeof foursomePreviewSchema>;
 
 /** An unclaimed entry under the caller's sign-up name. `playerNames` lists the rest of its foursome. */
-const guestSpotSchema = foursomePreviewSchema.extend({ entryId: idSchema, playingHandicap: z.int() });
+const guestSpotSchema = foursomePreviewSchema.extend({
+  entryId: idSchema,
+  /** Null in a scramble, where only the team gets strokes. */
+  playingHandicap: z.int().nullable(),
+});
 export type GuestSpot = z.infer<typeof guestSpotSchema>;
 
 const outingPreviewSchema = z.object({

@@ -25,7 +25,10 @@ function createGuestOption({ entryId, foursome, startHole, playerNames, playingH
     key: `entry-${entryId}`,
     spot: { kind: "guestSpot", entryId },
     title: `Foursome ${foursome}${partners}`,
-    subtitle: joinDetails(`Starting on hole ${startHole}`, formatStrokesReceived(playingHandicap)),
+    subtitle: joinDetails(
+      `Starting on hole ${startHole}`,
+      playingHandicap !== null && formatStrokesReceived(playingHandicap),
+    ),
   };
 }
 

@@ -4,10 +4,9 @@ import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
+import { MIN_REGULAR_WIDTH } from "@/ui/theme";
 
 const HIT_SLOP = 4;
-/** On a narrower screen the code would leave no room for the title. */
-const MIN_WIDTH_WITH_CODE = 360;
 
 interface CodePillProps {
   code: string;
@@ -24,7 +23,7 @@ export function CodePill({ code, onPress }: CodePillProps): ReactNode {
       onPress={() => onPress()}
       style={styles.pill}
     >
-      {width >= MIN_WIDTH_WITH_CODE && (
+      {width >= MIN_REGULAR_WIDTH && (
         <Text variant="numberCaption" color="onHeader" maxFontSizeMultiplier={1.1} style={styles.code}>
           {code}
         </Text>

@@ -49,7 +49,8 @@ export function RankedTable<Standing extends RankedStanding>({
 }: RankedTableProps<Standing>): ReactNode {
   const [visibleIndexes, setVisibleIndexes] = useState<number[]>([]);
   const recordVisibleRows = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
-    setVisibleIndexes(viewableItems.flatMap((token) => token.index ?? []));
+    // A covered screen reports no rows.
+    if (viewableItems.length > 0) setVisibleIndexes(viewableItems.flatMap((token) => token.index ?? []));
   }, []);
 
   const ownIndex = standings.findIndex((standing) => standing.id === ownStandingId);

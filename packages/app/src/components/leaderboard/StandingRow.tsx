@@ -4,6 +4,7 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "@/ui/Icon";
+import { Row } from "@/ui/Row";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { type CellValue, type ColumnFormat, columnStyles, type RankedStanding } from "./standingColumns";
@@ -26,12 +27,12 @@ function renderMovement(movement: number | undefined): ReactNode {
   if (!movement) return null;
   const color = movement > 0 ? "brand" : "muted";
   return (
-    <>
+    <Row gap={0}>
       <Icon name={movement > 0 ? "arrow-up" : "arrow-down"} size={12} color={color} />
       <Text variant="numberCaption" color={color}>
         {Math.abs(movement)}
       </Text>
-    </>
+    </Row>
   );
 }
 
@@ -106,7 +107,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: isOwn ? theme.colors.brandTint : theme.colors.surface,
   }),
   leaderMark: { position: "absolute", top: 0, bottom: 0, left: 0, width: 4, backgroundColor: theme.colors.accent },
-  positionLabel: { minWidth: theme.getSpacing(3), marginRight: 1 },
+  positionLabel: { minWidth: theme.getSpacing(3), marginRight: 2 },
   secondLine: {
     flex: 1,
     flexDirection: "row",

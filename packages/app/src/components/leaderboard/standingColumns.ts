@@ -2,7 +2,7 @@ import type { ColorName } from "@turncard/lib/design/tokens";
 import { formatToPar } from "@turncard/lib/text/scores";
 import { StyleSheet } from "react-native-unistyles";
 import { getToParColor } from "@/ui/ToParText";
-import type { TextVariant } from "@/ui/theme";
+import { MIN_REGULAR_WIDTH, type TextVariant } from "@/ui/theme";
 
 /** The fields that an outing's, a trip's and a season's standings share. */
 export interface RankedStanding {
@@ -42,10 +42,12 @@ export const columnStyles = StyleSheet.create((theme, runtime) => ({
     gap: theme.getSpacing(0.5),
     paddingHorizontal: theme.getSpacing(1.5),
   },
+  // The movement wraps below a position that leaves it no room, such as "T107", and on a narrow screen.
   position: (hasMovement: boolean) => ({
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    minWidth: theme.getSpacing(hasMovement ? 7 : 4) * runtime.fontScale,
+    width: theme.getSpacing(hasMovement && runtime.screen.width >= MIN_REGULAR_WIDTH ? 7 : 4.75) * runtime.fontScale,
   }),
   name: { flex: 1 },
   cell: (width: number) => ({ minWidth: theme.getSpacing(width) * runtime.fontScale }),

@@ -1,4 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
+import { isNineHoleCourse } from "@turncard/lib/courses/courseCard";
+import type { Outing } from "@turncard/lib/schema/outing";
 import type { FoursomeProgress } from "@turncard/lib/scoring/foursomes";
 import type { Hole } from "@turncard/lib/scoring/holes";
 import { joinDetails } from "@turncard/lib/text/phrases";
@@ -14,13 +16,15 @@ import { Text } from "@/ui/Text";
 interface HoleHeaderProps {
   foursome: FoursomeProgress;
   hole: Hole;
-  isSim: boolean;
+  outing: Outing;
   onSelectHole(hole: Hole): void;
 }
 
 /** The hole being scored, with buttons that step through the foursome's play order and wrap. */
-export function HoleHeader({ foursome: { playOrder }, hole, isSim, onSelectHole }: HoleHeaderProps): ReactNode {
+export function HoleHeader({ foursome: { playOrder }, hole, outing, onSelectHole }: HoleHeaderProps): ReactNode {
   const isFocused = useIsFocused();
+  // A nine-hole course is stored as its nine played twice; the rank is the index printed on its card.
+  const strokeIndex = isNineHoleCourse(outing.course) ? hole.strokeIndexRank : hole.strokeIndex;
 
   function stepHole(delta: 1 | -1): void {
     onSelectHole(playOrder[(playOrder.indexOf(hole) + delta + playOrder.length) % playOrder.length] ?? hole);
@@ -42,9 +46,9 @@ export function HoleHeader({ foursome: { playOrder }, hole, isSim, onSelectHole 
           Hole {hole.number}
         </Text>
         <Row>
-          {isSim && <SimMark />}
+          {outing.isSim && <SimMark />}
           <Text variant="detail" color="onHeaderMuted">
-            {joinDetails(`Par ${hole.par}`, `Stroke index ${hole.strokeIndex}`)}
+            {joinDetails(`Par ${hole.par}`, `Stroke index ${strokeIndex}`)}
           </Text>
         </Row>
       </Stack>

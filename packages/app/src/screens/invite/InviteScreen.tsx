@@ -6,6 +6,7 @@ import { useOutingState } from "@/hooks/useOutingState";
 import type { RootScreenProps } from "@/navigators/rootStack";
 import { Button } from "@/ui/Button";
 import { ScreenBody } from "@/ui/ScreenBody";
+import { SimMark } from "@/ui/SimMark";
 
 export function InviteScreen({ route, navigation }: RootScreenProps<"Invite">): ReactNode {
   const { outingId, isNew = false } = route.params;
@@ -14,6 +15,7 @@ export function InviteScreen({ route, navigation }: RootScreenProps<"Invite">): 
     <LiveScreen
       title={isNew ? "Your outing is ready" : "Invite and share"}
       subtitle={data.value?.outing.name}
+      trailing={data.value?.outing.isSim && <SimMark />}
       data={data}
     >
       {(state) => (

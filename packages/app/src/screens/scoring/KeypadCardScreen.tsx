@@ -5,6 +5,7 @@ import { ScoringUnavailable } from "@/components/scoring/ScoringUnavailable";
 import { useOutingState } from "@/hooks/useOutingState";
 import type { RootScreenProps } from "@/navigators/rootStack";
 import { findScorableFoursome } from "@/stores/outingState";
+import { SimMark } from "@/ui/SimMark";
 import { showToast } from "@/ui/Toast";
 
 export function KeypadCardScreen({ route, navigation }: RootScreenProps<"KeypadCard">): ReactNode {
@@ -17,7 +18,12 @@ export function KeypadCardScreen({ route, navigation }: RootScreenProps<"KeypadC
   }
 
   return (
-    <LiveScreen title="Type a card" subtitle={foursome && `Foursome ${foursome.foursome}`} data={data}>
+    <LiveScreen
+      title="Type a card"
+      subtitle={foursome && `Foursome ${foursome.foursome}`}
+      trailing={data.value?.outing.isSim && <SimMark />}
+      data={data}
+    >
       {(state) =>
         foursome ? (
           <KeypadCardForm state={state} foursome={foursome} onSaved={handleSaved} />

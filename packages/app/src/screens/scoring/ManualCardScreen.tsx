@@ -53,7 +53,7 @@ export function ManualCardScreen({ outingId, target, onChangeTarget }: ManualCar
           <HoleHeader
             foursome={foursome}
             hole={hole}
-            isSim={outing.isSim}
+            outing={outing}
             onSelectHole={({ number }) => onChangeTarget({ ...target, hole: number })}
           />
         )
