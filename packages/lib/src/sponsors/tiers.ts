@@ -11,7 +11,7 @@ interface Tiered {
   tier: SponsorTier;
 }
 
-export interface TierGroup<Item> {
+interface TierGroup<Item> {
   tier: SponsorTier;
   /** "Title sponsor" or "Major sponsors". */
   heading: string;

@@ -3,7 +3,7 @@ import { BOARD_POLL_INTERVAL_MS } from "@turncard/lib/web/publicPages";
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
-export interface BoardListener {
+interface BoardListener {
   /** `board` is null when the outing no longer exists. */
   onBoard(board: PublicBoard | null): void;
   /** Called after every request. */

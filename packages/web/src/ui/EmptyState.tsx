@@ -14,7 +14,7 @@ export function EmptyState({ iconPath, title, message }: EmptyStateProps): React
         <Icon path={iconPath} />
       </div>
       <h2 className="font-title text-heading">{title}</h2>
-      <p className="mt-1 max-w-sm text-detail text-muted">{message}</p>
+      <p className="mt-1 max-w-sm text-detail text-balance text-muted">{message}</p>
     </div>
   );
 }

@@ -23,7 +23,7 @@ export function OutingLayout({ state, currentKind, footer, children }: OutingLay
     <div className="flex min-h-dvh flex-col">
       <header className="bg-header px-1 text-on-header sm:px-0">
         <div className="page-column">
-          <div className="flex items-center justify-between py-3 text-detail">
+          <div className="flex flex-wrap items-center justify-between gap-x-3 py-3 text-detail">
             <Wordmark />
             <StatusLabel state={state} />
           </div>
@@ -45,7 +45,7 @@ export function OutingLayout({ state, currentKind, footer, children }: OutingLay
           </nav>
         </div>
       </header>
-      <main className="page-column flex-1 py-3 md:py-6">
+      <main className="page-column flex-1 pt-3 pb-14 md:pt-6">
         {!isConnected && (
           <p
             role="status"
