@@ -88,9 +88,8 @@ function computeSnake(contest: Contest, { valueCents }: JunkBet, { hole, player:
 
 /** Combines every junk bet of one foursome. Its `status` is empty until some junk is earned. */
 export function computeJunk(contest: Contest, bets: readonly JunkBet[], events: readonly JunkEvent[]): GameResult {
-  const ownEvents = events.filter((event) => event.foursome === contest.foursome);
   const results = bets.flatMap((bet) => {
-    const awards = findAwards(contest, bet.type, ownEvents);
+    const awards = findAwards(contest, bet.type, events);
     const lastAward = awards[awards.length - 1];
     if (!lastAward) return [];
     return bet.type === "snake" ? computeSnake(contest, bet, lastAward) : computeBonus(contest, bet, awards);

@@ -1,3 +1,4 @@
+import { groupBy } from "es-toolkit";
 import type { Game, GameConfig, GameType } from "../schema/gameConfig";
 import type { WolfPick } from "../schema/wolfPick";
 import type { Round } from "../scoring/round";
@@ -44,6 +45,12 @@ export function hasMoney({ game, junk }: Pick<GameConfig, "game" | "junk">): boo
   return game !== null || junk.length > 0;
 }
 
+/** Returns a function that gives the records of a contest's foursome. The field has none. */
+function indexByFoursome<Item extends { foursome: number }>(items: readonly Item[]): (contest: Contest) => Item[] {
+  const itemsByFoursome = groupBy(items, (item) => item.foursome);
+  return ({ foursome }) => (foursome === null ? [] : (itemsByFoursome[foursome] ?? []));
+}
+
 function createGameContests(round: Round, gameType: GameType): Contest[] {
   if (gameType === "scramble") return [createScrambleContest(round)];
   return isFieldGame(gameType) ? [createFieldContest(round)] : createFoursomeContests(round);
@@ -59,14 +66,17 @@ export function computeMoney(
   const junkResults = new Map<number | null, GameResult>();
 
   if (game) {
+    const getWolfPicks = indexByFoursome(records.wolfPicks);
     for (const contest of createGameContests(round, game.type)) {
       if (!canPlayGame(game.type, contest.players)) continue;
-      gameResults.set(contest.foursome, ENGINE_BY_GAME_TYPE[game.type](contest, game, records.wolfPicks));
+      gameResults.set(contest.foursome, ENGINE_BY_GAME_TYPE[game.type](contest, game, getWolfPicks(contest)));
     }
   }
   if (junk.length > 0) {
+    const getJunkEvents = indexByFoursome(records.junkEvents);
     for (const contest of createFoursomeContests(round)) {
-      if (contest.players.length > 1) junkResults.set(contest.foursome, computeJunk(contest, junk, records.junkEvents));
+      if (contest.players.length > 1)
+        junkResults.set(contest.foursome, computeJunk(contest, junk, getJunkEvents(contest)));
     }
   }
 

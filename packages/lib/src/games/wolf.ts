@@ -57,10 +57,9 @@ function createWolfLine(contest: Contest, hole: Hole, wolfSide: WolfSide | undef
 
 /** On each hole the wolf's side plays the others, best net ball. Each loser pays each winner. */
 export function computeWolf(contest: Contest, { stakeCents }: Game, wolfPicks: readonly WolfPick[]): GameResult {
-  const ownPicks = wolfPicks.filter((wolfPick) => wolfPick.foursome === contest.foursome);
   const lines = contest.holes
     .filter((hole) => isHoleDecided(contest.players, hole))
-    .map((hole) => createWolfLine(contest, hole, findWolfSide(contest, hole, ownPicks), stakeCents));
+    .map((hole) => createWolfLine(contest, hole, findWolfSide(contest, hole, wolfPicks), stakeCents));
   const balanceItems = itemizeHoleLines(lines, "Wolf");
   return {
     status: joinDetails(describeMoneyLeader(contest, balanceItems), `Thru ${lines.length}`),

@@ -27,6 +27,10 @@ function pairOpposites(balances: readonly Balance[]): { pairs: Balance[][]; unpa
   return { pairs, unpaired };
 }
 
+function getLowestBitIndex(mask: number): number {
+  return 31 - Math.clz32(mask & -mask);
+}
+
 /**
  * Partitions `balances` into the most groups that each sum to zero. A group of k balances needs k − 1 transfers, so
  * the most groups gives the fewest transfers.
@@ -38,6 +42,7 @@ function pairOpposites(balances: readonly Balance[]): { pairs: Balance[][]; unpa
 function partitionIntoZeroSumGroups(balances: readonly Balance[]): Balance[][] {
   const sortedBalances = [...balances].sort((first, second) => first.balanceCents - second.balanceCents);
   const amounts = sortedBalances.map((balance) => balance.balanceCents);
+  const debtorMask = (1 << amounts.filter((amount) => amount < 0).length) - 1;
   const groupCountByMask = new Int8Array(1 << amounts.length).fill(-1);
   const removedIndexByMask = new Int8Array(1 << amounts.length);
 
@@ -48,15 +53,20 @@ function partitionIntoZeroSumGroups(balances: readonly Balance[]): Balance[][] {
 
     let bestCount = -1;
     let triedAmount = 0;
-    for (let index = 0; index < amounts.length; index++) {
+    let candidateMask = mask & (sumCents > 0 ? ~debtorMask : debtorMask);
+    while (candidateMask !== 0) {
+      const index = getLowestBitIndex(candidateMask);
+      candidateMask ^= 1 << index;
       const amount = amounts[index] ?? 0;
-      if ((mask & (1 << index)) === 0 || amount === triedAmount || amount > 0 !== sumCents > 0) continue;
+      if (amount === triedAmount) continue;
       triedAmount = amount;
       const count = countGroups(mask ^ (1 << index), sumCents - amount);
       if (count > bestCount) {
         bestCount = count;
         removedIndexByMask[mask] = index;
       }
+      // The groups can be formed in any order, so one start for the next group is enough.
+      if (sumCents === 0) break;
     }
     const groupCount = bestCount + (sumCents === 0 ? 1 : 0);
     groupCountByMask[mask] = groupCount;
