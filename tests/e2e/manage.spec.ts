@@ -134,7 +134,7 @@ test("players with no team get one in one tap", async ({ openPhone }) => {
 
 test("Finish lists a missing hole, and the captain fills it in", async ({ openPhone }) => {
   const phone = await openPhone({
-    user: (await createScenario({ [MAYA]: PARS, [SAM]: [null, ...PARS.slice(1)] })).maya,
+    user: (await createScenario({ [MAYA]: PARS, [SAM]: [null, ...PARS.slice(1)], [CAL]: PARS, [JO]: PARS })).maya,
   });
   await openManageTab(phone);
   await tapButton(phone, "Finish outing");

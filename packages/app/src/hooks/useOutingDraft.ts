@@ -5,6 +5,7 @@ import { repeatRoster } from "@turncard/lib/roster/repeatRoster";
 import { createDraftPlayer, type RosterPlayer, toNewPlayer } from "@turncard/lib/roster/rosterPlayer";
 import type { Entry } from "@turncard/lib/schema/entry";
 import type { Outing, OutingDetails } from "@turncard/lib/schema/outing";
+import type { Season } from "@turncard/lib/schema/season";
 import { toCalendarDate } from "@turncard/lib/text/dates";
 import { getFullName } from "@turncard/lib/text/names";
 import { randomUUID } from "expo-crypto";
@@ -22,6 +23,8 @@ interface DraftFields extends Pick<Outing, "seasonId" | "sponsors"> {
   players: RosterPlayer[];
 }
 
+export type InitialSeason = Pick<Season, "id" | "isSim">;
+
 export interface OutingDraft extends DraftFields {
   form: OutingForm;
   hasInput: boolean;
@@ -36,12 +39,15 @@ export interface OutingDraft extends DraftFields {
 }
 
 /** Holds a new outing across the steps of Create Outing. It starts with the captain as its only player. */
-export function useOutingDraft(initialGroupId: string | null): OutingDraft {
+export function useOutingDraft(initialGroupId: string | null, initialSeason?: InitialSeason): OutingDraft {
   const user = useCurrentUser();
   const { callFunction } = useSession();
-  const form = useOutingForm(createOutingFormValues(toCalendarDate(new Date())));
+  const form = useOutingForm({
+    ...createOutingFormValues(toCalendarDate(new Date())),
+    isSim: initialSeason?.isSim ?? false,
+  });
   const [outingId] = useState(randomUUID);
-  const [changes, setChanges] = useState<Partial<DraftFields>>({});
+  const [changes, setChanges] = useState<Partial<DraftFields>>({ seasonId: initialSeason?.id });
   const captain = { id: user.id, userId: user.id, name: getFullName(user), foursome: 1, startHole: 1 };
   const { groupId = initialGroupId, sponsors = [] } = changes;
   const members = useLiveData(groupId === null ? null : getMembersSource(groupId)).value;
@@ -62,10 +68,11 @@ export function useOutingDraft(initialGroupId: string | null): OutingDraft {
   }
 
   function repeatOuting(outing: Outing, entries: readonly Entry[]): void {
+    const repeatedSeasonId = initialSeason?.isSim === outing.isSim ? initialSeason.id : outing.seasonId;
     form.reset(changeOutingDate(toOutingFormValues(outing), form.getValues("date")));
     updateFields({
       players: repeatRoster(entries, members ?? []),
-      seasonId: activeSeasons?.find(({ id }) => id === outing.seasonId)?.id ?? null,
+      seasonId: activeSeasons?.find(({ id }) => id === repeatedSeasonId)?.id ?? null,
       sponsors: outing.sponsors,
     });
   }

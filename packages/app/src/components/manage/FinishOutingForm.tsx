@@ -2,15 +2,19 @@ import { finishOutingCallable } from "@turncard/lib/callables/outings";
 import { RequestError } from "@turncard/lib/errors/RequestError";
 import { hasMoney } from "@turncard/lib/games/money";
 import { computeCardProgress, findRainIgnoredHoles } from "@turncard/lib/outings/cardProgress";
+import { describeFinishEffects, describeFinishReadiness } from "@turncard/lib/outings/finishText";
 import { formatCount } from "@turncard/lib/text/phrases";
 import { formatHoles } from "@turncard/lib/text/scores";
+import { describeFinalResult } from "@turncard/lib/text/standings";
 import { type ReactNode, useEffect, useState } from "react";
 import { UnconfirmedScans } from "@/components/cards/UnconfirmedScans";
+import { GameStatusCard } from "@/components/games/GameStatusCard";
 import { MissingWolfPicks } from "@/components/games/MissingWolfPicks";
 import { useAction } from "@/hooks/useAction";
 import { useOpenOuting } from "@/hooks/useOpenOuting";
 import { useSession } from "@/hooks/useSession";
 import type { OutingState } from "@/stores/outingState";
+import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { ErrorBanner } from "@/ui/ErrorBanner";
@@ -25,13 +29,6 @@ import { UnsentWrites } from "./UnsentWrites";
 
 interface FinishOutingFormProps {
   state: OutingState;
-}
-
-function describeReadiness({ phase }: OutingState, incompleteCount: number): string {
-  if (phase === "beforePlay") return "Nobody has a score yet";
-  return incompleteCount === 0
-    ? "Ready to finish"
-    : `${formatCount(incompleteCount, "card is", "cards are")} missing holes`;
 }
 
 export function FinishOutingForm({ state }: FinishOutingFormProps): ReactNode {
@@ -73,11 +70,10 @@ export function FinishOutingForm({ state }: FinishOutingFormProps): ReactNode {
     <ScreenBody footer={footer}>
       <Card background="header" gap={0.5}>
         <Text variant="heading" color="onHeader">
-          {describeReadiness(state, incompleteCards.length)}
+          {describeFinishReadiness(cards)}
         </Text>
         <Text variant="detail" color="onHeaderMuted">
-          Finishing locks the scores{hasMoney(outing) && ", works out who pays whom"} and updates handicaps. You can
-          reopen it to fix a mistake.
+          {describeFinishEffects(outing)} You can reopen it to fix a mistake.
         </Text>
       </Card>
       <UnsentWrites outing={outing} />
@@ -111,6 +107,16 @@ export function FinishOutingForm({ state }: FinishOutingFormProps): ReactNode {
       )}
       {missingCards.length > 0 && <MissingScores outing={outing} cards={missingCards} />}
       <MissingWolfPicks state={state} />
+      {state.phase === "live" && missingCards.length === 0 && (
+        <>
+          <Banner
+            tone="accent"
+            icon="trophy-outline"
+            message={describeFinalResult(state.leaderboard.net, round.holes.length, 0)}
+          />
+          <GameStatusCard state={state} />
+        </>
+      )}
     </ScreenBody>
   );
 }

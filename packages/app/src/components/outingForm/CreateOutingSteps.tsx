@@ -1,7 +1,7 @@
 import type { Group } from "@turncard/lib/schema/group";
 import type { ReactNode } from "react";
 import { useFormSteps } from "@/hooks/useFormSteps";
-import { useOutingDraft } from "@/hooks/useOutingDraft";
+import { type InitialSeason, useOutingDraft } from "@/hooks/useOutingDraft";
 import { useRootNavigation } from "@/navigators/rootStack";
 import { CourseStep } from "./CourseStep";
 import { GameStep } from "./GameStep";
@@ -14,11 +14,12 @@ interface CreateOutingStepsProps {
   /** The groups that the user captains. */
   groups: readonly Group[];
   initialGroupId: string | null;
+  initialSeason?: InitialSeason;
 }
 
-export function CreateOutingSteps({ groups, initialGroupId }: CreateOutingStepsProps): ReactNode {
+export function CreateOutingSteps({ groups, initialGroupId, initialSeason }: CreateOutingStepsProps): ReactNode {
   const navigation = useRootNavigation();
-  const draft = useOutingDraft(initialGroupId);
+  const draft = useOutingDraft(initialGroupId, initialSeason);
   const { step, stepIndex, setStep } = useFormSteps(STEPS, draft.hasInput);
 
   return (

@@ -137,6 +137,7 @@ export function RosterEditor({
           <RosterFoursomeCard
             foursome={item}
             hasTeams={hasTeams(details)}
+            isScramble={details.format === "scramble"}
             sitOutMessage={sitOuts.find(({ foursome }) => foursome === item.foursome)?.message}
             getHandicap={getHandicap}
             onPressPlayer={(player) => setSelectedPlayerId(player.id)}

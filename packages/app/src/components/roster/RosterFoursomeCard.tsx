@@ -2,7 +2,9 @@ import { formatHandicapIndex, formatPlayingHandicap } from "@turncard/lib/handic
 import type { RosterFoursome } from "@turncard/lib/roster/foursomeArrangement";
 import type { PlayerHandicap, RosterPlayer } from "@turncard/lib/roster/rosterPlayer";
 import { getTeamLetter } from "@turncard/lib/roster/rosterTeams";
+import { computeScrambleHandicap } from "@turncard/lib/scoring/strokes";
 import { joinDetails } from "@turncard/lib/text/phrases";
+import { formatStrokesReceived } from "@turncard/lib/text/scores";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { Badge } from "@/ui/Badge";
@@ -17,6 +19,7 @@ import { Text } from "@/ui/Text";
 interface RosterFoursomeCardProps {
   foursome: RosterFoursome;
   hasTeams: boolean;
+  isScramble: boolean;
   /** Why this foursome cannot play the money game. */
   sitOutMessage: string | undefined;
   getHandicap(player: RosterPlayer): PlayerHandicap;
@@ -27,11 +30,14 @@ interface RosterFoursomeCardProps {
 export function RosterFoursomeCard({
   foursome: { foursome, startHole, players },
   hasTeams,
+  isScramble,
   sitOutMessage,
   getHandicap,
   onPressPlayer,
   onPressStartHole,
 }: RosterFoursomeCardProps): ReactNode {
+  const playingHandicaps = players.map((player) => getHandicap(player).playingHandicap);
+
   function renderPlayer(player: RosterPlayer): ReactNode {
     const { handicapIndex, playingHandicap } = getHandicap(player);
     const teamLetter = hasTeams && player.team !== null && getTeamLetter(player.team);
@@ -80,6 +86,14 @@ export function RosterFoursomeCard({
           />
         </Row>
         {players.map(renderPlayer)}
+        {isScramble && (
+          <Banner
+            isFullWidth
+            tone="brand"
+            icon="account-group-outline"
+            message={`Team: ${formatStrokesReceived(computeScrambleHandicap(playingHandicaps))}`}
+          />
+        )}
         {sitOutMessage && <Banner isFullWidth icon="information-outline" message={sitOutMessage} />}
       </ListGroup>
     </Stack>

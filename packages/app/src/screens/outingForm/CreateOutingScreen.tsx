@@ -15,7 +15,11 @@ export function CreateOutingScreen({ route }: RootScreenProps<"CreateOuting">): 
   return (
     <LiveScreen title="New outing" data={captainedGroups}>
       {(groups) => (
-        <CreateOutingSteps groups={groups} initialGroupId={route.params?.groupId ?? groups[0]?.id ?? null} />
+        <CreateOutingSteps
+          groups={groups}
+          initialGroupId={route.params?.groupId ?? groups[0]?.id ?? null}
+          initialSeason={route.params?.season}
+        />
       )}
     </LiveScreen>
   );
