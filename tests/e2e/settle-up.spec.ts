@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { parseDollarAmount } from "@turncard/lib/text/dollarAmounts";
-import { finishTestOuting } from "../../dev/fixtures/finishOuting";
+import { finishTestOuting, reopenTestOuting } from "../../dev/fixtures/finishOuting";
+import { writeScores } from "../../dev/fixtures/scores";
 import { createSkinsOuting } from "../../dev/fixtures/skinsOuting";
 import { seedSaturdaySkins } from "../../dev/seed/seedSaturdaySkins";
 import { findButton, findLabel, findText, setAirplaneMode, tapButton } from "./support/actions";
@@ -69,6 +70,21 @@ test("a payment that the payer marks reaches the payee, who can undo it", async 
   await tapButton(payeePhone, "Mark as not paid");
 
   await expect(findLabel(payerPhone, "You pay Maya Ortiz $15")).toBeVisible();
+});
+
+test("a reopened outing previews only what is left after a payment", async ({ openPhone }) => {
+  const { outing, sam } = await createSkinsOuting();
+  await finishTestOuting(outing);
+  const phone = await openPhone({ user: sam });
+  await openSettleUp(phone);
+  await tapButton(phone, "I paid another way");
+  await expect(findText(phone, "All square")).toBeVisible();
+
+  await reopenTestOuting(outing);
+  await writeScores(outing, { "Maya Ortiz": [3, 5, 2, 4] });
+
+  await expect(findLabel(phone, "Sam Whitlock pays Maya Ortiz $5")).toBeVisible();
+  await expect(findText(phone, "Left to pay")).toBeVisible();
 });
 
 test("the Venmo username that a winner gives reaches the payer", async ({ openPhone }) => {

@@ -1,6 +1,12 @@
 import type { EventScope } from "@turncard/lib/schema/eventScope";
 import { getJunkEventCollection, type JunkEventDocument } from "@turncard/lib/schema/junkEvent";
-import { getLedgerCollection, LEDGER_DOCUMENT_ID, type Ledger } from "@turncard/lib/schema/ledger";
+import {
+  getLedgerCollection,
+  getPaymentCollection,
+  LEDGER_DOCUMENT_ID,
+  type Ledger,
+  type Payment,
+} from "@turncard/lib/schema/ledger";
 import { getWolfPickCollection, type WolfPickDocument } from "@turncard/lib/schema/wolfPick";
 import { createOptionalDocumentSource, createQuerySource, type LiveSource } from "./liveSource";
 
@@ -14,4 +20,8 @@ export function getWolfPicksSource(outingId: string): LiveSource<WolfPickDocumen
 
 export function getLedgerSource(scope: EventScope): LiveSource<Ledger | null> {
   return createOptionalDocumentSource(getLedgerCollection(scope), LEDGER_DOCUMENT_ID);
+}
+
+export function getPaymentsSource(scope: EventScope): LiveSource<Payment[]> {
+  return createQuerySource(getPaymentCollection(scope));
 }

@@ -39,6 +39,21 @@ export function canEarnJunk(type: JunkType, hole: Hole, score: ScoreValue): bool
   return isJunkOfferedOnHole(type, hole) && typeof score === "number" && score <= hole.par;
 }
 
+interface JunkOffer {
+  type: JunkType;
+  players: RoundPlayer[];
+}
+
+/** Returns each of `bets` that a posted score on `hole` allows, with the players who can have earned it. */
+export function findJunkOffers(bets: readonly JunkBet[], players: readonly RoundPlayer[], hole: Hole): JunkOffer[] {
+  return bets
+    .map(({ type }) => ({
+      type,
+      players: players.filter((player) => player.isInMoney && canEarnJunk(type, hole, getScore(player, hole))),
+    }))
+    .filter((offer) => offer.players.length > 0);
+}
+
 /** Returns the events of `type` that the scores support, in play order and then tee order. */
 function findAwards({ holes, players }: Contest, type: JunkType, events: readonly JunkEvent[]): Award[] {
   const awards: Award[] = [];

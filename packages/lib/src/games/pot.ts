@@ -80,7 +80,7 @@ export function awardPot(
   const shares = winners.map(({ entryId }) => ({ entryId, weight: 1, label: joinDetails(potText, outcome) }));
 
   return {
-    status: joinDetails(`${isTied ? bestSides.length : joinNames(winners)} ${outcome}`, potText),
+    status: `${isTied ? bestSides.length : joinNames(winners)} ${outcome}`,
     lines: rankedSides.map((side) => {
       const thru = holes.filter((hole) => getHoleValue(side.values, hole) !== null).length;
       const potNote = isProvisional ? "Leading" : `${isTied ? "Shares" : "Takes"} the ${potText}`;

@@ -35,6 +35,12 @@ test("names the hole that skins are carrying to", () => {
   expect(playGame(round, SKINS).status).toBe("ann 1 · 2 carrying to 4");
 });
 
+test("counts the winners that the status has no room to name", () => {
+  const round = buildRound({ ann: [3, 4, 4], bob: [4, 3, 4], cy: [4, 4, 3] });
+
+  expect(playGame(round, SKINS).status).toBe("ann 1, bob 1, +1 more");
+});
+
 test("lets any holed score beat a pickup", () => {
   const round = buildRound({ ann: ["X"], bob: [9] });
 

@@ -11,6 +11,7 @@ import {
   type GameResult,
   type HoleLine,
   itemizeHoleLines,
+  type TallyEntry,
 } from "./gameResult";
 import { splitPot } from "./pot";
 
@@ -65,6 +66,12 @@ function createSkinsLine(skinsHole: SkinsHole, contest: Contest, game: Game): Ho
   return createHoleLine(hole, { title: winner.name, detail: joinDetails(skins, outcome), payout, isProvisional });
 }
 
+function describeLeaders(tally: readonly TallyEntry[]): string {
+  const leaders = formatTally(tally.slice(0, MAX_NAMED_PLAYER_COUNT));
+  const unnamedCount = tally.length - MAX_NAMED_PLAYER_COUNT;
+  return unnamedCount > 0 ? `${leaders}, +${unnamedCount} more` : leaders;
+}
+
 function describeCarry(lastHole: SkinsHole | undefined, { holes }: Contest): string | undefined {
   if (!lastHole || lastHole.winner) return undefined;
   const nextHole = holes[holes.indexOf(lastHole.hole) + 1];
@@ -84,7 +91,7 @@ export function computeSkins(contest: Contest, game: Game): GameResult {
     return weight ? { entryId: player.entryId, weight, label: `Share for ${formatCount(weight, "skin")}` } : [];
   });
   const tally = createTally(skinCountByPlayer);
-  const leaders = formatTally(tally.slice(0, MAX_NAMED_PLAYER_COUNT));
+  const leaders = describeLeaders(tally);
   const isTallyProvisional = skinsHoles.some(({ winner, isProvisional }) => winner && isProvisional);
 
   return {

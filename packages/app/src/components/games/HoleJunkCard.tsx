@@ -1,7 +1,6 @@
-import { canEarnJunk, JUNK_EVENT_LABELS } from "@turncard/lib/games/junk";
+import { findJunkOffers, JUNK_EVENT_LABELS } from "@turncard/lib/games/junk";
 import type { FoursomeProgress } from "@turncard/lib/scoring/foursomes";
 import type { Hole } from "@turncard/lib/scoring/holes";
-import { getScore } from "@turncard/lib/scoring/round";
 import { createNameShortener } from "@turncard/lib/text/shortNames";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
@@ -21,22 +20,12 @@ interface HoleJunkCardProps {
 
 /** For each junk bet, the players of a foursome whose posted score on `hole` allows it. */
 export function HoleJunkCard({ state: { outing }, money, foursome, hole }: HoleJunkCardProps): ReactNode {
-  if (outing.junk.length === 0) return null;
+  const offers = findJunkOffers(outing.junk, foursome.players, hole);
+  if (offers.length === 0) return null;
   const shortenName = createNameShortener(foursome.players.map((player) => player.name));
-  const offers = outing.junk
-    .map(({ type }) => ({
-      type,
-      players: foursome.players.filter((player) => player.isInMoney && canEarnJunk(type, hole, getScore(player, hole))),
-    }))
-    .filter((offer) => offer.players.length > 0);
 
   return (
     <Card padding={1.5} gap={1.5}>
-      {offers.length === 0 && (
-        <Text variant="detail" color="muted">
-          No score here can earn junk.
-        </Text>
-      )}
       {offers.map(({ type, players }) => (
         <Row key={type}>
           <Text variant="detailStrong" style={styles.label}>

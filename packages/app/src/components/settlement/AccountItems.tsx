@@ -1,4 +1,5 @@
-import type { Account } from "@turncard/lib/schema/ledger";
+import type { Account, LedgerTransfer } from "@turncard/lib/schema/ledger";
+import { createStatement } from "@turncard/lib/settlement/statement";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { BalanceText } from "@/components/games/BalanceText";
@@ -8,29 +9,23 @@ import { Text } from "@/ui/Text";
 
 interface AccountItemsProps {
   account: Account;
+  /** Adds what has been paid and what is left. */
+  transfers?: readonly LedgerTransfer[];
 }
 
-/** The parts of one balance and, when there are several, their total. */
-export function AccountItems({ account: { items, balanceCents } }: AccountItemsProps): ReactNode {
+/** The parts of one balance. */
+export function AccountItems({ account, transfers = [] }: AccountItemsProps): ReactNode {
   return (
     <ListGroup>
-      {items.map(({ label, amountCents }, index) => (
+      {createStatement(account, transfers).map(({ label, amountCents, isTotal }, index) => (
         // biome-ignore lint/suspicious/noArrayIndexKey: two opponents with one name give two equal labels.
         <Row key={index} gap={2} style={styles.row}>
-          <Text variant="detail" style={styles.label}>
+          <Text variant={isTotal ? "detailStrong" : "detail"} style={styles.label}>
             {label}
           </Text>
           <BalanceText cents={amountCents} />
         </Row>
       ))}
-      {items.length !== 1 && (
-        <Row gap={2} style={styles.row}>
-          <Text variant="detailStrong" style={styles.label}>
-            {items.length === 0 ? "Nothing won or lost" : "Total"}
-          </Text>
-          <BalanceText cents={balanceCents} />
-        </Row>
-      )}
     </ListGroup>
   );
 }

@@ -1,6 +1,6 @@
-import { computeTransfers } from "@turncard/lib/settlement/transfers";
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { RunningTotal } from "@/components/games/RunningTotal";
+import { usePreviewSettlement } from "@/hooks/usePreviewSettlement";
 import { useRootNavigation } from "@/navigators/rootStack";
 import type { MoneyState } from "@/stores/moneyState";
 import type { OutingState } from "@/stores/outingState";
@@ -22,10 +22,7 @@ export function SettlementPreview({ state, money }: SettlementPreviewProps): Rea
   const { id: outingId, tripId, status } = state.outing;
   const { accounts, ownAccount } = money;
   const navigation = useRootNavigation();
-  const transfers = useMemo(
-    () => (tripId === null ? computeTransfers(accounts).map((transfer) => ({ ...transfer, paymentId: null })) : []),
-    [accounts, tripId],
-  );
+  const settlement = usePreviewSettlement(state, accounts);
   const canFinish = state.isCaptain && status === "open";
 
   const footer = (canFinish || tripId !== null) && (
@@ -60,10 +57,10 @@ export function SettlementPreview({ state, money }: SettlementPreviewProps): Rea
       <RunningTotal state={state} money={money} />
       {ownAccount && (
         <Section title="How you got there">
-          <AccountItems account={ownAccount} />
+          <AccountItems account={ownAccount} transfers={settlement.transfers} />
         </Section>
       )}
-      <TransferList accounts={accounts} transfers={transfers} />
+      <TransferList accounts={settlement.accounts} transfers={settlement.transfers} />
       <BalanceList title={status === "open" ? "Won and lost so far" : "Won and lost"} accounts={accounts} />
     </ScreenBody>
   );

@@ -45,7 +45,7 @@ export function SettlementView({ scope, eventName, isCaptain, hasDaysLeft = fals
           <>
             <OwnPayments ledger={ledger} account={ownAccount} eventName={eventName} />
             <Section title="How you got there">
-              <AccountItems account={ownAccount} />
+              <AccountItems account={ownAccount} transfers={ledger.transfers} />
             </Section>
           </>
         )}

@@ -1,3 +1,4 @@
+import { findJunkOffers } from "@turncard/lib/games/junk";
 import { joinDetails } from "@turncard/lib/text/phrases";
 import { formatHoles } from "@turncard/lib/text/scores";
 import type { ReactNode } from "react";
@@ -12,6 +13,7 @@ import type { RootScreenProps } from "@/navigators/rootStack";
 import type { MoneyState } from "@/stores/moneyState";
 import { findScorableFoursome, type OutingState } from "@/stores/outingState";
 import { Button } from "@/ui/Button";
+import { EmptyState } from "@/ui/EmptyState";
 import { ScreenBody } from "@/ui/ScreenBody";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
@@ -23,19 +25,30 @@ export function AddJunkScreen({ route: { params }, navigation }: RootScreenProps
   function renderBody(state: OutingState, money: MoneyState): ReactNode {
     const foursome = findScorableFoursome(state, params.foursome);
     if (!foursome) return <ScoringUnavailable state={state} />;
+    const { game, junk } = state.outing;
+    const isPlayingWolf = game?.type === "wolf" && money.gameResults.has(foursome.foursome);
+    const holes = foursome.playOrder
+      .filter((hole) => params.holes.includes(hole.number))
+      .filter((hole) => isPlayingWolf || findJunkOffers(junk, foursome.players, hole).length > 0);
     return (
       <ScreenBody footer={<Button label="Done" onPress={navigation.goBack} />}>
-        <Text variant="detail" color="muted">
-          Tap what happened on each hole. It saves as you go, and anyone in the foursome can change it.
-        </Text>
-        {foursome.playOrder
-          .filter((hole) => params.holes.includes(hole.number))
-          .map((hole) => (
-            <Section key={hole.number} title={joinDetails(`Hole ${hole.number}`, `Par ${hole.par}`)}>
-              <WolfPickCard state={state} foursome={foursome} hole={hole} />
-              <HoleJunkCard state={state} money={money} foursome={foursome} hole={hole} />
-            </Section>
-          ))}
+        {holes.length === 0 ? (
+          <EmptyState
+            icon="star-four-points-outline"
+            title="Nothing to add"
+            message="No score on these holes can earn junk."
+          />
+        ) : (
+          <Text variant="detail" color="muted">
+            Tap what happened on each hole. It saves as you go, and anyone in the foursome can change it.
+          </Text>
+        )}
+        {holes.map((hole) => (
+          <Section key={hole.number} title={joinDetails(`Hole ${hole.number}`, `Par ${hole.par}`)}>
+            <WolfPickCard state={state} foursome={foursome} hole={hole} />
+            <HoleJunkCard state={state} money={money} foursome={foursome} hole={hole} />
+          </Section>
+        ))}
       </ScreenBody>
     );
   }
