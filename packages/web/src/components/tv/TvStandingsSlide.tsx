@@ -21,10 +21,12 @@ interface TvStandingsSlideProps {
 }
 
 export function TvStandingsSlide({ state, view, slide }: TvStandingsSlideProps): ReactNode {
-  const { board, leaderboard, shareToken } = state;
+  const { board, leaderboard, foursomes, shareToken } = state;
   const { pageIndex, pageCount, sponsor } = slide;
   const standings = leaderboard[view].slice(pageIndex * TV_ROWS_PER_PAGE, (pageIndex + 1) * TV_ROWS_PER_PAGE);
   const hasLeader = leaderboard[view].some(({ rank }) => rank === 1);
+  const startHoleByFoursome = new Map(foursomes.map(({ foursome, players }) => [foursome, players[0].startHole]));
+  const isShotgunStart = new Set(startHoleByFoursome.values()).size > 1;
   const titleClassName = board.name.length > MAX_LARGE_TITLE_LENGTH ? "text-[1.7rem]" : "text-[2.75rem]";
   return (
     <div className="grid h-full grid-cols-[minmax(0,1fr)_20.5rem] grid-rows-1 gap-9 px-12 py-8">
@@ -54,7 +56,11 @@ export function TvStandingsSlide({ state, view, slide }: TvStandingsSlideProps):
             style={{ gridTemplateRows: `repeat(${TV_ROWS_PER_PAGE}, minmax(0, 1fr))` }}
           >
             {standings.map((standing) => (
-              <TvStandingRow key={standing.id} standing={standing} />
+              <TvStandingRow
+                key={standing.id}
+                standing={standing}
+                startHole={isShotgunStart ? startHoleByFoursome.get(standing.foursome) : undefined}
+              />
             ))}
           </ol>
         )}
