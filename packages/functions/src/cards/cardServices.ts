@@ -21,7 +21,7 @@ export function createProductionCardServices(bundleDirectory: string): CardServi
   return {
     async readScorecard(input, outingId) {
       const startTime = Date.now();
-      // Imported lazily, so that only `readCard` instances load OpenCV and the model runtime.
+      // Imported lazily, so that only `readCard` instances load the model runtime.
       const { CardReadError, createCardReader } = await import("@turncard/reader");
       reader ??= await createCardReader({ modelPath: path.join(bundleDirectory, "model", "cells.onnx") });
       try {

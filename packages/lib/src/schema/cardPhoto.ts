@@ -10,7 +10,7 @@ const CARD_READ_EXPIRY_MS = CARD_READ_TIMEOUT_MS + 15_000;
 const cardStatusSchema = z.enum(["uploaded", "read", "needsReview", "confirmed", "failed"]);
 
 /** One photo of a foursome's paper card. Its image's address is derived from the outing's id and its own. */
-export const cardPhotoSchema = z.object({
+const cardPhotoSchema = z.object({
   id: idSchema,
   ownerId: idSchema,
   foursome: foursomeNumberSchema,

@@ -17,7 +17,7 @@ import type { RootScreenProps } from "@/navigators/rootStack";
 import { findScorableFoursome, type OutingState } from "@/stores/outingState";
 import { showToast } from "@/ui/Toast";
 
-/** Manual entry below the photo of a card that has no reading. Saving attaches the photo to the foursome. */
+/** Manual entry below a card's photo. Saving attaches the photo to the foursome. */
 export function TypeFromPhotoScreen({ route }: RootScreenProps<"TypeFromPhoto">): ReactNode {
   const { outingId } = route.params;
   const openOuting = useOpenOuting();
