@@ -1,10 +1,15 @@
-import { type Claim, getClaimCollection } from "@turncard/lib/schema/claim";
+import {
+  CLAIM_ACTIVITY_COLLECTION,
+  type Claim,
+  type ClaimActivity,
+  getClaimCollection,
+} from "@turncard/lib/schema/claim";
 import { getCourseCollection, type SavedCourse } from "@turncard/lib/schema/course";
 import { GROUP_COLLECTION, type Group, getMemberCollection, type Member } from "@turncard/lib/schema/group";
 import { type GroupHandicap, getGroupHandicapCollection } from "@turncard/lib/schema/groupHandicap";
 import { getOutingResultCollection, type OutingResult } from "@turncard/lib/schema/outingResult";
 import { getPersonalHandicapCollection, type PersonalHandicapRecord } from "@turncard/lib/schema/personalHandicap";
-import { createDocumentSource, createQuerySource, type LiveSource } from "./liveSource";
+import { createDocumentSource, createOptionalDocumentSource, createQuerySource, type LiveSource } from "./liveSource";
 
 export function getGroupSource(groupId: string): LiveSource<Group> {
   return createDocumentSource(GROUP_COLLECTION, groupId);
@@ -50,4 +55,8 @@ export function getClaimsSource(groupId: string): LiveSource<Claim[]> {
 /** For captains only. */
 export function getPendingClaimsSource(groupId: string): LiveSource<Claim[]> {
   return createQuerySource(getClaimCollection(groupId), { filters: [["status", "==", "pending"]] });
+}
+
+export function getClaimActivitySource(userId: string): LiveSource<ClaimActivity | null> {
+  return createOptionalDocumentSource(CLAIM_ACTIVITY_COLLECTION, userId);
 }

@@ -1,4 +1,11 @@
-import { type Claim, type ClaimKey, claimSchema, getClaimCollection, getClaimId } from "@turncard/lib/schema/claim";
+import {
+  CLAIM_ACTIVITY_COLLECTION,
+  type Claim,
+  type ClaimKey,
+  claimSchema,
+  getClaimCollection,
+  getClaimId,
+} from "@turncard/lib/schema/claim";
 import { type GuestEmail, getGuestEmailCollection, guestEmailSchema } from "@turncard/lib/schema/group";
 import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 import { openCollectionGroup } from "../database/collectionGroups";
@@ -19,6 +26,11 @@ export function readGroupClaims(
 
 export function readUserClaims(userId: string): Promise<Claim[]> {
   return readDocuments(openCollectionGroup("claims", claimSchema).where("userId", "==", userId));
+}
+
+/** Call it last, so that the offers which the user's phones reload are final. */
+export async function markClaimsUpdated(userId: string): Promise<void> {
+  await openCollection(CLAIM_ACTIVITY_COLLECTION).doc(userId).update({ claimsUpdatedAt: Date.now() });
 }
 
 export function getGuestEmailReference(groupId: string, guestId: string): DocumentReference<GuestEmail> {

@@ -19,7 +19,7 @@ import {
   isVerifiedGuest,
   readClaimant,
 } from "./claimCandidates";
-import { getClaimReference } from "./claimDocuments";
+import { getClaimReference, markClaimsUpdated } from "./claimDocuments";
 import { openKnownGuests } from "./knownGuests";
 
 const LISTED_OUTING_COUNT = 3;
@@ -75,5 +75,6 @@ export const dismissClaimOffer = implementCallable(dismissClaimOfferCallable, as
     if (claim?.status === "pending") transaction.delete(claimReference);
     transaction.set(openKnownGuests(userId).doc(id), { id, groupId, relation: "namesake" });
   });
+  await markClaimsUpdated(userId);
   return null;
 });

@@ -4,7 +4,7 @@ import { readGroup, requireCaptain } from "../access/roles";
 import { implementCallable } from "../callables/implementCallable";
 import { findDocument, readDocument } from "../database/documents";
 import { runGroupTransaction } from "../groups/groupDocuments";
-import { getClaimReference } from "./claimDocuments";
+import { getClaimReference, markClaimsUpdated } from "./claimDocuments";
 import { submitClaim } from "./submitClaim";
 
 /** A captain can link only an account that is in the group or has asked for this guest. */
@@ -25,5 +25,6 @@ export const declineClaim = implementCallable(declineClaimCallable, async (key, 
     if (claim.status === "linked") throw new RequestError("claimClosed", `claim ${claim.id} is already linked`);
     transaction.update(getClaimReference(key), { status: "declined", updatedAt: Date.now() });
   });
+  await markClaimsUpdated(key.userId);
   return null;
 });

@@ -11,7 +11,7 @@ import { getGroupReference, getMemberReference, runGroupTransaction } from "../g
 import { readMemberEntries } from "../groups/memberEntries";
 import { findUserMember } from "../groups/members";
 import { hasSharedOuting, readUserEntries } from "./claimCandidates";
-import { getClaimReference, readGroupClaims } from "./claimDocuments";
+import { getClaimReference, markClaimsUpdated, readGroupClaims } from "./claimDocuments";
 import { transferHistoryToUser } from "./transferHistory";
 
 /** "granted" is a captain's own decision, which also overrides an earlier refusal. */
@@ -82,5 +82,6 @@ export async function submitClaim(key: ClaimKey, approval: Approval): Promise<Cl
     writeClaim(transaction, key, { approval, entryIds }),
   );
   if (claim.status === "linked") await transferHistoryToUser(claim);
+  await markClaimsUpdated(userId);
   return claim;
 }

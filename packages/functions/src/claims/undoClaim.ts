@@ -12,7 +12,7 @@ import { getMemberReference, runGroupTransaction } from "../groups/groupDocument
 import { addUserMember } from "../groups/members";
 import { revokeGroupAccess } from "../groups/removeGroupUser";
 import { readUserEntries } from "./claimCandidates";
-import { getClaimReference, readGroupClaims } from "./claimDocuments";
+import { getClaimReference, markClaimsUpdated, readGroupClaims } from "./claimDocuments";
 import { transferHistoryToGuest } from "./transferHistory";
 
 /**
@@ -67,5 +67,6 @@ export const undoClaim = implementCallable(undoClaimCallable, async (key, contex
   const userEntries = await readUserEntries(key.groupId, key.userId);
   const claim = await runGroupTransaction(key.groupId, (transaction) => writeUndo(transaction, key, userEntries));
   await transferHistoryToGuest(claim);
+  await markClaimsUpdated(key.userId);
   return null;
 });

@@ -6,7 +6,7 @@ import { OUTING_COLLECTION } from "@turncard/lib/schema/outing";
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
 import { readGroup, requireCaptain } from "../access/roles";
 import { implementCallable } from "../callables/implementCallable";
-import { getClaimReference, readGroupClaims } from "../claims/claimDocuments";
+import { getClaimReference, markClaimsUpdated, readGroupClaims } from "../claims/claimDocuments";
 import { openKnownGuests, readFormerMembers } from "../claims/knownGuests";
 import { openCollection, readDocuments } from "../database/documents";
 import { getPersonalHandicapReference } from "../handicaps/handicapDocuments";
@@ -64,6 +64,7 @@ export async function removeUserFromGroup(groupId: string, userId: string): Prom
   await reassignCreatedOutings(groupId, userId);
   await updateEntryIdentities(entries, { userId: null });
   await refreshMemberDependents(groupId, memberIds);
+  await markClaimsUpdated(userId);
 }
 
 export const removeGroupUser = implementCallable(removeGroupUserCallable, async ({ groupId, userId }, context) => {

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { CollectionDefinition } from "./collection";
 import { idSchema, timestampSchema } from "./primitives";
+import { USER_COLLECTION } from "./user";
 
 /** A user's claim to be one of a group's guests. Only the group's captains can read it. */
 export const claimSchema = z.object({
@@ -29,3 +30,12 @@ export function getClaimId({ guestId, userId }: ClaimKey): string {
 export function getClaimCollection(groupId: string): CollectionDefinition<Claim> {
   return { path: `groups/${groupId}/claims`, schema: claimSchema };
 }
+
+/** The field of a user's document that tells their phones to reload claim offers, which have no listener. */
+const claimActivitySchema = z.object({ id: idSchema, claimsUpdatedAt: timestampSchema.optional() });
+export type ClaimActivity = z.infer<typeof claimActivitySchema>;
+
+export const CLAIM_ACTIVITY_COLLECTION: CollectionDefinition<ClaimActivity> = {
+  path: USER_COLLECTION.path,
+  schema: claimActivitySchema,
+};

@@ -4,18 +4,12 @@ import { ClaimOfferCard } from "@/components/claims/ClaimOfferCard";
 import { LiveScreen } from "@/components/common/LiveScreen";
 import { useFunctionResult } from "@/hooks/useFunctionResult";
 import type { RootScreenProps } from "@/navigators/rootStack";
-import { incrementClaimRevision } from "@/stores/claimRevisionStore";
 import { EmptyState } from "@/ui/EmptyState";
 import { ScreenBody } from "@/ui/ScreenBody";
 import { Text } from "@/ui/Text";
 
 export function ClaimRoundsScreen({ navigation }: RootScreenProps<"ClaimRounds">): ReactNode {
   const claimOffers = useFunctionResult(listClaimOffersCallable, null);
-
-  function reloadOffers(): void {
-    claimOffers.retry();
-    incrementClaimRevision();
-  }
 
   return (
     <LiveScreen title="Claim rounds" data={claimOffers}>
@@ -34,7 +28,7 @@ export function ClaimRoundsScreen({ navigation }: RootScreenProps<"ClaimRounds">
             </Text>
           )}
           {offers.map((offer) => (
-            <ClaimOfferCard key={offer.guestId} offer={offer} onChange={reloadOffers} />
+            <ClaimOfferCard key={offer.guestId} offer={offer} onChange={claimOffers.retry} />
           ))}
         </ScreenBody>
       )}
