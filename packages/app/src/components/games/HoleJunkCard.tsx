@@ -1,6 +1,7 @@
 import { findJunkOffers, JUNK_EVENT_LABELS } from "@turncard/lib/games/junk";
 import type { FoursomeProgress } from "@turncard/lib/scoring/foursomes";
 import type { Hole } from "@turncard/lib/scoring/holes";
+import { getScore } from "@turncard/lib/scoring/round";
 import { createNameShortener } from "@turncard/lib/text/shortNames";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
