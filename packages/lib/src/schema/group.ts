@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { CollectionDefinition } from "./collection";
 import { idSchema, timestampSchema } from "./primitives";
 
-export const groupSchema = z.object({
+const groupSchema = z.object({
   id: idSchema,
   name: z.string(),
   captainIds: z.array(idSchema),

@@ -2,7 +2,7 @@ import { z } from "zod";
 import type { CollectionDefinition } from "./collection";
 import { idSchema } from "./primitives";
 
-export const groupHandicapSchema = z.object({
+const groupHandicapSchema = z.object({
   id: z.string(),
   memberId: idSchema,
   isSim: z.boolean(),

@@ -4,7 +4,7 @@ import { holeRangeSchema } from "./outing";
 import { calendarDateSchema, idSchema, timestampSchema } from "./primitives";
 
 /** One player's complete nine or eighteen holes in a finished outing. */
-export const handicapCardSchema = z.object({
+const handicapCardSchema = z.object({
   outingId: idSchema,
   entryId: idSchema,
   outingName: z.string(),
@@ -23,7 +23,7 @@ export type HandicapCard = z.infer<typeof handicapCardSchema>;
  * A user's recent outdoor or Sim cards in one group. The personal handicap is derived from the records of all their
  * groups, so finishing an outing reads nothing outside its own group.
  */
-export const personalHandicapRecordSchema = z.object({
+const personalHandicapRecordSchema = z.object({
   id: z.string(),
   isSim: z.boolean(),
   cards: z.array(handicapCardSchema),
