@@ -259,8 +259,12 @@ service cloud.firestore {
       }
 
       // Deletion goes through a function, which also clears the message's report and notice.
+      // That function accepts only ids of this pattern.
       match /messages/{messageId} {
-        allow create: if isOwnWrite() && isValidChatMessage(request.resource.data) && isEventParticipant();
+        allow create: if isOwnWrite()
+          && messageId.matches('[A-Za-z0-9-]{1,128}')
+          && isValidChatMessage(request.resource.data)
+          && isEventParticipant();
       }
 
       match /messageReports/{reportId} {

@@ -13,6 +13,7 @@ import { callFunction } from "@/api/callFunction";
 import type { FirebaseClient } from "@/api/firebaseClient";
 import { createAccount, createUniqueEmail, readLatestMail, readSignInCode } from "../../dev/fixtures/accounts";
 import { closeClient, connectClient } from "../../dev/fixtures/clients";
+import { recordRateLimitEvents } from "../../dev/fixtures/rateLimits";
 import { DEVELOPMENT_SERVICES } from "../../dev/fixtures/server";
 
 const NAME = { firstName: "Sam", lastName: "Whitlock" };
@@ -95,6 +96,20 @@ describe("requestCode", () => {
     await Promise.allSettled(range(7).map(() => sendCode(email, mailer)));
 
     expect(mails).toHaveLength(5);
+  });
+
+  test("refuses an email's 16th code in a day", async () => {
+    const email = createUniqueEmail();
+    await recordRateLimitEvents(`signInEmail:${email}`, 15);
+
+    await expect(sendCode(email)).rejects.toMatchObject({ code: "dailyCodeLimit" });
+  });
+
+  test("refuses a client address's 1,001st code in an hour", async () => {
+    const email = createUniqueEmail();
+    await recordRateLimitEvents(`signInAddress:${email}`, 1000);
+
+    await expect(sendCode(email)).rejects.toMatchObject({ code: "networkCodeLimit" });
   });
 
   test("reports a failed delivery", async () => {

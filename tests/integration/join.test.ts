@@ -1,3 +1,5 @@
+import { runGroupTransaction } from "@turncard/functions/groups/groupDocuments";
+import { addGuestMember } from "@turncard/functions/groups/members";
 import { getOutingReference, readEntries, readOuting } from "@turncard/functions/outings/outingDocuments";
 import { joinOutingCallable, previewCodeCallable, type SpotChoice } from "@turncard/lib/callables/join";
 import type { Outing } from "@turncard/lib/schema/outing";
@@ -92,6 +94,42 @@ describe("joinOuting", () => {
     const join = joinOuting(await createAccount("Sam Whitlock"), outing, { kind: "newFoursome" }, "cal foster");
 
     await expect(join).rejects.toMatchObject({ code: "nameReserved" });
+  });
+
+  test("refuses a finished outing", async () => {
+    const outing = await createOutingWith();
+    await getOutingReference(outing.id).update({ status: "finished" });
+
+    const join = joinOuting(await createAccount("Sam Whitlock"), outing, { kind: "newFoursome" });
+
+    await expect(join).rejects.toMatchObject({ code: "joinClosed" });
+  });
+
+  test("refuses a 289th player", async () => {
+    const outing = await createOutingWith(...range(287).map((index) => `Guest ${index}`));
+
+    const join = joinOuting(await createAccount("Sam Whitlock"), outing, { kind: "newFoursome" });
+
+    await expect(join).rejects.toMatchObject({ code: "outingFull" });
+  });
+
+  test("refuses a new foursome after foursome 288", async () => {
+    const outing = await createOutingWith({ name: "Cal Foster", foursome: 288 });
+
+    const join = joinOuting(await createAccount("Sam Whitlock"), outing, { kind: "newFoursome" });
+
+    await expect(join).rejects.toMatchObject({ code: "invalidRequest" });
+  });
+
+  test("refuses a group's 1,001st member", async () => {
+    const outing = await createOutingWith();
+    await runGroupTransaction(outing.groupId, async (transaction) => {
+      for (const index of range(999)) addGuestMember(transaction, outing.groupId, `Guest ${index}`);
+    });
+
+    const join = joinOuting(await createAccount("Sam Whitlock"), outing, { kind: "newFoursome" });
+
+    await expect(join).rejects.toMatchObject({ code: "groupFull" });
   });
 
   test("gives a new entry its foursome's starting hole", async () => {

@@ -18,6 +18,7 @@ const PARTICIPANTS: Role[] = ["owner", "partner", "rival", "captain"];
 const READERS_BY_SERVER_PATH: Record<string, Role[]> = {
   "users/owner": ["owner"],
   "users/owner/handicaps/outdoor": ["owner"],
+  "users/owner/knownGuests/id": [],
   "groups/group": MEMBERS,
   "groups/group/members/id": MEMBERS,
   "groups/group/courses/id": MEMBERS,
@@ -43,6 +44,7 @@ const READERS_BY_SERVER_PATH: Record<string, Role[]> = {
   "rateLimits/id": [],
   "boards/open": [],
   "media/id": [],
+  "outingTombstones/id": [],
   "entitlements/owner": [],
 };
 
@@ -115,6 +117,21 @@ describe("queries", () => {
     const filter = where("userIds", "array-contains", "owner");
 
     expect(await getAllowedRoles((role) => canList(role, "groups", filter))).toEqual(["owner"]);
+  });
+
+  test.each([
+    "groups/group/members",
+    "groups/group/results",
+    "groups/group/ladders/id/challenges",
+    "outings/open/entries",
+    "outings/open/scores",
+    "outings/open/cards",
+  ])("%s is listed by members", async (path) => {
+    expect(await getAllowedRoles((role) => canList(role, path))).toEqual(MEMBERS);
+  });
+
+  test.each(["outings/open/messages", "trips/trip/messages"])("%s is listed by participants", async (path) => {
+    expect(await getAllowedRoles((role) => canList(role, path))).toEqual(PARTICIPANTS);
   });
 
   test.each(["users", "groups", "outings", "trips", "joinCodes"])("all %s are listed by no client", async (path) => {

@@ -32,6 +32,10 @@ describe.each(["outings/open", "trips/trip"])("messages of %s", (eventPath) => {
     ]);
   });
 
+  test("a message cannot have an id that deleteMessage would refuse", async () => {
+    expect(await canWrite("owner", `${eventPath}/messages/two words`, buildMessage("owner"))).toBe(false);
+  });
+
   test("no client deletes a message", async () => {
     const path = createMessagePath();
     await seedDocuments({ [path]: buildMessage("owner") });

@@ -1,13 +1,11 @@
 import { type DeviceToken, deviceTokenSchema } from "@turncard/lib/schema/alerts";
 import { chunk, uniqBy } from "es-toolkit";
 import { getFirestore } from "firebase-admin/firestore";
-import { readDocuments } from "../database/documents";
-
-const MAX_IN_FILTER_VALUES = 30;
+import { MAX_QUERY_VALUE_COUNT, readDocuments } from "../database/documents";
 
 export async function readDeviceTokens(userIds: readonly string[]): Promise<DeviceToken[]> {
   const documents = await Promise.all(
-    chunk(userIds, MAX_IN_FILTER_VALUES).map((ownerIds) =>
+    chunk(userIds, MAX_QUERY_VALUE_COUNT).map((ownerIds) =>
       readDocuments(getFirestore().collectionGroup("pushTokens").where("ownerId", "in", ownerIds)),
     ),
   );

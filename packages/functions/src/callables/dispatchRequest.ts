@@ -17,7 +17,7 @@ import { SPONSOR_CALLABLES } from "../sponsors/sponsorCallables";
 import { TRIP_CALLABLES } from "../trips/tripCallables";
 import { type CallContext, parseRequest } from "./implementCallable";
 
-const CALLABLES = [
+export const CALLABLES = [
   getServerTime,
   previewCode,
   joinOuting,

@@ -6,14 +6,13 @@ import type { User } from "@turncard/lib/schema/user";
 import { getFirstHoleNumber } from "@turncard/lib/scoring/holes";
 import type { Transaction } from "firebase-admin/firestore";
 import { readUser } from "../access/roles";
-import { refreshBoard } from "../board/refreshBoard";
 import { implementCallable } from "../callables/implementCallable";
 import { claimGuestWithCode } from "../claims/claimGuestWithCode";
 import { addUserMember, findUserMember, requireMemberCapacity } from "../groups/members";
 import { readHandicapIndexes } from "../handicaps/readHandicapIndexes";
 import { readEntries, readOuting, runOutingTransaction } from "../outings/outingDocuments";
+import { refreshOutingViews } from "../outings/refreshOutingDependents";
 import { buildEntry, getNextRosterIndex, writeRoster } from "../outings/roster";
-import { refreshTrip } from "../trips/refreshTrip";
 import { findGuestSpots, requireJoinable, requireUnreservedName } from "./joinChecks";
 import { resolveJoinCode } from "./joinCodes";
 
@@ -97,7 +96,6 @@ export const joinOuting = implementCallable(joinOutingCallable, async ({ code, d
   await runOutingTransaction(outingId, (transaction) =>
     writeUserEntry(transaction, { outingId, user, displayName, spot }),
   );
-  const { tripId } = await readOuting(outingId);
-  await Promise.all([refreshBoard(outingId), tripId !== null && refreshTrip(tripId)]);
+  await refreshOutingViews(await readOuting(outingId));
   return { outingId };
 });

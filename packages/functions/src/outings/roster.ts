@@ -51,6 +51,10 @@ function requireValidRoster(outing: Outing, entries: readonly Entry[]): void {
   }
   const holes = getHoles(outing.course, outing.holeRange);
   for (const [foursome, foursomeEntries] of Object.entries(groupBy(entries, (entry) => entry.foursome))) {
+    // A new foursome is numbered after the highest one, and an entry past the limit would fail `entrySchema` when read.
+    if (Number(foursome) > LIMITS.playersPerOuting) {
+      throw new RequestError("invalidRequest", `foursome ${foursome} exceeds ${LIMITS.playersPerOuting}`);
+    }
     if (foursomeEntries.length > getFoursomeCapacity(outing.format)) {
       throw new RequestError("foursomeFull", `foursome ${foursome} would have ${foursomeEntries.length} players`);
     }

@@ -4,15 +4,16 @@ import { getStartedEntryIds } from "@turncard/lib/outings/cardProgress";
 import { applyEntryChange } from "@turncard/lib/roster/entryChanges";
 import { createPlayerLookup, toRosterPlayers } from "@turncard/lib/roster/rosterPlayer";
 import type { Entry } from "@turncard/lib/schema/entry";
-import { getMemberCollection, type Member } from "@turncard/lib/schema/group";
+import type { Member } from "@turncard/lib/schema/group";
 import type { Outing } from "@turncard/lib/schema/outing";
 import { createRound } from "@turncard/lib/scoring/round";
+import { zip } from "es-toolkit";
 import type { Transaction } from "firebase-admin/firestore";
 import { implementCallable } from "../callables/implementCallable";
-import { openCollection, readDocument } from "../database/documents";
-import { refreshGroupCompetitions } from "../groups/refreshGroupCompetitions";
+import { findDocuments } from "../database/documents";
+import { getMemberReference } from "../groups/groupDocuments";
+import { refreshMemberDependents } from "../groups/memberEntries";
 import { seedMissingHandicaps } from "../handicaps/seedMissingHandicaps";
-import { refreshSettlements } from "../settlement/refreshSettlements";
 import { applyFrozenIndex } from "../trips/openTripDay";
 import { readTrip } from "../trips/tripDocuments";
 import { createPlayerEntries } from "./createPlayerEntries";
@@ -64,20 +65,15 @@ async function applyEntryEdits(
   });
 }
 
-function readMemberEdits(
+async function readMemberEdits(
   transaction: Transaction,
   groupId: string,
   edits: readonly EntryEdit[],
 ): Promise<{ member: Member; change: EntryChange }[]> {
-  const members = openCollection(getMemberCollection(groupId));
-  return Promise.all(
-    edits
-      .filter(({ change }) => change.name || change.email)
-      .map(async ({ entry, change }) => ({
-        member: await readDocument(members.doc(entry.memberId), transaction),
-        change,
-      })),
-  );
+  const memberEdits = edits.filter(({ change }) => change.name || change.email);
+  const references = memberEdits.map(({ entry }) => getMemberReference(groupId, entry.memberId));
+  const members = await findDocuments(references, transaction);
+  return zip(members, memberEdits).flatMap(([member, { change }]) => (member ? { member, change } : []));
 }
 
 async function writeRosterChanges(
@@ -117,9 +113,7 @@ export const updateRoster = implementCallable(updateRosterCallable, async ({ out
     ({ handicapIndex }) => typeof handicapIndex === "number",
   );
   if (hasTypedIndex) await seedMissingHandicaps(outingId);
-  if (renamedMemberIds.length > 0) {
-    await Promise.all([refreshGroupCompetitions(outing.groupId), refreshSettlements(renamedMemberIds)]);
-  }
+  if (renamedMemberIds.length > 0) await refreshMemberDependents(outing.groupId, renamedMemberIds);
   await refreshOutingViews(outing);
   return null;
 });
