@@ -52,7 +52,6 @@ const outingPreviewSchema = z.object({
 export type OutingPreview = z.infer<typeof outingPreviewSchema>;
 
 const codePreviewSchema = z.discriminatedUnion("kind", [outingPreviewSchema, tripPreviewSchema]);
-export type CodePreview = z.infer<typeof codePreviewSchema>;
 
 export const previewCodeCallable = defineCallable({
   name: "previewCode",

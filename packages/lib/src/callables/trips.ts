@@ -92,7 +92,6 @@ const newTripPlayerSchema = newPlayerSchema.pick({
   email: true,
   handicapIndex: true,
 });
-export type NewTripPlayer = z.infer<typeof newTripPlayerSchema>;
 
 /** Skips the players who are already on the trip. */
 export const addTripPlayersCallable = defineCallable({

@@ -1,4 +1,4 @@
-import { ERROR_MESSAGES, type ErrorCode } from "./errorMessages";
+import type { ErrorCode } from "./errorMessages";
 
 /** An expected failure. `message` is for programmers; `code` selects the text that users see. */
 export class RequestError extends Error {
@@ -13,8 +13,4 @@ export class RequestError extends Error {
 
 export function getErrorCode(error: unknown): ErrorCode {
   return error instanceof RequestError ? error.code : "unexpected";
-}
-
-export function getErrorMessage(error: unknown): string {
-  return ERROR_MESSAGES[getErrorCode(error)];
 }

@@ -5,7 +5,7 @@ const readStrokesSchema = z.number().int().min(1).max(15).nullable();
 const writtenSumSchema = z.number().int().nullable();
 
 /** A rectangle in the photo as displayed (EXIF orientation applied), in fractions of its width and height. */
-export const photoBoxSchema = z.object({
+const photoBoxSchema = z.object({
   x: fractionSchema,
   y: fractionSchema,
   width: fractionSchema,
@@ -14,7 +14,7 @@ export const photoBoxSchema = z.object({
 
 export const notationSchema = z.enum(["strokes", "toPar"]);
 
-export const cellReadingSchema = z.object({
+const cellReadingSchema = z.object({
   /** Gross strokes, also in a to-par interpretation; null when the cell holds no score. */
   strokes: readStrokesSchema,
   /** The probability that `strokes` is correct. */
@@ -24,7 +24,7 @@ export const cellReadingSchema = z.object({
 });
 
 /** A row's cells and written sums under one notation, all converted to gross strokes. */
-export const rowInterpretationSchema = z.object({
+const rowInterpretationSchema = z.object({
   /** One item per item of the `pars` that the reader was given. */
   cells: z.array(cellReadingSchema),
   /** A written sum is null when it is missing or illegible. */
@@ -33,7 +33,7 @@ export const rowInterpretationSchema = z.object({
   writtenTotal: writtenSumSchema,
 });
 
-export const rowReadingSchema = z.object({
+const rowReadingSchema = z.object({
   /** The likelier notation. Switching a row's notation selects the other key of `interpretations`. */
   notation: notationSchema,
   interpretations: z.object({ strokes: rowInterpretationSchema, toPar: rowInterpretationSchema }),

@@ -38,7 +38,7 @@ export const gameSchema = z.object({
 });
 export type Game = z.infer<typeof gameSchema>;
 
-export const junkBetSchema = z.object({ type: junkTypeSchema, valueCents: stakeCentsSchema });
+const junkBetSchema = z.object({ type: junkTypeSchema, valueCents: stakeCentsSchema });
 export type JunkBet = z.infer<typeof junkBetSchema>;
 
 /** The scramble game needs the scramble format, which allows no other game. */

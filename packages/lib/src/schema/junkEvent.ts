@@ -13,7 +13,7 @@ export const junkEventSchema = z.object({
 export type JunkEvent = z.infer<typeof junkEventSchema>;
 
 /** One scorer's version of a junk event. */
-export const junkEventDocumentSchema = junkEventSchema.extend({
+const junkEventDocumentSchema = junkEventSchema.extend({
   id: z.string(),
   ownerId: idSchema,
   updatedAt: timestampSchema,

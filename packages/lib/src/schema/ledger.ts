@@ -31,7 +31,7 @@ const ledgerDaySchema = z.object({ outingId: idSchema, label: z.string() });
 export type LedgerDay = z.infer<typeof ledgerDaySchema>;
 
 /** Derived from scores, members and payments. An outing has one only while it is finished. */
-export const ledgerSchema = z.object({
+const ledgerSchema = z.object({
   id: z.string(),
   scope: eventScopeSchema,
   groupId: idSchema,

@@ -14,7 +14,7 @@ export type ScoreValue = z.infer<typeof scoreValueSchema>;
 export const scoreSourceSchema = z.enum(["scan", "manual", "watch"]);
 export type ScoreSource = z.infer<typeof scoreSourceSchema>;
 
-export const holeScoreSchema = z.object({
+const holeScoreSchema = z.object({
   /** Null for a pickup or a cleared score. */
   strokes: strokesSchema.nullable(),
   isPickedUp: z.boolean(),

@@ -14,7 +14,7 @@ export const personNameSchema = z
     error: `Use ${LIMITS.nameLength} characters or fewer for your full name.`,
   });
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: idSchema,
   firstName: z.string(),
   lastName: z.string(),

@@ -19,7 +19,7 @@ export const wolfPickSchema = z.object({
 export type WolfPick = z.infer<typeof wolfPickSchema>;
 
 /** One scorer's version of a wolf pick. */
-export const wolfPickDocumentSchema = wolfPickSchema.extend({
+const wolfPickDocumentSchema = wolfPickSchema.extend({
   id: z.string(),
   ownerId: idSchema,
   updatedAt: timestampSchema,

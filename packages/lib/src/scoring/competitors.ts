@@ -24,7 +24,7 @@ export interface Competitor {
 
 type Team = readonly [RoundPlayer, ...RoundPlayer[]];
 
-export function getTeamName(players: readonly RoundPlayer[]): string {
+function getTeamName(players: readonly RoundPlayer[]): string {
   if (players.length === 1) return players[0]?.name ?? "";
   return players.map((player) => getFirstName(player.name)).join(players.length === 2 ? " & " : ", ");
 }

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { holeNumberSchema, idSchema, timestampSchema } from "../schema/primitives";
 import { scoreValueSchema, strokesSchema } from "../schema/score";
 
-export const PROTOCOL_VERSION = 1;
+const PROTOCOL_VERSION = 1;
 
 /** Carries text between the phone and the watch. A message can be lost, repeated or reordered. */
 export interface WatchTransport {
