@@ -11,6 +11,7 @@ import type { User } from "@turncard/lib/schema/user";
 import { getSettingsCollection, SETTINGS_DOCUMENT_ID } from "@turncard/lib/schema/userSettings";
 import { getAccount } from "@turncard/lib/settlement/accounts";
 import { getFirstName } from "@turncard/lib/text/names";
+import { getFirestore } from "firebase-admin/firestore";
 import { describe, expect, test } from "vitest";
 import { createAccount } from "../../dev/fixtures/accounts";
 import { finishTestOuting, reopenTestOuting } from "../../dev/fixtures/finishOuting";
@@ -207,6 +208,16 @@ describe("Venmo usernames", () => {
   test("are shared only for a player who is owed money", async () => {
     const { outing, maya, sam } = await createSkinsOuting();
     await Promise.all([saveVenmoUsername(maya, "maya-o"), saveVenmoUsername(sam, "sam-w")]);
+
+    await finishTestOuting(outing);
+
+    expect((await readLedger(outing)).payees).toMatchObject([{ venmoUsername: "maya-o" }]);
+  });
+
+  test("are read from settings whose hiddenUserIds is malformed", async () => {
+    const { outing, maya } = await createSkinsOuting();
+    const settings = { ownerId: maya.id, venmoUsername: "maya-o", hiddenUserIds: [1] };
+    await getFirestore().doc(`users/${maya.id}/settings/preferences`).set(settings);
 
     await finishTestOuting(outing);
 

@@ -181,6 +181,12 @@ describe("deleteTrip", () => {
     await expect(callAs(maya, previewCodeCallable, { code: trip.code })).rejects.toMatchObject({ code: "unknownCode" });
   });
 
+  test("succeeds again when repeated", async () => {
+    await callAs(maya, deleteTripCallable, { tripId: trip.id });
+
+    await expect(callAs(maya, deleteTripCallable, { tripId: trip.id })).resolves.toBeNull();
+  });
+
   test("refuses a trip with an opened day", async () => {
     await openTestDay(trip, 1);
 

@@ -3,9 +3,6 @@ import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 import { openCollection, readDocuments } from "../database/documents";
 import { runTransaction } from "../database/transactions";
 
-/** The most values that Firestore accepts in an `in` or `array-contains-any` filter. */
-export const MAX_QUERY_VALUE_COUNT = 30;
-
 export function getGroupReference(groupId: string): DocumentReference<Group> {
   return openCollection(GROUP_COLLECTION).doc(groupId);
 }

@@ -2,12 +2,11 @@ import { type Entry, entrySchema } from "@turncard/lib/schema/entry";
 import { chunk, flatMapAsync, forEachAsync, isEqual, uniq } from "es-toolkit";
 import { refreshBoard } from "../board/refreshBoard";
 import { openCollectionGroup } from "../database/collectionGroups";
-import { findDocument, readDocuments } from "../database/documents";
+import { findDocument, MAX_QUERY_VALUE_COUNT, readDocuments } from "../database/documents";
 import { getOutingReference, readEntries, runOutingTransaction } from "../outings/outingDocuments";
 import { refreshOutingResult } from "../outings/outingResults";
 import { writeRoster } from "../outings/roster";
 import { refreshSettlements } from "../settlement/refreshSettlements";
-import { MAX_QUERY_VALUE_COUNT } from "./groupDocuments";
 import { refreshGroupCompetitions } from "./refreshGroupCompetitions";
 
 /** Bounds the memory that a member with a long history needs, since each outing's scores are read. */

@@ -1,5 +1,6 @@
 import { createEmptyGroupHandicap, type GroupHandicap } from "@turncard/lib/schema/groupHandicap";
 import type { Transaction } from "firebase-admin/firestore";
+import { findDocuments } from "../database/documents";
 import { getGroupHandicapReference, type HandicapScope } from "./handicapDocuments";
 
 /** Returns the handicap of each of `memberIds`, which is empty for a member with no round and no seed. */
@@ -8,13 +9,9 @@ export async function readGroupHandicaps(
   scope: HandicapScope,
   memberIds: readonly string[],
 ): Promise<GroupHandicap[]> {
-  if (memberIds.length === 0) return [];
-  const snapshots = await transaction.getAll(
-    ...memberIds.map((memberId) => getGroupHandicapReference(scope, memberId)),
-  );
-  return memberIds.map(
-    (memberId, index) => snapshots[index]?.data() ?? createEmptyGroupHandicap(memberId, scope.isSim),
-  );
+  const references = memberIds.map((memberId) => getGroupHandicapReference(scope, memberId));
+  const handicaps = await findDocuments(references, transaction);
+  return memberIds.map((memberId, index) => handicaps[index] ?? createEmptyGroupHandicap(memberId, scope.isSim));
 }
 
 /** Returns the current group index of each of `memberIds` that has one. */

@@ -6,9 +6,9 @@ import type { GroupHandicap } from "@turncard/lib/schema/groupHandicap";
 import { getOutingResultCollection, type OutingResult } from "@turncard/lib/schema/outingResult";
 import { isEqual } from "es-toolkit";
 import type { Transaction } from "firebase-admin/firestore";
-import { openCollection, readDocuments } from "../database/documents";
+import { findDocuments, MAX_QUERY_VALUE_COUNT, openCollection, readDocuments } from "../database/documents";
 import { runTransaction } from "../database/transactions";
-import { getMemberReference, MAX_QUERY_VALUE_COUNT } from "../groups/groupDocuments";
+import { getMemberReference } from "../groups/groupDocuments";
 import { getGroupHandicapReference, getPersonalHandicapReference, type HandicapScope } from "./handicapDocuments";
 import { readGroupHandicaps } from "./readHandicapIndexes";
 import { type IndexUpdate, updateUnscoredEntries } from "./updateUnscoredEntries";
@@ -34,14 +34,11 @@ async function writeHandicaps(
   selectSeedIndex: SeedSelector,
 ): Promise<IndexUpdate[]> {
   const { groupId, isSim, memberIds } = scope;
-  const [results, storedHandicaps, memberSnapshots] = await Promise.all([
-    readResults(transaction, scope),
-    readGroupHandicaps(transaction, scope, memberIds),
-    transaction.getAll(...memberIds.map((memberId) => getMemberReference(groupId, memberId))),
-  ]);
-  const cardsByMemberId = collectHandicapCards(results);
+  const cardsByMemberId = collectHandicapCards(await readResults(transaction, scope));
+  const storedHandicaps = await readGroupHandicaps(transaction, scope, memberIds);
+  const memberReferences = memberIds.map((memberId) => getMemberReference(groupId, memberId));
 
-  for (const member of memberSnapshots.map((snapshot) => snapshot.data())) {
+  for (const member of await findDocuments(memberReferences, transaction)) {
     if (!member?.userId) continue;
     const reference = getPersonalHandicapReference(scope, member.userId);
     transaction.set(reference, {

@@ -3,8 +3,9 @@ import { findSeasonConflict } from "@turncard/lib/competitions/seasonStandings";
 import { OUTING_COLLECTION } from "@turncard/lib/schema/outing";
 import { getOutingResultCollection, type OutingResult } from "@turncard/lib/schema/outingResult";
 import { getSeasonCollection, type Season } from "@turncard/lib/schema/season";
+import { compact } from "es-toolkit";
 import { type DocumentReference, getFirestore, type Transaction } from "firebase-admin/firestore";
-import { openCollection } from "../database/documents";
+import { findDocuments, openCollection } from "../database/documents";
 import { runTransaction } from "../database/transactions";
 
 export function getSeasonReference({ groupId, seasonId }: SeasonKey): DocumentReference<Season> {
@@ -34,8 +35,7 @@ export async function readSeasonOutingIds(
 /** Returns the results of the season's finished outings, less any that was edited into a kind that cannot count. */
 export async function readSeasonResults(transaction: Transaction, season: Season): Promise<OutingResult[]> {
   const outingIds = await readSeasonOutingIds(transaction, { groupId: season.groupId, seasonId: season.id });
-  if (outingIds.length === 0) return [];
   const collection = openCollection(getOutingResultCollection(season.groupId));
-  const snapshots = await transaction.getAll(...outingIds.map((outingId) => collection.doc(outingId)));
-  return snapshots.flatMap((snapshot) => snapshot.data() ?? []).filter((result) => !findSeasonConflict(season, result));
+  const references = outingIds.map((outingId) => collection.doc(outingId));
+  return compact(await findDocuments(references, transaction)).filter((result) => !findSeasonConflict(season, result));
 }

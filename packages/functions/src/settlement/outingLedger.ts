@@ -20,10 +20,8 @@ interface FinishedOuting {
 }
 
 async function readGameRecords(transaction: Transaction, { outing, entries }: FinishedOuting): Promise<GameRecords> {
-  const [junkDocuments, wolfDocuments] = await Promise.all([
-    readDocuments(openCollection(getJunkEventCollection(outing.id)), transaction),
-    readDocuments(openCollection(getWolfPickCollection(outing.id)), transaction),
-  ]);
+  const junkDocuments = await readDocuments(openCollection(getJunkEventCollection(outing.id)), transaction);
+  const wolfDocuments = await readDocuments(openCollection(getWolfPickCollection(outing.id)), transaction);
   return resolveGameRecords({ junkDocuments, wolfDocuments }, entries);
 }
 

@@ -20,7 +20,8 @@ async function relabelAccounts(
     accounts.some(({ entryId, name }) => entryId === id && name !== displayName),
   );
   if (!hasRenamedEntry) return accounts;
-  const [outing, scores] = await Promise.all([readOuting(scope.id, transaction), readScores(scope.id, transaction)]);
+  const outing = await readOuting(scope.id, transaction);
+  const scores = await readScores(scope.id, transaction);
   return computeOutingAccounts(transaction, { outing, entries, round: createRound(outing, entries, scores) });
 }
 

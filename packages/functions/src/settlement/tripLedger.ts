@@ -2,7 +2,8 @@ import type { EventScope } from "@turncard/lib/schema/eventScope";
 import type { Account, LedgerDay } from "@turncard/lib/schema/ledger";
 import { combineDayAccounts } from "@turncard/lib/settlement/accounts";
 import type { Transaction } from "firebase-admin/firestore";
-import { findLedger } from "./ledgerDocuments";
+import { findDocuments } from "../database/documents";
+import { findLedger, getLedgerReference } from "./ledgerDocuments";
 import { reconcileLedger } from "./writeLedger";
 
 interface TripDays {
@@ -13,13 +14,9 @@ interface TripDays {
 
 /** Sums the ledgers of `days`. A day with no ledger is not finished, and adds nothing. */
 export async function readTripAccounts(transaction: Transaction, days: readonly LedgerDay[]): Promise<Account[]> {
-  const dayAccounts = await Promise.all(
-    days.map(async ({ outingId, label }) => {
-      const ledger = await findLedger({ kind: "outing", id: outingId }, transaction);
-      return { label, accounts: ledger?.accounts ?? [] };
-    }),
-  );
-  return combineDayAccounts(dayAccounts);
+  const references = days.map(({ outingId }) => getLedgerReference({ kind: "outing", id: outingId }));
+  const ledgers = await findDocuments(references, transaction);
+  return combineDayAccounts(days.map(({ label }, index) => ({ label, accounts: ledgers[index]?.accounts ?? [] })));
 }
 
 /** Stores the trip's one settlement. It reads and then writes, so the caller's other reads come first. */

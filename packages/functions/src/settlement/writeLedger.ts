@@ -1,30 +1,33 @@
 import type { Entry } from "@turncard/lib/schema/entry";
-import { getMemberCollection, type Member } from "@turncard/lib/schema/group";
+import type { Member } from "@turncard/lib/schema/group";
 import { type Account, getPaymentCollection, LEDGER_DOCUMENT_ID, type Ledger } from "@turncard/lib/schema/ledger";
-import { getSettingsCollection, SETTINGS_DOCUMENT_ID } from "@turncard/lib/schema/userSettings";
+import { getSettingsCollection, SETTINGS_DOCUMENT_ID, userSettingsSchema } from "@turncard/lib/schema/userSettings";
 import { identifyAccounts, settleAccounts } from "@turncard/lib/settlement/settleAccounts";
-import { uniq } from "es-toolkit";
+import { compact, uniq } from "es-toolkit";
 import type { Transaction } from "firebase-admin/firestore";
-import { findDocument, openCollection, readDocuments } from "../database/documents";
+import { findDocuments, openCollection, readDocuments } from "../database/documents";
+import { getMemberReference } from "../groups/groupDocuments";
 import { getLedgerReference } from "./ledgerDocuments";
 
 /** A ledger without the fields that `writeLedger` derives. */
 type LedgerContent = Pick<Ledger, "scope" | "groupId" | "tripId" | "days" | "accounts" | "transfers">;
+
+/** Only fields that the security rules validate fully, so that no player's settings can make Finish fail. */
+const payeeSettingsSchema = userSettingsSchema.pick({ id: true, ownerId: true, venmoUsername: true });
 
 function findOwedAccounts({ accounts, transfers }: LedgerContent): Account[] {
   return accounts.filter(({ id }) => transfers.some(({ toId, paymentId }) => toId === id && paymentId === null));
 }
 
 async function readPayees(transaction: Transaction, accounts: readonly Account[]): Promise<Ledger["payees"]> {
-  const payees = await Promise.all(
-    accounts.map(async ({ id: accountId, userId }) => {
-      if (userId === null) return [];
-      const reference = openCollection(getSettingsCollection(userId)).doc(SETTINGS_DOCUMENT_ID);
-      const venmoUsername = (await findDocument(reference, transaction))?.venmoUsername;
-      return venmoUsername ? [{ accountId, venmoUsername }] : [];
-    }),
+  const references = compact(accounts.map(({ userId }) => userId)).map((userId) =>
+    openCollection({ ...getSettingsCollection(userId), schema: payeeSettingsSchema }).doc(SETTINGS_DOCUMENT_ID),
   );
-  return payees.flat();
+  const payeeSettings = compact(await findDocuments(references, transaction));
+  return accounts.flatMap(({ id: accountId, userId }) => {
+    const venmoUsername = payeeSettings.find(({ ownerId }) => ownerId === userId)?.venmoUsername;
+    return venmoUsername ? { accountId, venmoUsername } : [];
+  });
 }
 
 /** Stores `content` with its payees' current Venmo usernames. It reads and then writes. */
@@ -41,10 +44,8 @@ export async function writeLedger(transaction: Transaction, content: LedgerConte
 }
 
 async function readMembersById(transaction: Transaction, groupId: string, ids: readonly string[]): Promise<Member[]> {
-  if (ids.length === 0) return [];
-  const collection = openCollection(getMemberCollection(groupId));
-  const snapshots = await transaction.getAll(...uniq(ids).map((id) => collection.doc(id)));
-  return snapshots.flatMap((snapshot) => snapshot.data() ?? []);
+  const references = uniq(ids).map((id) => getMemberReference(groupId, id));
+  return compact(await findDocuments(references, transaction));
 }
 
 interface ReconcileOptions {

@@ -46,9 +46,12 @@ export const renameTrip = implementCallable(renameTripCallable, ({ tripId, name 
   }),
 );
 
-/** Refused while a day is opened, so that one tap cannot delete several rounds. */
+/** Refused while a day is opened, so that one tap cannot delete several rounds. A retry resumes the cleanup. */
 export const deleteTrip = implementCallable(deleteTripCallable, async ({ tripId }, { userId }) => {
-  await editTripAsCaptain(tripId, userId, (transaction, trip) => {
+  await runTripTransaction(tripId, async (transaction) => {
+    const trip = await findDocument(getTripReference(tripId), transaction);
+    if (!trip) return;
+    requireCaptain(await readGroup(trip.groupId, transaction), userId);
     if (trip.days.some((day) => day.outingId !== null)) {
       throw new RequestError("tripHasOpenedDays", `trip ${tripId} has a day with an outingId`);
     }
