@@ -31,7 +31,7 @@ export function NameSheet({
   onClose,
   children,
 }: NameSheetProps): ReactNode {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ name: nameSchema })),
     defaultValues: { name: initialName },
   });
@@ -42,7 +42,7 @@ export function NameSheet({
   const submitForm = handleSubmit(({ name }) => saveName.run(name));
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} hasUnsavedInput={formState.isDirty} onClose={onClose}>
       <FormTextField
         control={control}
         name="name"

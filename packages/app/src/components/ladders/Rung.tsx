@@ -5,10 +5,8 @@ import { StyleSheet } from "react-native-unistyles";
 import { Row } from "@/ui/Row";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
+import { frameStyles, RAIL_WIDTH } from "./ladderFrame";
 
-export const RAIL_WIDTH = 12;
-
-const BOLT_SIZE = 4;
 // The delay lets the result sheet close first, so that the player who reported sees the swap.
 const SWAP_TRANSITION = LinearTransition.duration(600).delay(350);
 
@@ -20,45 +18,42 @@ interface RungProps {
   trailing: ReactNode;
 }
 
-/** One bar between the ladder's rails. It slides when its position changes. */
+/** A player on one of the ladder's crossbars. It slides when its position changes. */
 export function Rung({ rungNumber, name, subtitle, isOwn, trailing }: RungProps): ReactNode {
   const isTop = rungNumber === 1;
   return (
     <Animated.View layout={SWAP_TRANSITION}>
-      <Row gap={0}>
-        <View style={styles.bolt} />
-        <Row style={styles.bar(isOwn)}>
-          <Row gap={1.5} accessible aria-label={`Rung ${rungNumber}, ${name}, ${subtitle}`} style={styles.player}>
-            <View style={styles.number(isTop)}>
-              <Text variant="numberSmall" color={isTop ? "onAccent" : "text"} allowFontScaling={false}>
-                {rungNumber}
-              </Text>
-            </View>
-            <Stack isFlexible>
-              <Text variant="bodyStrong" numberOfLines={1}>
-                {name}
-              </Text>
-              <Text variant="caption" color="muted" numberOfLines={1}>
-                {subtitle}
-              </Text>
-            </Stack>
-          </Row>
-          {trailing}
+      <Row style={styles.card(isOwn)}>
+        <Row accessible aria-label={`Rung ${rungNumber}, ${name}, ${subtitle}`} style={styles.player}>
+          <View style={styles.number(isTop)}>
+            <Text variant="numberSmall" color={isTop ? "onAccent" : "text"} allowFontScaling={false}>
+              {rungNumber}
+            </Text>
+          </View>
+          <Stack isFlexible>
+            <Text variant="bodyStrong" numberOfLines={1}>
+              {name}
+            </Text>
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          </Stack>
         </Row>
-        <View style={styles.bolt} />
+        {trailing}
       </Row>
+      <View style={[frameStyles.frame, frameStyles.crossbar]} />
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  bar: (isOwn: boolean) => ({
-    flex: 1,
-    minHeight: theme.getSpacing(7.5),
-    paddingHorizontal: theme.getSpacing(1.25),
+  card: (isOwn: boolean) => ({
+    minHeight: theme.getSpacing(7),
+    paddingHorizontal: theme.getSpacing(1),
     paddingVertical: theme.getSpacing(0.5),
-    borderBottomWidth: 3,
-    borderBottomColor: isOwn ? theme.colors.brand : theme.colors.divider,
+    marginHorizontal: RAIL_WIDTH + theme.getSpacing(0.5),
+    borderTopLeftRadius: theme.radius.medium,
+    borderTopRightRadius: theme.radius.medium,
     backgroundColor: isOwn ? theme.colors.brandTint : theme.colors.surface,
   }),
   player: { flex: 1 },
@@ -70,11 +65,4 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.full,
     backgroundColor: isTop ? theme.colors.accent : theme.colors.background,
   }),
-  bolt: {
-    width: BOLT_SIZE,
-    height: BOLT_SIZE,
-    marginHorizontal: (RAIL_WIDTH - BOLT_SIZE) / 2,
-    borderRadius: theme.radius.full,
-    backgroundColor: theme.colors.onBrand,
-  },
 }));

@@ -9,7 +9,8 @@ import { useIssueChallenge } from "@/hooks/useIssueChallenge";
 import type { LadderState } from "@/hooks/useLadderState";
 import { Badge } from "@/ui/Badge";
 import { Button } from "@/ui/Button";
-import { RAIL_WIDTH, Rung } from "./Rung";
+import { frameStyles } from "./ladderFrame";
+import { Rung } from "./Rung";
 
 interface RungListProps {
   state: LadderState;
@@ -42,8 +43,8 @@ export function RungList({ state }: RungListProps): ReactNode {
 
   return (
     <View style={styles.ladder}>
-      <View style={[styles.rail, styles.leftRail]} />
-      <View style={[styles.rail, styles.rightRail]} />
+      <View style={[frameStyles.frame, frameStyles.rail, styles.leftRail]} />
+      <View style={[frameStyles.frame, frameStyles.rail, styles.rightRail]} />
       {ladder.rungs.map((rung, index) => (
         <Rung
           key={rung.memberId}
@@ -63,14 +64,6 @@ export function RungList({ state }: RungListProps): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   ladder: { gap: theme.getSpacing(2), paddingVertical: theme.getSpacing(2.5) },
-  rail: {
-    position: "absolute",
-    top: 0,
-    bottom: 0,
-    width: RAIL_WIDTH,
-    borderRadius: theme.radius.full,
-    backgroundColor: theme.colors.brand,
-  },
   leftRail: { left: 0 },
   rightRail: { right: 0 },
 }));

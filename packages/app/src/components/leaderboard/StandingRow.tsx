@@ -44,9 +44,9 @@ function renderCell({ heading, variant, width, text, color }: StandingCell): Rea
   );
 }
 
-function renderLabelledCell({ heading, variant, width, text, color }: StandingCell): ReactNode {
+function renderLabelledCell({ heading, variant, text, color }: StandingCell): ReactNode {
   return (
-    <View key={heading} style={columnStyles.cell(width)}>
+    <View key={heading} style={styles.labelledCell}>
       <Text variant="tabLabel" color="muted">
         {heading}
       </Text>
@@ -112,7 +112,9 @@ const styles = StyleSheet.create((theme) => ({
     flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
-    gap: theme.getSpacing(1),
+    rowGap: theme.getSpacing(0.75),
     marginTop: theme.getSpacing(0.75),
   },
+  // Seven to a line, so that a week fits on one.
+  labelledCell: { minWidth: "14%" },
 }));

@@ -19,7 +19,10 @@ const AVERAGE_COLUMN: StandingColumn<SeasonStanding> = {
   heading: "Avg",
   variant: "number",
   width: 7,
-  getValue: ({ averageToPar }) => ({ text: formatAverageToPar(averageToPar), color: getToParColor(averageToPar) }),
+  getValue: ({ averageToPar, rank }) => ({
+    text: formatAverageToPar(averageToPar),
+    color: rank === null ? "muted" : getToParColor(averageToPar),
+  }),
 };
 
 interface SeasonBoardProps {

@@ -4,9 +4,9 @@ import { joinDetails } from "@turncard/lib/text/phrases";
 import { isEqual } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
+import { ListSection } from "@/components/common/ListSection";
 import { GameConfigField } from "@/components/outingForm/GameConfigField";
 import type { OutingForm } from "@/hooks/useOutingForm";
-import { ListGroup } from "@/ui/ListGroup";
 import { RadioRow } from "@/ui/RadioRow";
 
 const NO_MONEY_CONFIG: GameConfig = { format: "strokePlay", game: null, junk: [] };
@@ -40,7 +40,7 @@ export function DayGameChoice({ form, previousDayNumber, previousConfig }: DayGa
 
   return (
     <>
-      <ListGroup>
+      <ListSection title="What are you playing for?">
         {renderPreset(
           previousConfig,
           `Same as day ${previousDayNumber}`,
@@ -58,7 +58,7 @@ export function DayGameChoice({ form, previousDayNumber, previousConfig }: DayGa
           isSelected={isCustom}
           onPress={() => setIsCustom(true)}
         />
-      </ListGroup>
+      </ListSection>
       {isCustom && <GameConfigField form={form} />}
     </>
   );

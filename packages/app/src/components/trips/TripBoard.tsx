@@ -7,6 +7,7 @@ import type { BoardView } from "@turncard/lib/scoring/standings";
 import { BOARD_VIEW_LABELS } from "@turncard/lib/text/standings";
 import { type ReactNode, useCallback, useState } from "react";
 import { useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { LoadBoundary } from "@/components/common/LoadBoundary";
 import { WinnerBanner } from "@/components/competitions/WinnerBanner";
 import { BoardViewPager } from "@/components/leaderboard/BoardViewPager";
@@ -92,8 +93,10 @@ export function TripBoard({ trip }: TripBoardProps): ReactNode {
   }
 
   return (
-    <Stack isFlexible onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <Stack isFlexible style={styles.board} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <LoadBoundary data={board}>{renderBoard}</LoadBoundary>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({ board: { paddingBottom: theme.getSpacing(1) } }));

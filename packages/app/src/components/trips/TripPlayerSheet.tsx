@@ -25,7 +25,7 @@ interface TripPlayerSheetProps {
 export function TripPlayerSheet({ tripId, player, onClose }: TripPlayerSheetProps): ReactNode {
   const { callFunction } = useSession();
   const playerKey = { tripId, memberId: player.memberId };
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(handicapFormSchema),
     defaultValues: { handicapIndex: player.handicapIndex === null ? "" : formatHandicapIndex(player.handicapIndex) },
   });
@@ -48,7 +48,7 @@ export function TripPlayerSheet({ tripId, player, onClose }: TripPlayerSheetProp
   });
 
   return (
-    <Sheet title={player.name} onClose={onClose}>
+    <Sheet title={player.name} hasUnsavedInput={formState.isDirty} onClose={onClose}>
       <FormTextField
         {...HANDICAP_INPUT_PROPS}
         control={control}

@@ -51,7 +51,6 @@ export function SeasonRoundsScreen({ route }: RootScreenProps<"SeasonRounds">): 
                 Position: net.position ?? EMPTY_VALUE,
                 "Net avg": formatAverageToPar(net.averageToPar),
                 "Gross avg": formatAverageToPar(gross.averageToPar),
-                Rounds: String(net.roundCount),
               }}
             />
           )}

@@ -51,9 +51,8 @@ export function TripRoundsScreen({ route }: RootScreenProps<"TripRounds">): Reac
         <StandingSummary
           valueByLabel={{
             Position: net.position ?? EMPTY_VALUE,
-            Net: formatToPar(net.toPar),
-            Gross: formatToPar(gross.toPar),
-            Holes: String(net.holeCount),
+            "Net total": formatToPar(net.toPar),
+            "Gross total": formatToPar(gross.toPar),
           }}
         />
         <ListSection title="Rounds">{days.map(renderDay)}</ListSection>
