@@ -50,6 +50,7 @@ test("acceptance 12: day 2 offers day 1's game, and the trip board sums both day
   await tapButton(phone, "Increase score for Maya Ortiz");
   await tapButton(phone, "Save hole 1");
   await findButton(phone, "Save hole 2").waitFor();
+  await tapTab(phone, "Leaderboard");
   await tapButton(phone, "Back");
   await findDayRows(phone).first().waitFor();
   await tapTab(phone, "Leaderboard");

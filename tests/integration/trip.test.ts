@@ -138,6 +138,14 @@ describe("openTripDay", () => {
     expect(await readTripPlayerNames(trip)).toEqual(["Maya Ortiz", "Cal Foster"]);
   });
 
+  test("gives no strokes on day 2 to a player who had no index on day 1", async () => {
+    await playTestDay(trip, 1, { "Cal Foster": 110 });
+
+    const outing = await openTestDay(trip, 2);
+
+    expect((await readEntryByName(outing, "Cal Foster")).playingHandicap).toBe(0);
+  });
+
   test("converts the index frozen on day 1 for day 2's course, ignoring day 1's score", async () => {
     await playTestOuting({ captain: maya }, { "Cal Foster": 92 });
     await playTestDay(trip, 1, { "Cal Foster": 74 });

@@ -1,9 +1,10 @@
 import { arrangeTripPlayers, createDayFormValues, type DayDraftInput } from "@turncard/lib/competitions/dayDraft";
+import { freezeHandicapIndexes } from "@turncard/lib/competitions/tripRoster";
 import { fitStartHole } from "@turncard/lib/roster/foursomeArrangement";
 import { getPlayerHandicap, type RosterPlayer } from "@turncard/lib/roster/rosterPlayer";
 import { areTeamsRequired, proposeMissingTeams } from "@turncard/lib/roster/rosterTeams";
 import type { OutingDetails } from "@turncard/lib/schema/outing";
-import type { Trip } from "@turncard/lib/schema/trip";
+import type { Trip, TripPlayer } from "@turncard/lib/schema/trip";
 import { toCalendarDate } from "@turncard/lib/text/dates";
 import { useState } from "react";
 import { useGroupHandicapIndexes } from "./useGroupHandicapIndexes";
@@ -11,6 +12,8 @@ import { type OutingForm, useOutingForm } from "./useOutingForm";
 
 export interface DayDraft {
   form: OutingForm;
+  /** Everyone on the trip, with the index that they would play off. */
+  tripPlayers: TripPlayer[];
   players: RosterPlayer[];
   hasInput: boolean;
   setPlayers(players: RosterPlayer[]): void;
@@ -23,8 +26,9 @@ export function useDayDraft(input: DayDraftInput & { trip: Trip }): DayDraft {
   const form = useOutingForm(createDayFormValues(input, toCalendarDate(new Date())));
   const getGroupIndex = useGroupHandicapIndexes(input.trip.groupId, false);
   const [editedPlayers, setPlayers] = useState<RosterPlayer[] | null>(null);
+  const tripPlayers = freezeHandicapIndexes(input.trip.players, getGroupIndex);
   const holeRange = form.watch("holeRange");
-  const players = (editedPlayers ?? arrangeTripPlayers(input.trip.players)).map((player) => ({
+  const players = (editedPlayers ?? arrangeTripPlayers(tripPlayers)).map((player) => ({
     ...player,
     startHole: fitStartHole(player.startHole, holeRange),
   }));
@@ -36,5 +40,12 @@ export function useDayDraft(input: DayDraftInput & { trip: Trip }): DayDraft {
     if (teamedPlayers) setPlayers(teamedPlayers);
   }
 
-  return { form, players, hasInput: form.formState.isDirty || editedPlayers !== null, setPlayers, fillRequiredTeams };
+  return {
+    form,
+    tripPlayers,
+    players,
+    hasInput: form.formState.isDirty || editedPlayers !== null,
+    setPlayers,
+    fillRequiredTeams,
+  };
 }

@@ -36,7 +36,7 @@ export const setTripHandicap = implementCallable(
         throw new RequestError("notFound", `member ${memberId} is not on trip ${tripId}`);
       }
       const players = trip.players.map((player) =>
-        player.memberId === memberId ? { ...player, handicapIndex } : player,
+        player.memberId === memberId ? { ...player, handicapIndex, isHandicapFrozen: false } : player,
       );
       writeTripPlayers(transaction, trip, players);
       return null;

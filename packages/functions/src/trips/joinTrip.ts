@@ -92,6 +92,7 @@ async function writeJoinedPlayer(transaction: Transaction, request: JoinRequest)
       name: displayName,
       hasCustomName: displayName !== member.name,
       replacedGuestId: request.guestMemberId,
+      isHandicapFrozen: rosters.length > 0,
     },
   ]);
 

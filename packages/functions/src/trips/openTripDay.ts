@@ -20,10 +20,12 @@ async function readFrozenPlayers(
 ): Promise<TripPlayer[]> {
   const memberIds = trip.players.map((player) => player.entryMemberId);
   const indexByMemberId = await readHandicapIndexes(transaction, { groupId: trip.groupId, isSim: false }, memberIds);
-  for (const { memberId, handicapIndex } of dayPlayers) {
-    if (memberId !== null && handicapIndex !== null) indexByMemberId.set(memberId, handicapIndex);
-  }
-  return freezeHandicapIndexes(trip.players, indexByMemberId);
+  const typedIndexByMemberId = new Map(dayPlayers.map(({ memberId, handicapIndex }) => [memberId, handicapIndex]));
+  const ratedPlayers = trip.players.map((player) => ({
+    ...player,
+    handicapIndex: player.handicapIndex ?? typedIndexByMemberId.get(player.entryMemberId) ?? null,
+  }));
+  return freezeHandicapIndexes(ratedPlayers, (memberId) => indexByMemberId.get(memberId) ?? null);
 }
 
 export function applyFrozenIndex(player: NewPlayer, tripPlayers: readonly TripPlayer[]): NewPlayer {

@@ -17,6 +17,14 @@ describe("reconcileTripPlayers", () => {
     expect(players).toMatchObject([{ memberId: "ann" }]);
   });
 
+  test("takes a missing index from the one that a captain entered in a day", () => {
+    const player = buildTripPlayer("ann", { isHandicapFrozen: true });
+
+    const players = reconcileTripPlayers([player], [{ memberId: "ann", handicapIndex: 8 }], mergedMembers);
+
+    expect(players).toMatchObject([{ handicapIndex: 8 }]);
+  });
+
   test("adds a member with entries in two days once", () => {
     const entry = { memberId: "bob", handicapIndex: 8 };
 
@@ -36,10 +44,12 @@ describe("reconcileTripPlayers", () => {
 });
 
 test.each([
-  ["fills a missing index", null, 12],
-  ["keeps a frozen index of 0", 0, 0],
-])("freezeHandicapIndexes %s", (_, handicapIndex, expected) => {
-  const players = freezeHandicapIndexes([buildTripPlayer("ann", { handicapIndex })], new Map([["ann", 12]]));
+  ["takes the group index on the first day", {}, 12, 12],
+  ["keeps a frozen index", { isHandicapFrozen: true, handicapIndex: 20 }, 12, 20],
+  ["keeps at scratch a player who was frozen without an index", { isHandicapFrozen: true }, 12, 0],
+  ["leaves the index null while the group has none", { isHandicapFrozen: true }, null, null],
+])("freezeHandicapIndexes %s", (_, overrides, groupIndex, expected) => {
+  const players = freezeHandicapIndexes([buildTripPlayer("ann", overrides)], () => groupIndex);
 
   expect(players).toMatchObject([{ handicapIndex: expected }]);
 });

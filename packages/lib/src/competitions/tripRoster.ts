@@ -15,6 +15,7 @@ export function createTripPlayer(member: Member, handicapIndex: number | null = 
     replacedGuestId: null,
     hasCustomName: false,
     handicapIndex,
+    isHandicapFrozen: false,
   };
 }
 
@@ -28,25 +29,34 @@ export function reconcileTripPlayers(
     // A chosen name goes with its account, so that deleting the account removes it.
     const hasCustomName = player.hasCustomName && player.userId === member.userId;
     const name = hasCustomName ? player.name : member.name;
-    return { ...player, entryMemberId: member.id, userId: member.userId, hasCustomName, name };
+    // A captain can supply a missing index in a day's roster, and it then holds for the later days.
+    const ratedEntry = entries.find((entry) => entry.memberId === member.id && entry.handicapIndex !== null);
+    const enteredIndex = player.isHandicapFrozen ? ratedEntry?.handicapIndex : null;
+    const handicapIndex = player.handicapIndex ?? enteredIndex ?? null;
+    return { ...player, entryMemberId: member.id, userId: member.userId, hasCustomName, name, handicapIndex };
   });
   const replacedGuestIds = new Set(players.map((player) => player.replacedGuestId));
   const enteredPlayers = entries.flatMap(({ memberId, handicapIndex }) => {
     const member = resolveMember(memberById, memberId);
-    return member && !replacedGuestIds.has(member.id) ? createTripPlayer(member, handicapIndex) : [];
+    if (!member || replacedGuestIds.has(member.id)) return [];
+    return { ...createTripPlayer(member, handicapIndex), isHandicapFrozen: true };
   });
   return uniqBy([...listedPlayers, ...enteredPlayers], (player) => player.entryMemberId);
 }
 
-/** Gives each player without an index the one in `indexByMemberId`. An index that is set never changes. */
+/**
+ * Returns `players` with the indexes for a day that opens now. A player frozen without an index stays at scratch once
+ * the trip's own rounds earn them one; until then the index stays null, which keeps it from becoming a seed.
+ */
 export function freezeHandicapIndexes(
   players: readonly TripPlayer[],
-  indexByMemberId: ReadonlyMap<string, number>,
+  getGroupIndex: (memberId: string) => number | null,
 ): TripPlayer[] {
-  return players.map((player) => ({
-    ...player,
-    handicapIndex: player.handicapIndex ?? indexByMemberId.get(player.entryMemberId) ?? null,
-  }));
+  return players.map((player) => {
+    const groupIndex = getGroupIndex(player.entryMemberId);
+    const defaultIndex = player.isHandicapFrozen && groupIndex !== null ? 0 : groupIndex;
+    return { ...player, handicapIndex: player.handicapIndex ?? defaultIndex, isHandicapFrozen: true };
+  });
 }
 
 export function findGuestPlayers(players: readonly TripPlayer[], nameKey: string): TripPlayer[] {

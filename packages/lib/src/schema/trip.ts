@@ -24,6 +24,8 @@ const tripPlayerSchema = linkedMemberSchema.extend({
   hasCustomName: z.boolean(),
   /** The index for every day: entered by a captain, or frozen from the group handicap when a day opens. */
   handicapIndex: z.number().nullable(),
+  /** True once a day has opened with the player on the trip, even if they had no index to freeze. */
+  isHandicapFrozen: z.boolean(),
 });
 export type TripPlayer = z.infer<typeof tripPlayerSchema>;
 

@@ -7,8 +7,8 @@ import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { frameStyles, RAIL_WIDTH } from "./ladderFrame";
 
-// The delay lets the result sheet close first, so that the player who reported sees the swap.
-const SWAP_TRANSITION = LinearTransition.duration(600).delay(350);
+// Longer than the result sheet's closing animation, so that the player who reported sees the swap.
+const SWAP_TRANSITION = LinearTransition.duration(900);
 
 interface RungProps {
   rungNumber: number;

@@ -22,7 +22,11 @@ interface DayPlayersStepProps {
   draft: DayDraft;
 }
 
-export function DayPlayersStep({ trip, dayId, draft: { form, players, setPlayers } }: DayPlayersStepProps): ReactNode {
+export function DayPlayersStep({
+  trip,
+  dayId,
+  draft: { form, tripPlayers, players, setPlayers },
+}: DayPlayersStepProps): ReactNode {
   const navigation = useRootNavigation();
   const { callFunction } = useSession();
   const details = outingFormSchema.parse(form.getValues());
@@ -50,7 +54,7 @@ export function DayPlayersStep({ trip, dayId, draft: { form, players, setPlayers
         header={
           <>
             <OutingSummaryCard details={details} playerCount={players.length} />
-            <SitOutPicker tripPlayers={trip.players} roster={roster} />
+            <SitOutPicker tripPlayers={tripPlayers} roster={roster} />
           </>
         }
       />

@@ -1,4 +1,5 @@
 import { addTripPlayersCallable } from "@turncard/lib/callables/trips";
+import { freezeHandicapIndexes } from "@turncard/lib/competitions/tripRoster";
 import { formatHandicapIndex } from "@turncard/lib/handicap/handicapText";
 import type { TripPlayer } from "@turncard/lib/schema/trip";
 import { getInitials } from "@turncard/lib/text/names";
@@ -25,7 +26,7 @@ export function TripPlayerList({ state: { trip, isCaptain } }: TripPlayerListPro
   const [selectedPlayer, setSelectedPlayer] = useState<TripPlayer | null>(null);
 
   function renderPlayer(player: TripPlayer): ReactNode {
-    const handicapIndex = player.handicapIndex ?? getGroupIndex(player.entryMemberId);
+    const { handicapIndex } = player;
     return (
       <ListRow
         key={player.memberId}
@@ -52,7 +53,9 @@ export function TripPlayerList({ state: { trip, isCaptain } }: TripPlayerListPro
           onAdd={(players) => callFunction(addTripPlayersCallable, { tripId: trip.id, players })}
         />
       )}
-      <ListSection title={formatCount(trip.players.length, "player")}>{trip.players.map(renderPlayer)}</ListSection>
+      <ListSection title={formatCount(trip.players.length, "player")}>
+        {freezeHandicapIndexes(trip.players, getGroupIndex).map(renderPlayer)}
+      </ListSection>
       <Text variant="caption" color="muted" align="center">
         Handicaps freeze when the first day opens, and convert to strokes for each course.
       </Text>
