@@ -1,11 +1,10 @@
 import { StyleSheet } from "react-native-unistyles";
 
-export const RAIL_WIDTH = 10;
+export const RAIL_WIDTH = 8;
 
 /** The ladder's two rails and its crossbars. */
-export const frameStyles = StyleSheet.create((theme, runtime) => ({
-  // The dark theme's brand colour is bright enough to compete with the Challenge button.
-  frame: { backgroundColor: runtime.themeName === "dark" ? theme.colors.outline : theme.colors.header },
+export const frameStyles = StyleSheet.create((theme) => ({
+  frame: { backgroundColor: theme.colors.brand },
   rail: { position: "absolute", top: 0, bottom: 0, width: RAIL_WIDTH, borderRadius: theme.radius.full },
-  crossbar: { height: theme.getSpacing(0.75) },
+  crossbar: { height: theme.getSpacing(0.5) },
 }));
