@@ -1,5 +1,5 @@
 import { listSeasonRoundsCallable } from "@turncard/lib/callables/seasons";
-import { markFullRounds } from "@turncard/lib/competitions/fullRounds";
+import { selectFullRounds } from "@turncard/lib/competitions/fullRounds";
 import { orderBy } from "es-toolkit";
 import { getFirestore } from "firebase-admin/firestore";
 import { readGroup, requireMember } from "../access/roles";
@@ -17,9 +17,16 @@ export const listSeasonRounds = implementCallable(
     });
     return orderBy(results, ["date", "outingCreatedAt"], ["desc"]).flatMap(
       ({ id, outingName, course, date, players }) =>
-        markFullRounds(players)
+        players
           .filter((round) => round.memberId === memberId)
-          .map((round) => ({ ...round, outingId: id, outingName, courseName: course.name, date })),
+          .map((round) => ({
+            ...round,
+            outingId: id,
+            outingName,
+            courseName: course.name,
+            date,
+            isFullRound: selectFullRounds(players).includes(round),
+          })),
     );
   },
 );

@@ -1,11 +1,8 @@
 import type { PlayerResult } from "../schema/outingResult";
 
-export interface MarkedRound extends PlayerResult {
-  isFullRound: boolean;
-}
-
-/** Marks the players who did not withdraw and scored as many holes as anyone else in their finished outing. */
-export function markFullRounds(players: readonly PlayerResult[]): MarkedRound[] {
-  const fullHoleCount = Math.max(...players.filter((player) => !player.isWithdrawn).map((player) => player.thru));
-  return players.map((player) => ({ ...player, isFullRound: !player.isWithdrawn && player.thru === fullHoleCount }));
+/** Returns the rounds of a finished outing whose players did not withdraw and scored as many holes as anyone else. */
+export function selectFullRounds(rounds: readonly PlayerResult[]): PlayerResult[] {
+  const activeRounds = rounds.filter((round) => !round.isWithdrawn);
+  const fullHoleCount = Math.max(...activeRounds.map((round) => round.thru));
+  return activeRounds.filter((round) => round.thru === fullHoleCount);
 }

@@ -30,6 +30,6 @@ export function rankPlayers<Player extends { name: string }>(
 
   return [...players].sort(comparePlayers).map((player) => {
     const position = isRanked(player) ? positionByValue.get(getValue(player)) : undefined;
-    return { ...player, position: position?.label ?? null, rank: position?.rank ?? null };
+    return { position: position?.label ?? null, rank: position?.rank ?? null, ...player };
   });
 }

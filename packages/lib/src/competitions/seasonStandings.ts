@@ -6,7 +6,7 @@ import type { OutingResult } from "../schema/outingResult";
 import type { Season, SeasonPlayer } from "../schema/season";
 import { HOLES_PER_COURSE } from "../scoring/holes";
 import type { BoardView } from "../scoring/standings";
-import { markFullRounds } from "./fullRounds";
+import { selectFullRounds } from "./fullRounds";
 import { linkMemberIds, type MemberById } from "./linkedMembers";
 import { type Ranking, rankPlayers } from "./rankPlayers";
 
@@ -38,9 +38,7 @@ export function computeSeasonTotals(
   memberById: MemberById,
 ): SeasonTotals {
   const playedResults = results.filter((result) => result.players.length > 0);
-  const fullRounds = playedResults
-    .flatMap(({ players }) => markFullRounds(players))
-    .filter((round) => round.isFullRound);
+  const fullRounds = playedResults.flatMap(({ players }) => selectFullRounds(players));
   const roundsByMemberId = groupBy(fullRounds, (round) => round.memberId);
   const players = linkMemberIds(Object.keys(roundsByMemberId), memberById).map((member) => {
     const rounds = roundsByMemberId[member.memberId] ?? [];
@@ -61,10 +59,10 @@ export function getRequiredRoundCount(finishedOutingCount: number): number {
 
 /** Ranks by the rounded average, so that players whose averages read the same share a position. */
 export function rankSeason({ finishedOutingCount, players }: SeasonTotals, view: BoardView): SeasonStanding[] {
-  const standings = players.map(({ memberId, grossToPar, netToPar, ...player }) => {
+  const standings = players.map(({ memberId, userId, name, roundCount, holeCount, grossToPar, netToPar }) => {
     const toPar = view === "gross" ? grossToPar : netToPar;
-    const averageTenths = divideAndRound(toPar * HOLES_PER_COURSE * 10, player.holeCount);
-    return { ...player, id: memberId, averageToPar: averageTenths / 10 };
+    const averageTenths = divideAndRound(toPar * HOLES_PER_COURSE * 10, holeCount);
+    return { id: memberId, userId, name, roundCount, holeCount, averageToPar: averageTenths / 10 };
   });
   return rankPlayers(standings, {
     isRanked: ({ roundCount }) => roundCount >= getRequiredRoundCount(finishedOutingCount),

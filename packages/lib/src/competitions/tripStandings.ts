@@ -2,7 +2,7 @@ import { compact, sumBy } from "es-toolkit";
 import type { OutingResult, PlayerResult } from "../schema/outingResult";
 import type { TripDay, TripPlayer } from "../schema/trip";
 import type { BoardView } from "../scoring/standings";
-import { type MarkedRound, markFullRounds } from "./fullRounds";
+import { selectFullRounds } from "./fullRounds";
 import { type Ranking, rankPlayers } from "./rankPlayers";
 
 /** More than any difference in total to-par, so that missed days order the board before scores do. */
@@ -47,8 +47,8 @@ export function listScoredDays(days: readonly TripDay[], results: readonly Outin
 
 function computeTotal(
   player: TripPlayer,
-  rounds: readonly (MarkedRound | undefined)[],
-  days: readonly ScoredDay[],
+  rounds: readonly (PlayerResult | undefined)[],
+  { days, fullRounds }: { days: readonly ScoredDay[]; fullRounds: ReadonlySet<PlayerResult | undefined> },
   view: BoardView,
 ): Omit<TripStanding, keyof Ranking> {
   const dayToPars = rounds.map((round) => (view === "gross" ? round?.grossToPar : round?.netToPar) ?? null);
@@ -61,15 +61,16 @@ function computeTotal(
     dayToPars,
     toPar: holeCount === 0 ? null : sumBy(dayToPars, (toPar) => toPar ?? 0),
     holeCount,
-    missedDayCount: days.filter((day, index) => day.isFinished && !rounds[index]?.isFullRound).length,
+    missedDayCount: days.filter((day, index) => day.isFinished && !fullRounds.has(rounds[index])).length,
     liveThru: openRounds.filter((round) => !round.isComplete && !round.isWithdrawn).pop()?.thru ?? null,
   };
 }
 
 /** Sums to-par over `days`. A player who missed more finished days ranks below one who missed fewer. */
 export function computeTripLeaderboard(players: readonly TripPlayer[], days: readonly ScoredDay[]): TripLeaderboard {
+  const fullRounds = new Set(days.flatMap((day) => selectFullRounds(day.players)));
   const roundMaps = days.map(
-    (day) => new Map<string | null, MarkedRound>(markFullRounds(day.players).map((round) => [round.memberId, round])),
+    (day) => new Map<string | null, PlayerResult>(day.players.map((round) => [round.memberId, round])),
   );
 
   function rankView(view: BoardView): TripStanding[] {
@@ -77,7 +78,7 @@ export function computeTripLeaderboard(players: readonly TripPlayer[], days: rea
       const rounds = roundMaps.map(
         (roundByMemberId) => roundByMemberId.get(player.entryMemberId) ?? roundByMemberId.get(player.replacedGuestId),
       );
-      return computeTotal(player, rounds, days, view);
+      return computeTotal(player, rounds, { days, fullRounds }, view);
     });
     return rankPlayers(totals, {
       isRanked: ({ toPar }) => toPar !== null,
