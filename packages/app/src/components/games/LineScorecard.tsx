@@ -43,11 +43,12 @@ function createGridRow({ name, values }: CardRow, opponent: CardRow | undefined,
         </View>
       );
     },
-    renderTotal: (holes) => (
-      <CellText isStrong>
-        {opponent ? holes.filter(isHoleWon).length : sumBy(holes, (hole) => getHoleValue(values, hole) ?? 0)}
-      </CellText>
-    ),
+    renderTotal: (holes) =>
+      holes.some((hole) => getHoleValue(values, hole) !== null) && (
+        <CellText isStrong>
+          {opponent ? holes.filter(isHoleWon).length : sumBy(holes, (hole) => getHoleValue(values, hole) ?? 0)}
+        </CellText>
+      ),
   };
 }
 
