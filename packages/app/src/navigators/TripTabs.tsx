@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { isTripFinished } from "@turncard/lib/competitions/tripDays";
 import type { EventScope } from "@turncard/lib/schema/eventScope";
 import type { ReactNode } from "react";
 import { MessageThread } from "@/components/messages/MessageThread";
@@ -44,7 +45,14 @@ export function TripTabs({ route }: RootScreenProps<"Trip">): ReactNode {
       <Tabs.Screen name="SettleUp" options={createTabOptions("Settle Up", "cash-multiple")}>
         {() => (
           <TripTabScreen tripId={tripId}>
-            {({ trip, isCaptain }) => <SettlementView scope={scope} eventName={trip.name} isCaptain={isCaptain} />}
+            {({ trip, isCaptain }) => (
+              <SettlementView
+                scope={scope}
+                eventName={trip.name}
+                hasDaysLeft={!isTripFinished(trip.days)}
+                isCaptain={isCaptain}
+              />
+            )}
           </TripTabScreen>
         )}
       </Tabs.Screen>

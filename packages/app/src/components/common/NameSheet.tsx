@@ -48,6 +48,7 @@ export function NameSheet({
         name="name"
         label={label}
         autoCapitalize="words"
+        autoFocus={initialName === ""}
         selectTextOnFocus
         returnKeyType="done"
         onSubmitEditing={submitForm}
