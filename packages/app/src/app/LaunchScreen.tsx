@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -7,6 +8,7 @@ import { Logo } from "@/ui/Logo";
 export function LaunchScreen(): ReactNode {
   return (
     <View role="progressbar" aria-label="Loading" style={styles.screen}>
+      <StatusBar style="light" />
       <Logo size={160} />
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Modal, View } from "react-native";
+import { Keyboard, Modal, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { create } from "zustand";
 import { Button } from "./Button";
@@ -22,6 +22,7 @@ const useDialogStore = create<{ dialog: (Confirmation & { resolve(isConfirmed: b
 /** Asks the user to confirm, and resolves to their answer. */
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {
   closeDialog(false);
+  Keyboard.dismiss();
   return new Promise((resolve) => useDialogStore.setState({ dialog: { ...confirmation, resolve } }));
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Banner } from "./Banner";
+import { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement";
 
 interface ErrorBannerProps {
   message: string | null | undefined;
@@ -7,5 +8,6 @@ interface ErrorBannerProps {
 
 /** Renders nothing without a `message`. */
 export function ErrorBanner({ message }: ErrorBannerProps): ReactNode {
+  useVoiceOverAnnouncement(message);
   return message ? <Banner tone="danger" icon="alert-circle-outline" message={message} /> : null;
 }

@@ -3,9 +3,11 @@ import {
   type BottomSheetBackdropProps,
   BottomSheetModal,
   BottomSheetScrollView,
+  useBottomSheet,
 } from "@gorhom/bottom-sheet";
+import { useNavigation } from "@react-navigation/native";
 import { createContext, type ReactNode, useCallback, useEffect, useRef } from "react";
-import { BackHandler, View } from "react-native";
+import { BackHandler, Keyboard, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { confirmDiscard } from "./Dialog";
 import { IconButton } from "./IconButton";
@@ -15,8 +17,7 @@ import { Text } from "./Text";
 export const IsInSheetContext = createContext(false);
 
 interface SheetProps {
-  /** Adds a heading and a Close button. */
-  title?: string;
+  title: string;
   /** Disables closing by swipe or backdrop, and makes Close and Back ask first. */
   hasUnsavedInput?: boolean;
   onClose(): void;
@@ -32,18 +33,42 @@ function InertBackdrop(props: BottomSheetBackdropProps): ReactNode {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} pressBehavior={0} />;
 }
 
+/** Closes the sheet itself as well, because a drag can interrupt the closing of one whose owner has unmounted. */
+function CloseButton({ requestClose }: { requestClose(): Promise<boolean> }): ReactNode {
+  const { forceClose } = useBottomSheet();
+
+  async function closeSheet(): Promise<void> {
+    if (await requestClose()) forceClose();
+  }
+
+  return <IconButton icon="close" color="muted" accessibilityLabel="Close" onPress={closeSheet} />;
+}
+
 /** A bottom sheet that is open while mounted. `onClose` must unmount it. */
 export function Sheet({ title, hasUnsavedInput = false, onClose, children }: SheetProps): ReactNode {
   const { theme, rt: runtime } = useUnistyles();
+  const navigation = useNavigation();
   const modalRef = useRef<BottomSheetModal>(null);
 
   const requestClose = useCallback(async () => {
-    if (!hasUnsavedInput || (await confirmDiscard())) onClose();
+    const canClose = !hasUnsavedInput || (await confirmDiscard());
+    if (canClose) onClose();
+    return canClose;
   }, [hasUnsavedInput, onClose]);
 
   useEffect(() => {
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    // The sheet moves above the keyboard of its own inputs only, so the screen's would cover it.
+    Keyboard.dismiss();
+    modal?.present();
+    // Unlike the library's own close on unmount, `dismiss` is not cancelled by a backdrop press or a keyboard event.
+    return () => modal?.dismiss();
   }, []);
+
+  // Sheets are drawn above every screen, including one that an alert or a join link opens.
+  useEffect(() => {
+    if (!hasUnsavedInput) return navigation.addListener("blur", () => onClose());
+  }, [navigation, hasUnsavedInput, onClose]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -69,14 +94,12 @@ export function Sheet({ title, hasUnsavedInput = false, onClose, children }: She
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View role="dialog" aria-modal aria-label={title} style={styles.content}>
-          {title ? (
-            <Row>
-              <Text variant="heading" role="heading" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" color="muted" accessibilityLabel="Close" onPress={requestClose} />
-            </Row>
-          ) : null}
+          <Row>
+            <Text variant="heading" role="heading" style={styles.title}>
+              {title}
+            </Text>
+            <CloseButton requestClose={requestClose} />
+          </Row>
           <IsInSheetContext value>{children}</IsInSheetContext>
         </View>
       </BottomSheetScrollView>

@@ -7,6 +7,11 @@ import type { TextVariant } from "./theme";
 /** The largest system text scale at which the leaderboard and the steppers still fit a 320-point screen. */
 export const MAX_FONT_SCALE = 1.5;
 
+/** Returns the scale at which `Text` draws. The system's goes above 3 on iOS. */
+export function limitFontScale(systemFontScale: number): number {
+  return Math.min(systemFontScale, MAX_FONT_SCALE);
+}
+
 type TextAlignment = "auto" | "center" | "right";
 
 export interface TextProps extends NativeTextProps {

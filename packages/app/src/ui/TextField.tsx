@@ -7,8 +7,7 @@ import { Row } from "./Row";
 import { IsInSheetContext } from "./Sheet";
 import { Stack } from "./Stack";
 import { MAX_FONT_SCALE, Text } from "./Text";
-
-export type TextFieldHandle = TextInput;
+import { useVoiceOverAnnouncement } from "./useVoiceOverAnnouncement";
 
 export interface TextFieldProps extends Omit<TextInputProps, "style"> {
   label: string;
@@ -20,7 +19,7 @@ export interface TextFieldProps extends Omit<TextInputProps, "style"> {
   prefix?: string;
   icon?: IconName;
   trailing?: ReactNode;
-  ref?: Ref<TextFieldHandle>;
+  ref?: Ref<TextInput>;
 }
 
 const MAX_INPUT_HEIGHT = 200;
@@ -44,6 +43,7 @@ export function TextField({
   const { fontFamily, fontSize } = theme.typography.body;
   const focusColor = isFocused ? "brand" : "outline";
   const note = errorMessage ?? hint;
+  useVoiceOverAnnouncement(errorMessage);
 
   return (
     <Stack gap={0.5}>
@@ -83,7 +83,12 @@ export function TextField({
         {trailing}
       </Row>
       {note ? (
-        <Text variant="caption" color={errorMessage ? "danger" : "muted"} role={errorMessage ? "alert" : undefined}>
+        <Text
+          variant="caption"
+          color={errorMessage ? "danger" : "muted"}
+          role={errorMessage ? "alert" : undefined}
+          aria-live={errorMessage ? "polite" : undefined}
+        >
           {note}
         </Text>
       ) : null}

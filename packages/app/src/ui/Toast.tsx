@@ -8,7 +8,7 @@ const TOAST_DURATION_MS = 3000;
 
 const useToastStore = create<{ toast: { message: string } | null }>(() => ({ toast: null }));
 
-/** Shows a short status message above the footer. */
+/** Shows a short status message above the footer and the keyboard. */
 export function showToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
   useToastStore.setState({ toast: { message } });
@@ -36,7 +36,7 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create((theme, runtime) => ({
   toast: {
     position: "absolute",
-    bottom: runtime.insets.bottom + theme.getSpacing(18),
+    bottom: Math.max(runtime.insets.bottom + theme.getSpacing(18), runtime.insets.ime + theme.getSpacing(10)),
     alignSelf: "center",
     maxWidth: "88%",
     paddingHorizontal: theme.getSpacing(2),

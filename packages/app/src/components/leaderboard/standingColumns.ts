@@ -1,6 +1,7 @@
 import type { ColorName } from "@turncard/lib/design/tokens";
 import { formatToPar } from "@turncard/lib/text/scores";
 import { StyleSheet } from "react-native-unistyles";
+import { limitFontScale } from "@/ui/Text";
 import { getToParColor } from "@/ui/ToParText";
 import { MIN_REGULAR_WIDTH, type TextVariant } from "@/ui/theme";
 
@@ -47,8 +48,10 @@ export const columnStyles = StyleSheet.create((theme, runtime) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    width: theme.getSpacing(hasMovement && runtime.screen.width >= MIN_REGULAR_WIDTH ? 7 : 4.75) * runtime.fontScale,
+    width:
+      theme.getSpacing(hasMovement && runtime.screen.width >= MIN_REGULAR_WIDTH ? 7 : 4.75) *
+      limitFontScale(runtime.fontScale),
   }),
   name: { flex: 1 },
-  cell: (width: number) => ({ minWidth: theme.getSpacing(width) * runtime.fontScale }),
+  cell: (width: number) => ({ minWidth: theme.getSpacing(width) * limitFontScale(runtime.fontScale) }),
 }));

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { requestCodeCallable, type SignUp, signUpSchema } from "@turncard/lib/callables/auth";
 import { type ReactNode, useEffect } from "react";
 import { useForm } from "react-hook-form";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { callFunction } from "@/api/callFunction";
 import { WelcomeHero } from "@/components/auth/WelcomeHero";
@@ -26,6 +26,8 @@ export function SignUpScreen({ navigation }: AuthScreenProps<"SignUp">): ReactNo
     defaultValues: pendingSignUp ?? { firstName: "", lastName: "", email: "" },
   });
   const requestCode = useAction(async (signUp: SignUp) => {
+    // A screen makes room for the keyboard only when it opens, so it must not stay open into the next one.
+    Keyboard.dismiss();
     await callFunction(firebase, requestCodeCallable, signUp);
     useAuthStore.setState({ pendingSignUp: signUp });
   });

@@ -1,12 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { FirebaseOptions } from "firebase/app";
 import { getReactNativePersistence, type Persistence, type ReactNativeAsyncStorage } from "firebase/auth";
+import { Platform } from "react-native";
 import { createFirebaseClient } from "@/api/firebaseClient";
 import type { AppServices } from "@/services/appServices";
+import { AndroidDatePicker } from "./AndroidDatePicker";
 import { createNativeAlertServices } from "./createNativeAlertServices";
 import { createNativeCardServices } from "./createNativeCardServices";
 import { createNativeWatchServices } from "./createNativeWatchServices";
-import { NativeDatePicker } from "./NativeDatePicker";
+import { IosDatePicker } from "./IosDatePicker";
 import { NativePager } from "./NativePager";
 
 // The React Native build exports this function, but the package's default typings omit it.
@@ -31,7 +33,7 @@ export function createNativeServices({
     webUrl,
     reportError,
     Pager: NativePager,
-    DatePicker: NativeDatePicker,
+    DatePicker: Platform.OS === "android" ? AndroidDatePicker : IosDatePicker,
     ...createNativeAlertServices(),
     ...createNativeCardServices(firebase, functionsUrl),
     ...createNativeWatchServices(),
