@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { AppState } from "react-native";
+import { subscribeToForeground } from "@/stores/subscribeToForeground";
 
 /** Returns the device time, updated every `intervalMs` and when the app returns to the foreground. */
 export function useCurrentTime(intervalMs: number): number {
@@ -7,10 +7,10 @@ export function useCurrentTime(intervalMs: number): number {
   useEffect(() => {
     const updateTime = (): void => setCurrentTime(Date.now());
     const timer = setInterval(updateTime, intervalMs);
-    const subscription = AppState.addEventListener("change", updateTime);
+    const unsubscribeFromForeground = subscribeToForeground(updateTime);
     return () => {
       clearInterval(timer);
-      subscription.remove();
+      unsubscribeFromForeground();
     };
   }, [intervalMs]);
   return currentTime;

@@ -1,11 +1,15 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { confirmDiscard } from "@/ui/Dialog";
+
+/** The Back button and Android's back key dispatch "GO_BACK"; the iOS swipe dispatches "POP". */
+export function isBackAction({ type }: NavigationAction): boolean {
+  return type === "GO_BACK" || type === "POP";
+}
 
 /** Asks before Back leaves a form that has unsaved input. Leaving with `replace` or `popTo`, after a save, does not ask. */
 export function useDiscardConfirmation(hasUnsavedInput: boolean): void {
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedInput, async ({ data: { action } }) => {
-    const isBack = action.type === "GO_BACK" || action.type === "POP";
-    if (!isBack || (await confirmDiscard())) navigation.dispatch(action);
+    if (!isBackAction(action) || (await confirmDiscard())) navigation.dispatch(action);
   });
 }

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
-import { useDiscardConfirmation } from "./useDiscardConfirmation";
+import { isBackAction, useDiscardConfirmation } from "./useDiscardConfirmation";
 
 interface FormSteps<Step> {
   step: Step;
@@ -20,7 +20,7 @@ export function useFormSteps<Step extends string>(
 
   useDiscardConfirmation(!previousStep && hasInput);
   usePreventRemove(previousStep !== undefined, ({ data: { action } }) => {
-    if (previousStep && (action.type === "GO_BACK" || action.type === "POP")) setStep(previousStep);
+    if (previousStep && isBackAction(action)) setStep(previousStep);
     else navigation.dispatch(action);
   });
 

@@ -1,9 +1,9 @@
-import Clipboard from "@react-native-clipboard/clipboard";
 import { deleteMessageCallable, reportMessageCallable, setNoticeCallable } from "@turncard/lib/callables/messages";
 import type { ThreadMessage } from "@turncard/lib/messages/thread";
 import type { EventScope } from "@turncard/lib/schema/eventScope";
 import { getFirstName } from "@turncard/lib/text/names";
 import { compact } from "es-toolkit";
+import { copyText } from "@/ui/copyText";
 import { confirmAction } from "@/ui/Dialog";
 import type { IconName } from "@/ui/Icon";
 import { showToast } from "@/ui/Toast";
@@ -38,10 +38,7 @@ export function useMessageActions(scope: EventScope, message: ThreadMessage, isC
   const copyAction: MessageAction = {
     title: "Copy text",
     icon: "content-copy",
-    async run() {
-      Clipboard.setString(message.text);
-      showToast("Copied");
-    },
+    run: async () => copyText(message.text, "Copied"),
   };
   const retryAction: MessageAction = {
     title: "Try again",

@@ -1,10 +1,10 @@
 import type { DeviceToken } from "@turncard/lib/schema/alerts";
 import { useEffect } from "react";
-import { AppState } from "react-native";
 import { useStore } from "zustand";
 import { deletePushToken, savePushToken } from "@/api/pushTokens";
 import { useConnectivityStore } from "@/stores/connectivityStore";
 import { getPushStore, usePushPermissionStore } from "@/stores/pushStores";
+import { subscribeToForeground } from "@/stores/subscribeToForeground";
 import { useServices } from "./useServices";
 import { useSession } from "./useSession";
 
@@ -17,8 +17,7 @@ export function useTrackPushPermission(): void {
     }
 
     readPermission();
-    const subscription = AppState.addEventListener("change", (status) => status === "active" && readPermission());
-    return () => subscription.remove();
+    return subscribeToForeground(readPermission);
   }, [pushGateway, reportError]);
 }
 

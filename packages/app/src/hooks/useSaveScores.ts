@@ -3,7 +3,7 @@ import { createScoreWrite } from "@/api/writes/scoreWrite";
 import type { OutingState } from "@/stores/outingState";
 import { useSession } from "./useSession";
 
-export interface ScoreInput {
+interface ScoreInput {
   /** One entry, or every teammate in a scramble. */
   entryIds: readonly string[];
   hole: number;

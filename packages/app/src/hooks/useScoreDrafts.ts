@@ -18,7 +18,7 @@ const draftStateSchema = z.object({
 
 const getDraftStore = defineUserStore("scoreDrafts", draftStateSchema, { scoreByCellKey: {}, skippedEntryIds: [] });
 
-export interface ScorecardCell {
+interface ScorecardCell {
   player: RoundPlayer;
   hole: Hole;
 }

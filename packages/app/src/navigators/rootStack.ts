@@ -12,13 +12,7 @@ import type { GroupRoutes } from "./routes/groupRoutes";
 import type { ManageRoutes } from "./routes/manageRoutes";
 import type { SponsorRoutes } from "./routes/sponsorRoutes";
 
-export type RootRoutes = CoreRoutes &
-  ManageRoutes &
-  GameRoutes &
-  CardRoutes &
-  GroupRoutes &
-  CompetitionRoutes &
-  SponsorRoutes;
+type RootRoutes = CoreRoutes & ManageRoutes & GameRoutes & CardRoutes & GroupRoutes & CompetitionRoutes & SponsorRoutes;
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
 

@@ -11,7 +11,7 @@ const configurationSchema = z.object({
   EXPO_PUBLIC_SENTRY_DSN: z.url(),
 });
 
-export type Configuration = z.infer<typeof configurationSchema>;
+type Configuration = z.infer<typeof configurationSchema>;
 
 /** Throws an error that names every missing or malformed variable. */
 export function parseConfiguration(variables: Partial<Configuration>): Configuration {

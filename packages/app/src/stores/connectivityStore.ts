@@ -1,7 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
-import { AppState } from "react-native";
 import { create } from "zustand";
 import { type FirebaseClient, setNetworkEnabled } from "@/api/firebaseClient";
+import { subscribeToForeground } from "./subscribeToForeground";
 
 export const useConnectivityStore = create(() => ({ isOnline: true }));
 
@@ -9,17 +9,17 @@ export const useConnectivityStore = create(() => ({ isOnline: true }));
 export function trackConnectivity(client: FirebaseClient): () => void {
   // Only `isConnected` is used, so NetInfo's periodic request to a third-party host is switched off.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  const unsubscribe = NetInfo.addEventListener(({ isConnected }) => {
+  const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {
     const isOnline = isConnected !== false;
     if (isOnline === useConnectivityStore.getState().isOnline) return;
     void setNetworkEnabled(client, isOnline);
     useConnectivityStore.setState({ isOnline });
   });
   // iOS delivers no network event to a suspended app, and one missed event would leave the queue unsent.
-  const subscription = AppState.addEventListener("change", (status) => status === "active" && NetInfo.refresh());
+  const unsubscribeFromForeground = subscribeToForeground(() => NetInfo.refresh());
 
   return () => {
-    unsubscribe();
-    subscription.remove();
+    unsubscribeFromNetwork();
+    unsubscribeFromForeground();
   };
 }

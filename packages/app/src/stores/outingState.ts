@@ -30,7 +30,7 @@ export interface OutingState {
   isCaptain: boolean;
 }
 
-export interface OutingInputs {
+interface OutingInputs {
   userId: string;
   outing: Outing;
   group: Group;

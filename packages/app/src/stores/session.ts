@@ -1,7 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { CallableDefinition, CallableRequest, CallableResponse } from "@turncard/lib/callables/defineCallable";
 import { WriteQueue } from "@turncard/lib/sync/writeQueue";
-import { AppState } from "react-native";
 import { callFunction } from "@/api/callFunction";
 import { ServerClock } from "@/api/ServerClock";
 import { sendWriteBatch } from "@/api/writes/sendWriteBatch";
@@ -9,6 +8,7 @@ import type { AppServices } from "@/services/appServices";
 import { useConnectivityStore } from "./connectivityStore";
 import { LiveDataCache } from "./LiveDataCache";
 import { getUserStoragePrefix } from "./storageKeys";
+import { subscribeToForeground } from "./subscribeToForeground";
 
 /** The state of one signed-in account. Nothing in it is shared with another account on the same phone. */
 export interface Session {
@@ -43,7 +43,7 @@ export function openSession(userId: string, services: AppServices): Session {
 
   resumeSync();
   const unsubscribeFromConnectivity = useConnectivityStore.subscribe(resumeSync);
-  const appStateSubscription = AppState.addEventListener("change", (status) => status === "active" && resumeSync());
+  const unsubscribeFromForeground = subscribeToForeground(resumeSync);
 
   return {
     userId,
@@ -53,7 +53,7 @@ export function openSession(userId: string, services: AppServices): Session {
     callFunction: (definition, request) => callFunction(services.firebase, definition, request),
     close() {
       unsubscribeFromConnectivity();
-      appStateSubscription.remove();
+      unsubscribeFromForeground();
       writeQueue.close();
       liveData.close();
     },

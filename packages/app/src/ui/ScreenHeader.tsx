@@ -1,9 +1,9 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { StatusBar } from "expo-status-bar";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { IconButton } from "./IconButton";
+import { LightStatusBar } from "./LightStatusBar";
 import { Row } from "./Row";
 import { Stack } from "./Stack";
 import { Text } from "./Text";
@@ -16,8 +16,6 @@ export interface ScreenHeaderProps {
   isDark?: boolean;
   /** A root tab: a large title and no Back button. */
   isRoot?: boolean;
-  /** Defaults to the navigator's `goBack`. */
-  onBack?(): void;
   trailing?: ReactNode;
   /** Rendered below the title, on the header's background. */
   children?: ReactNode;
@@ -28,16 +26,14 @@ export function ScreenHeader({
   subtitle,
   isDark = false,
   isRoot = false,
-  onBack,
   trailing,
   children,
 }: ScreenHeaderProps): ReactNode {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const color = isDark ? "onHeader" : "text";
   return (
     <View style={styles.header(isDark)}>
-      {isDark && isFocused && <StatusBar style="light" />}
+      {isDark && <LightStatusBar />}
       <Row gap={0.5} style={styles.titleRow(isRoot)}>
         {!isRoot && (
           <IconButton
@@ -45,7 +41,7 @@ export function ScreenHeader({
             iconSize={30}
             color={color}
             accessibilityLabel="Back"
-            onPress={onBack ?? navigation.goBack}
+            onPress={navigation.goBack}
           />
         )}
         <Stack isFlexible>

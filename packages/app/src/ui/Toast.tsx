@@ -36,7 +36,7 @@ export function ToastHost(): ReactNode {
 const styles = StyleSheet.create((theme, runtime) => ({
   toast: {
     position: "absolute",
-    bottom: Math.max(runtime.insets.bottom + theme.getSpacing(18), runtime.insets.ime + theme.getSpacing(10)),
+    bottom: runtime.insets.bottom + Math.max(theme.getSpacing(18), runtime.insets.ime + theme.getSpacing(10)),
     alignSelf: "center",
     maxWidth: "88%",
     paddingHorizontal: theme.getSpacing(2),

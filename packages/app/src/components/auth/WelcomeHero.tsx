@@ -1,10 +1,9 @@
-import { useIsFocused } from "@react-navigation/native";
 import { LIGHT_COLORS } from "@turncard/lib/design/tokens";
-import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Svg, { Circle, Ellipse, Path } from "react-native-svg";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { LightStatusBar } from "@/ui/LightStatusBar";
 import { Logo } from "@/ui/Logo";
 import { Row } from "@/ui/Row";
 import { Stack } from "@/ui/Stack";
@@ -12,10 +11,9 @@ import { Text } from "@/ui/Text";
 
 export function WelcomeHero(): ReactNode {
   const { colors } = useUnistyles().theme;
-  const isFocused = useIsFocused();
   return (
     <View style={styles.hero}>
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <Stack gap={1} style={styles.text}>
         <Row>
           <Logo size={48} />

@@ -1,4 +1,3 @@
-import Clipboard from "@react-native-clipboard/clipboard";
 import { LIGHT_COLORS } from "@turncard/lib/design/tokens";
 import { buildJoinLink } from "@turncard/lib/join/joinCode";
 import type { ReactNode } from "react";
@@ -8,10 +7,10 @@ import { StyleSheet } from "react-native-unistyles";
 import { useServices } from "@/hooks/useServices";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
+import { copyText } from "@/ui/copyText";
 import { Row } from "@/ui/Row";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { showToast } from "@/ui/Toast";
 
 const QR_CODE_SIZE = 168;
 
@@ -24,11 +23,6 @@ interface InviteCardProps {
 /** A join code with its QR code, Copy and Share. */
 export function InviteCard({ eventName, code }: InviteCardProps): ReactNode {
   const joinLink = buildJoinLink(useServices().webUrl, code);
-
-  function copyCode(): void {
-    Clipboard.setString(code);
-    showToast("Code copied");
-  }
 
   return (
     <Card background="header" gap={2}>
@@ -55,7 +49,13 @@ export function InviteCard({ eventName, code }: InviteCardProps): ReactNode {
         Players scan this with their camera, or type the code in Turncard.
       </Text>
       <Row>
-        <Button variant="plainOnHeader" icon="content-copy" label="Copy" onPress={copyCode} style={styles.button} />
+        <Button
+          variant="plainOnHeader"
+          icon="content-copy"
+          label="Copy"
+          onPress={() => copyText(code, "Code copied")}
+          style={styles.button}
+        />
         <Button
           variant="accent"
           icon="share-variant-outline"

@@ -27,7 +27,7 @@ export function OutingJoinForm({ code, preview, onPreviewStale }: OutingJoinForm
   const selectedOption = getSelectedOption(options, selectedKey);
 
   const showLeaderboard = useCallback(() => navigation.popTo("Outing", { outingId }), [navigation, outingId]);
-  const join = useAction(async (displayName: string) => {
+  const joinOuting = useAction(async (displayName: string) => {
     await callFunction(joinOutingCallable, { code, displayName, spot: selectedOption.spot });
     playSuccessHaptic();
     showLeaderboard();
@@ -49,7 +49,7 @@ export function OutingJoinForm({ code, preview, onPreviewStale }: OutingJoinForm
       )}
       labels={getGameConfigLabels(preview.gameConfig)}
       isSim={preview.isSim}
-      join={join}
+      join={joinOuting}
     >
       <SpotPicker
         options={options}

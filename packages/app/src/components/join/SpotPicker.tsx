@@ -2,14 +2,13 @@ import type { SpotOption } from "@turncard/lib/join/spotOptions";
 import { getFirstName } from "@turncard/lib/text/names";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
+import { ListSection } from "@/components/common/ListSection";
 import { Badge } from "@/ui/Badge";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
-import { ListGroup } from "@/ui/ListGroup";
 import { RadioRow } from "@/ui/RadioRow";
 import { Row } from "@/ui/Row";
-import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 
 interface SpotPickerProps {
@@ -47,20 +46,18 @@ export function SpotPicker({ options, selectedOption, captainName, onSelect }: S
     );
   }
   return (
-    <Section title="Pick your foursome">
-      <ListGroup>
-        {options.map((option) => (
-          <RadioRow
-            key={option.key}
-            title={option.title}
-            subtitle={option.subtitle}
-            trailing={isSavedSpot(option) && <Badge label="Saved" />}
-            isSelected={option.key === selectedOption.key}
-            onPress={() => onSelect(option.key)}
-          />
-        ))}
-      </ListGroup>
-    </Section>
+    <ListSection title="Pick your foursome">
+      {options.map((option) => (
+        <RadioRow
+          key={option.key}
+          title={option.title}
+          subtitle={option.subtitle}
+          trailing={isSavedSpot(option) && <Badge label="Saved" />}
+          isSelected={option.key === selectedOption.key}
+          onPress={() => onSelect(option.key)}
+        />
+      ))}
+    </ListSection>
   );
 }
 

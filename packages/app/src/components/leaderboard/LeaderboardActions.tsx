@@ -1,3 +1,4 @@
+import { hasMoney } from "@turncard/lib/games/money";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -15,12 +16,11 @@ interface LeaderboardActionsProps {
 
 export function LeaderboardActions({ state }: LeaderboardActionsProps): ReactNode {
   const navigation = useRootNavigation();
-  const { id: outingId, code, status, game, junk } = state.outing;
+  const { id: outingId, code, status } = state.outing;
 
   function renderActions(): ReactNode {
     if (status === "finished") {
-      const hasMoney = game !== null || junk.length > 0;
-      return hasMoney ? (
+      return hasMoney(state.outing) ? (
         <Button
           icon="cash-multiple"
           label="Settle up"

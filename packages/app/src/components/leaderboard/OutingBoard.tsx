@@ -7,7 +7,7 @@ import { useRootNavigation } from "@/navigators/rootStack";
 import type { OutingState } from "@/stores/outingState";
 import { EmptyState } from "@/ui/EmptyState";
 import { IconButton } from "@/ui/IconButton";
-import { TextField } from "@/ui/TextField";
+import { SearchField } from "@/ui/SearchField";
 import { BoardViewPager } from "./BoardViewPager";
 import { FoursomeList } from "./FoursomeList";
 import { FoursomesToggle } from "./FoursomesToggle";
@@ -80,16 +80,12 @@ export function OutingBoard({ state }: OutingBoardProps): ReactNode {
       }
       accessory={
         isSearching ? (
-          <TextField
+          <SearchField
             label="Player name"
-            isLabelHidden
-            icon="magnify"
             placeholder="Find a player"
             value={searchText}
             onChangeText={setSearchText}
             autoFocus
-            autoCorrect={false}
-            returnKeyType="search"
           />
         ) : (
           <PhaseBanner state={state} />

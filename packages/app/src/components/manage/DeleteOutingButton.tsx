@@ -15,7 +15,7 @@ interface DeleteOutingButtonProps {
 export function DeleteOutingButton({ outing }: DeleteOutingButtonProps): ReactNode {
   const navigation = useRootNavigation();
   const { callFunction, writeQueue } = useSession();
-  const deletion = useAction(async () => {
+  const deleteOuting = useAction(async () => {
     await callFunction(deleteOutingCallable, { outingId: outing.id });
     showToast("Outing deleted");
     if (navigation.isFocused()) navigation.pop();
@@ -30,7 +30,7 @@ export function DeleteOutingButton({ outing }: DeleteOutingButtonProps): ReactNo
       confirmLabel: "Delete for everyone",
       isDestructive: true,
     });
-    if (isConfirmed) await deletion.run();
+    if (isConfirmed) await deleteOuting.run();
   }
 
   return (
@@ -39,7 +39,7 @@ export function DeleteOutingButton({ outing }: DeleteOutingButtonProps): ReactNo
       icon="trash-can-outline"
       variant="danger"
       isCompact
-      isPending={deletion.isPending}
+      isPending={deleteOuting.isPending}
       onPress={confirmDeletion}
     />
   );

@@ -23,7 +23,7 @@ export function EntryActions({ state: { outing, group }, player, onWithdraw }: E
   const setCaptain = useAction((captain: { userId: string; isCaptain: boolean }) =>
     callFunction(setCaptainCallable, { groupId: group.id, ...captain }),
   );
-  const reinstate = useAction(() =>
+  const reinstatePlayer = useAction(() =>
     callFunction(updateRosterCallable, { outingId: outing.id, entryChanges: [{ entryId, isWithdrawn: false }] }),
   );
 
@@ -43,14 +43,14 @@ export function EntryActions({ state: { outing, group }, player, onWithdraw }: E
           <ListRow
             title="Reinstate"
             subtitle="Back on the leaderboard"
-            disabled={reinstate.isPending}
-            onPress={reinstate.run}
+            disabled={reinstatePlayer.isPending}
+            onPress={reinstatePlayer.run}
           />
         ) : (
           <ListRow title="Withdraw" subtitle="Leaving early? Their scores stay." onPress={onWithdraw} />
         )}
       </ListGroup>
-      <ErrorBanner message={setCaptain.errorMessage ?? reinstate.errorMessage} />
+      <ErrorBanner message={setCaptain.errorMessage ?? reinstatePlayer.errorMessage} />
     </>
   );
 }

@@ -25,7 +25,7 @@ export function ManageFooter({ state: { outing, isCaptain, phase } }: ManageFoot
   const lateWriteCount = useUnsentWrites(outingId).filter((write) => write.rejectionCode === "outingFinished").length;
   const [hasAsked, setHasAsked] = useState(false);
 
-  const reopen = useAction(() => callFunction(reopenOutingCallable, { outingId }));
+  const reopenOuting = useAction(() => callFunction(reopenOutingCallable, { outingId }));
   const askToReopen = useAction(async () => {
     const reason =
       lateWriteCount > 0
@@ -42,7 +42,7 @@ export function ManageFooter({ state: { outing, isCaptain, phase } }: ManageFoot
         "Scores can be changed again. Money, handicaps and standings are worked out afresh when you finish, and payments already recorded stay.",
       confirmLabel: "Reopen",
     });
-    if (isConfirmed) await reopen.run();
+    if (isConfirmed) await reopenOuting.run();
   }
 
   if (!isCaptain) {
@@ -59,12 +59,12 @@ export function ManageFooter({ state: { outing, isCaptain, phase } }: ManageFoot
   if (phase === "final") {
     return (
       <>
-        <ErrorBanner message={reopen.errorMessage} />
+        <ErrorBanner message={reopenOuting.errorMessage} />
         <Button
           label="Reopen outing"
           icon="lock-open-variant-outline"
           variant="secondary"
-          isPending={reopen.isPending}
+          isPending={reopenOuting.isPending}
           onPress={confirmReopen}
         />
       </>

@@ -21,8 +21,8 @@ export function RejectedWritesCard({ writes, errorCode, isOutingOpen }: Rejected
   const { writeQueue } = useSession();
   const keys = writes.map((write) => write.key);
   const updateCount = formatCount(writes.length, "update");
-  const retry = useAction(() => writeQueue.retryWrites(keys), showToast);
-  const discard = useAction(async () => {
+  const retryRejectedWrites = useAction(() => writeQueue.retryWrites(keys), showToast);
+  const discardRejectedWrites = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: `Discard ${updateCount}?`,
       message: "This phone has the only copy.",
@@ -43,8 +43,13 @@ export function RejectedWritesCard({ writes, errorCode, isOutingOpen }: Rejected
       writes={writes}
     >
       <FieldColumns>
-        <Button label="Discard" variant="danger" isCompact onPress={discard.run} />
-        <Button label="Retry" variant={isReopened ? "primary" : "secondary"} isCompact onPress={retry.run} />
+        <Button label="Discard" variant="danger" isCompact onPress={discardRejectedWrites.run} />
+        <Button
+          label="Retry"
+          variant={isReopened ? "primary" : "secondary"}
+          isCompact
+          onPress={retryRejectedWrites.run}
+        />
       </FieldColumns>
     </WriteListCard>
   );

@@ -26,7 +26,7 @@ export function WithdrawSheet({ outing, player, onClose }: WithdrawSheetProps): 
   const hasBets = hasMoney(outing) && player.isInMoney;
   // The answer moves money, so it has no default.
   const [isInMoney, setIsInMoney] = useState<boolean>();
-  const withdraw = useAction(async () => {
+  const withdrawPlayer = useAction(async () => {
     const entryChanges = [{ entryId: player.entryId, isWithdrawn: true, isInMoney: isInMoney ?? player.isInMoney }];
     await callFunction(updateRosterCallable, { outingId: outing.id, entryChanges });
     onClose();
@@ -51,12 +51,12 @@ export function WithdrawSheet({ outing, player, onClose }: WithdrawSheetProps): 
           />
         </ListGroup>
       )}
-      <ErrorBanner message={withdraw.errorMessage} />
+      <ErrorBanner message={withdrawPlayer.errorMessage} />
       <Button
         label="Withdraw player"
         isDisabled={hasBets && isInMoney === undefined}
-        isPending={withdraw.isPending}
-        onPress={withdraw.run}
+        isPending={withdrawPlayer.isPending}
+        onPress={withdrawPlayer.run}
       />
     </Sheet>
   );

@@ -42,7 +42,7 @@ export function EditOutingForm({ state: { outing, phase }, section }: EditOuting
   const { isDirty, errors } = form.formState;
   useDiscardConfirmation(isDirty);
 
-  const save = useAction(async (values: OutingDetails) => {
+  const saveOuting = useAction(async (values: OutingDetails) => {
     // The other section comes from the live outing, where another captain may have changed it.
     const details = { ...outing, ...pick(values, FIELDS_BY_SECTION[section]) };
     await callFunction(updateOutingCallable, { outingId: outing.id, details });
@@ -52,12 +52,12 @@ export function EditOutingForm({ state: { outing, phase }, section }: EditOuting
   });
   const footer = (
     <>
-      <ErrorBanner message={errors.gameConfig?.message ?? save.errorMessage} />
+      <ErrorBanner message={errors.gameConfig?.message ?? saveOuting.errorMessage} />
       <Button
         label="Save changes"
         isDisabled={!isDirty}
-        isPending={save.isPending}
-        onPress={form.handleSubmit((details) => save.run(details))}
+        isPending={saveOuting.isPending}
+        onPress={form.handleSubmit((details) => saveOuting.run(details))}
       />
     </>
   );

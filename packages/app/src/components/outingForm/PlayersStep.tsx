@@ -17,14 +17,14 @@ interface PlayersStepProps {
 
 export function PlayersStep({ draft, onCreated }: PlayersStepProps): ReactNode {
   const details = outingFormSchema.parse(draft.form.getValues());
-  const create = useAction(async () => {
+  const submitDraft = useAction(async () => {
     onCreated(await draft.createOuting(details));
     playSuccessHaptic();
   });
   const footer = (
     <>
-      <ErrorBanner message={create.errorMessage} />
-      <Button label="Create outing" isPending={create.isPending} onPress={create.run} />
+      <ErrorBanner message={submitDraft.errorMessage} />
+      <Button label="Create outing" isPending={submitDraft.isPending} onPress={submitDraft.run} />
     </>
   );
 

@@ -26,7 +26,7 @@ export function GuestForm({ players, onAdd }: GuestFormProps): ReactNode {
     defaultValues: { name: "", handicapIndex: "", email: "" },
   });
   useSheetDiscardConfirmation(formState.isDirty);
-  const add = useAction(async (guest: ListedPlayer) => {
+  const addGuest = useAction(async (guest: ListedPlayer) => {
     setAddedName(null);
     if (createPlayerLookup(players)({ name: guest.name, memberId: null })) {
       return setError("name", { message: DUPLICATE_NAME_MESSAGE });
@@ -37,7 +37,7 @@ export function GuestForm({ players, onAdd }: GuestFormProps): ReactNode {
     setFocus("name");
     reset();
   });
-  const submitForm = handleSubmit((guest) => add.run({ ...guest, foursome: null }));
+  const submitForm = handleSubmit((guest) => addGuest.run({ ...guest, foursome: null }));
 
   return (
     <>
@@ -55,8 +55,8 @@ export function GuestForm({ players, onAdd }: GuestFormProps): ReactNode {
         <FormTextField {...EMAIL_INPUT_PROPS} control={control} name="email" onSubmitEditing={submitForm} />
       </FieldColumns>
       {addedName && <Banner tone="brand" icon="check" message={`${addedName} is in. Who's next?`} />}
-      <ErrorBanner message={add.errorMessage} />
-      <Button label="Add player" isPending={add.isPending} onPress={submitForm} />
+      <ErrorBanner message={addGuest.errorMessage} />
+      <Button label="Add player" isPending={addGuest.isPending} onPress={submitForm} />
     </>
   );
 }

@@ -12,9 +12,9 @@ import { Icon } from "@/ui/Icon";
 import { ListGroup } from "@/ui/ListGroup";
 import { ListRow } from "@/ui/ListRow";
 import { Row } from "@/ui/Row";
+import { SearchField } from "@/ui/SearchField";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
-import { SearchField } from "./SearchField";
 
 const MIN_SEARCHABLE_COUNT = 12;
 /** A sheet renders every row, so a larger group is reached by search. */
@@ -31,7 +31,9 @@ export function MemberPicker({ members, getHandicapIndex, onAdd }: MemberPickerP
   const [query, setQuery] = useState("");
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   useSheetDiscardConfirmation(selectedIds.length > 0);
-  const add = useAction(() => onAdd(selectedIds.flatMap((id) => members.find((member) => member.id === id) ?? [])));
+  const addMembers = useAction(() =>
+    onAdd(selectedIds.flatMap((id) => members.find((member) => member.id === id) ?? [])),
+  );
   const queryKey = getNameKey(query);
   const matches = sortBy(members, ["nameKey"]).filter((member) => member.nameKey.includes(queryKey));
   const matchIds = matches.map((member) => member.id);
@@ -80,12 +82,12 @@ export function MemberPicker({ members, getHandicapIndex, onAdd }: MemberPickerP
           <Button
             label={selectedIds.length > 0 ? `Add ${formatCount(selectedIds.length, "player")}` : "Add players"}
             isDisabled={selectedIds.length === 0}
-            isPending={add.isPending}
-            onPress={add.run}
+            isPending={addMembers.isPending}
+            onPress={addMembers.run}
           />
         </Stack>
       </Row>
-      <ErrorBanner message={add.errorMessage} />
+      <ErrorBanner message={addMembers.errorMessage} />
       <ListGroup>{matches.slice(0, MAX_ROW_COUNT).map(renderMember)}</ListGroup>
       {(matches.length === 0 || matches.length > MAX_ROW_COUNT) && (
         <Text variant="detail" color="muted" align="center">

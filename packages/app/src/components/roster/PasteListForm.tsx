@@ -44,7 +44,7 @@ export function PasteListForm({ onAdd }: PasteListFormProps): ReactNode {
     () => parsePlayerList(text, { isLastNameFirst: isAmbiguous && isLastNameFirst }),
     [text, isAmbiguous, isLastNameFirst],
   );
-  const add = useAction(() => onAdd(players));
+  const addPlayers = useAction(() => onAdd(players));
   const [firstError, ...otherErrors] = errorMessages;
 
   return (
@@ -73,12 +73,12 @@ export function PasteListForm({ onAdd }: PasteListFormProps): ReactNode {
           />
         </ListGroup>
       )}
-      <ErrorBanner message={add.errorMessage} />
+      <ErrorBanner message={addPlayers.errorMessage} />
       <Button
         label={players.length > 0 ? `Add ${formatCount(players.length, "player")}` : "Add players"}
         isDisabled={players.length === 0 || firstError !== undefined}
-        isPending={add.isPending}
-        onPress={add.run}
+        isPending={addPlayers.isPending}
+        onPress={addPlayers.run}
       />
       {players.length > 0 && <ExpandableList items={players} collapsedCount={8} renderItem={renderPlayer} />}
     </>

@@ -32,7 +32,7 @@ export function PlayerSheet({ roster, player, handicap, children, onClose }: Pla
   const { players, details, onChange } = roster;
   const [page, setPage] = useState<"menu" | "edit" | "move">("menu");
   const otherPlayers = players.filter(({ id }) => id !== player.id);
-  const update = useAction(async (changes: Partial<RosterPlayer>) =>
+  const updatePlayer = useAction(async (changes: Partial<RosterPlayer>) =>
     onChange(changePlayer(players, player.id, changes)),
   );
   const saveAndClose = useAction(async (changedPlayers: RosterPlayer[]) => {
@@ -60,14 +60,14 @@ export function PlayerSheet({ roster, player, handicap, children, onClose }: Pla
 
   return (
     <FormSheet title={player.name} onClose={onClose}>
-      <ErrorBanner message={saveAndClose.errorMessage ?? update.errorMessage} />
+      <ErrorBanner message={saveAndClose.errorMessage ?? updatePlayer.errorMessage} />
       {page === "menu" && (
         <>
           {hasTeams(details) && (
             <SegmentedControl
               options={teamOptions}
               value={player.team ?? NO_TEAM}
-              onChange={(team) => update.run({ team: team === NO_TEAM ? null : team })}
+              onChange={(team) => updatePlayer.run({ team: team === NO_TEAM ? null : team })}
             />
           )}
           <ListGroup>
@@ -82,8 +82,8 @@ export function PlayerSheet({ roster, player, handicap, children, onClose }: Pla
                 title="In the money"
                 subtitle={player.isInMoney ? "Plays the money game and junk" : "On the leaderboard only"}
                 isOn={player.isInMoney}
-                isDisabled={update.isPending}
-                onChange={(isInMoney) => update.run({ isInMoney })}
+                isDisabled={updatePlayer.isPending}
+                onChange={(isInMoney) => updatePlayer.run({ isInMoney })}
               />
             )}
           </ListGroup>

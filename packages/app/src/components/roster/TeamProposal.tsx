@@ -21,7 +21,7 @@ export function TeamProposal({
   getPlayingHandicap,
 }: TeamProposalProps): ReactNode {
   const proposal = proposeMissingTeams(players, details, getPlayingHandicap);
-  const accept = useAction(async (proposedPlayers: RosterPlayer[]) => onChange(proposedPlayers));
+  const acceptProposal = useAction(async (proposedPlayers: RosterPlayer[]) => onChange(proposedPlayers));
   if (!proposal) return null;
 
   const teamlessPlayers = players.filter((player, index) => player.team === null && proposal[index]?.team !== null);
@@ -39,13 +39,13 @@ export function TeamProposal({
             : "Without teams, each player has a match with every other in the foursome."}
         </Text>
       </Stack>
-      <ErrorBanner message={accept.errorMessage} />
+      <ErrorBanner message={acceptProposal.errorMessage} />
       <Button
         label="Propose teams"
         variant={isRequired ? "accent" : "secondary"}
         isCompact
-        isPending={accept.isPending}
-        onPress={() => accept.run(proposal)}
+        isPending={acceptProposal.isPending}
+        onPress={() => acceptProposal.run(proposal)}
       />
     </Card>
   );

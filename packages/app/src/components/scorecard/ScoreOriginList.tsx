@@ -5,12 +5,11 @@ import { getFirstName } from "@turncard/lib/text/names";
 import { joinDetails } from "@turncard/lib/text/phrases";
 import { formatHoles } from "@turncard/lib/text/scores";
 import type { ReactNode } from "react";
+import { ListSection } from "@/components/common/ListSection";
 import { useRootNavigation } from "@/navigators/rootStack";
 import type { OutingState } from "@/stores/outingState";
 import type { IconName } from "@/ui/Icon";
-import { ListGroup } from "@/ui/ListGroup";
 import { ListRow } from "@/ui/ListRow";
-import { Section } from "@/ui/Section";
 
 const APPEARANCE_BY_SOURCE: Record<ScoreSource, { icon: IconName; label: string }> = {
   scan: { icon: "image-outline", label: "card photo" },
@@ -33,24 +32,22 @@ export function ScoreOriginList({
   if (origins.length === 0) return null;
 
   return (
-    <Section title="Where these scores came from">
-      <ListGroup>
-        {origins.map(({ key, ownerId, source, cardId, holes, lastUpdatedAt }) => {
-          const scorer = entries.find((entry) => entry.userId === ownerId);
-          return (
-            <ListRow
-              key={key}
-              icon={APPEARANCE_BY_SOURCE[source].icon}
-              title={joinDetails(formatHoles(holes), APPEARANCE_BY_SOURCE[source].label)}
-              subtitle={joinDetails(
-                scorer && `By ${getFirstName(scorer.displayName)}`,
-                `Last posted at ${formatTimeOfDay(lastUpdatedAt)}`,
-              )}
-              onPress={cardId ? () => navigation.navigate("CardPhoto", { outingId: outing.id, cardId }) : undefined}
-            />
-          );
-        })}
-      </ListGroup>
-    </Section>
+    <ListSection title="Where these scores came from">
+      {origins.map(({ key, ownerId, source, cardId, holes, lastUpdatedAt }) => {
+        const scorer = entries.find((entry) => entry.userId === ownerId);
+        return (
+          <ListRow
+            key={key}
+            icon={APPEARANCE_BY_SOURCE[source].icon}
+            title={joinDetails(formatHoles(holes), APPEARANCE_BY_SOURCE[source].label)}
+            subtitle={joinDetails(
+              scorer && `By ${getFirstName(scorer.displayName)}`,
+              `Last posted at ${formatTimeOfDay(lastUpdatedAt)}`,
+            )}
+            onPress={cardId ? () => navigation.navigate("CardPhoto", { outingId: outing.id, cardId }) : undefined}
+          />
+        );
+      })}
+    </ListSection>
   );
 }

@@ -1,13 +1,12 @@
-import { useIsFocused } from "@react-navigation/native";
 import { isNineHoleCourse } from "@turncard/lib/courses/courseCard";
 import type { Outing } from "@turncard/lib/schema/outing";
 import type { FoursomeProgress } from "@turncard/lib/scoring/foursomes";
 import type { Hole } from "@turncard/lib/scoring/holes";
 import { joinDetails } from "@turncard/lib/text/phrases";
-import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { IconButton } from "@/ui/IconButton";
+import { LightStatusBar } from "@/ui/LightStatusBar";
 import { Row } from "@/ui/Row";
 import { SimMark } from "@/ui/SimMark";
 import { Stack } from "@/ui/Stack";
@@ -22,7 +21,6 @@ interface HoleHeaderProps {
 
 /** The hole being scored, with buttons that step through the foursome's play order and wrap. */
 export function HoleHeader({ foursome: { playOrder }, hole, outing, onSelectHole }: HoleHeaderProps): ReactNode {
-  const isFocused = useIsFocused();
   // A nine-hole course is stored as its nine played twice; the rank is the index printed on its card.
   const strokeIndex = isNineHoleCourse(outing.course) ? hole.strokeIndexRank : hole.strokeIndex;
 
@@ -32,7 +30,7 @@ export function HoleHeader({ foursome: { playOrder }, hole, outing, onSelectHole
 
   return (
     <Row style={styles.header}>
-      {isFocused && <StatusBar style="light" />}
+      <LightStatusBar />
       <IconButton
         icon="chevron-left"
         iconSize={36}

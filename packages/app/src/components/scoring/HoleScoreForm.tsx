@@ -51,7 +51,7 @@ export function HoleScoreForm({ state, foursome, hole, onSelectFoursome, onSaved
     else drafts.setDraft({ player, hole }, score);
   }
 
-  const save = useAction(async () => {
+  const saveHole = useAction(async () => {
     const changedRows = rows.filter(({ player, score }) => score !== getScore(player, hole));
     await saveScores(
       changedRows.map(({ entryIds, score }) => ({ entryIds, hole: hole.number, score })),
@@ -66,8 +66,8 @@ export function HoleScoreForm({ state, foursome, hole, onSelectFoursome, onSaved
     <ScreenBody
       footer={
         <>
-          <ErrorBanner message={save.errorMessage} />
-          <Button label={`Save hole ${hole.number}`} onPress={save.run} />
+          <ErrorBanner message={saveHole.errorMessage} />
+          <Button label={`Save hole ${hole.number}`} onPress={saveHole.run} />
         </>
       }
     >

@@ -75,7 +75,7 @@ export function KeypadCardForm({ state, foursome, onSaved }: KeypadCardFormProps
     setSelectedIndex(cells.findIndex(({ hole }) => getNine(hole.number) === selectedNine));
   }
 
-  const save = useAction(async () => {
+  const saveCard = useAction(async () => {
     await saveScores(
       changedCells.map(({ entryIds, hole, score }) => ({ entryIds, hole: hole.number, score })),
       { source: "manual" },
@@ -115,12 +115,12 @@ export function KeypadCardForm({ state, foursome, onSaved }: KeypadCardFormProps
       scrollViewRef={scrollViewRef}
       footer={
         <>
-          <ErrorBanner message={save.errorMessage} />
+          <ErrorBanner message={saveCard.errorMessage} />
           <ScoreKeypad onEnter={enterScore} />
           <Button
             label={changedCells.length > 0 ? `Save ${formatCount(changedCells.length, "score")}` : "Save"}
             isDisabled={changedCells.length === 0}
-            onPress={save.run}
+            onPress={saveCard.run}
           />
         </>
       }

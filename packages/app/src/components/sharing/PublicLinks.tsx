@@ -1,4 +1,3 @@
-import Clipboard from "@react-native-clipboard/clipboard";
 import {
   buildPublicLink,
   OUTING_PAGE_KINDS,
@@ -9,6 +8,7 @@ import type { ReactNode } from "react";
 import { Share } from "react-native";
 import { useServices } from "@/hooks/useServices";
 import type { OutingState } from "@/stores/outingState";
+import { copyText } from "@/ui/copyText";
 import type { IconName } from "@/ui/Icon";
 import { IconButton } from "@/ui/IconButton";
 import { ListGroup } from "@/ui/ListGroup";
@@ -16,7 +16,6 @@ import { ListRow } from "@/ui/ListRow";
 import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
-import { showToast } from "@/ui/Toast";
 
 const ROW_PROPS_BY_KIND: Record<OutingPageKind, { icon: IconName; subtitle: string }> = {
   board: { icon: "format-list-numbered", subtitle: "For friends and family" },
@@ -30,11 +29,6 @@ interface PublicLinksProps {
 
 export function PublicLinks({ state: { outing } }: PublicLinksProps): ReactNode {
   const { webUrl } = useServices();
-
-  function copyLink(link: string): void {
-    Clipboard.setString(link);
-    showToast("Link copied");
-  }
 
   function renderRow(kind: OutingPageKind): ReactNode {
     const pageName = OUTING_PAGE_NAMES[kind];
@@ -50,7 +44,7 @@ export function PublicLinks({ state: { outing } }: PublicLinksProps): ReactNode 
               icon="content-copy"
               color="brand"
               accessibilityLabel={`Copy ${pageName} link`}
-              onPress={() => copyLink(link)}
+              onPress={() => copyText(link, "Link copied")}
             />
             <IconButton
               icon="share-variant-outline"

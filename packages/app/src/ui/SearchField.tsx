@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
-import { TextField, type TextFieldProps } from "@/ui/TextField";
+import { TextField, type TextFieldProps } from "./TextField";
 
-type SearchFieldProps = Pick<TextFieldProps, "label" | "value" | "onChangeText">;
+type SearchFieldProps = Pick<TextFieldProps, "label" | "value" | "onChangeText" | "autoFocus" | "placeholder">;
 
 export function SearchField(props: SearchFieldProps): ReactNode {
   return (
     <TextField
-      {...props}
       placeholder={props.label}
+      {...props}
       isLabelHidden
       icon="magnify"
       autoCorrect={false}
