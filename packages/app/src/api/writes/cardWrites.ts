@@ -4,7 +4,7 @@ import { getCardMediaKey } from "@turncard/lib/schema/media";
 import { createStore } from "zustand/vanilla";
 import { callFunction } from "@/api/callFunction";
 import type { WriteServices } from "@/services/writeServices";
-import { defineWriteKind, type WriteKind } from "./defineWriteKind";
+import { defineWriteKind } from "./defineWriteKind";
 
 /** The progress of each card request that this launch has attempted, by card id. */
 export const scanProgressStore = createStore<Record<string, ScanProgress>>(() => ({}));
@@ -54,5 +54,3 @@ export const cardWrite = defineWriteKind({
     }
   },
 });
-
-export const CARD_WRITE_KINDS: WriteKind[] = [cardWrite];

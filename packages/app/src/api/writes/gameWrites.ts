@@ -62,5 +62,3 @@ export const wolfPickWrite = defineRecordWrite({
   getCollection: getWolfPickCollection,
   getKey: getWolfPickKey,
 });
-
-export const GAME_WRITE_KINDS: WriteKind[] = [junkEventWrite, wolfPickWrite];

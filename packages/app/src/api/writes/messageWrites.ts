@@ -6,7 +6,7 @@ import { USER_COLLECTION } from "@turncard/lib/schema/user";
 import { getFullName } from "@turncard/lib/text/names";
 import { doc, runTransaction } from "firebase/firestore";
 import { z } from "zod";
-import { defineWriteKind, type WriteKind } from "./defineWriteKind";
+import { defineWriteKind } from "./defineWriteKind";
 
 export const chatMessageWrite = defineWriteKind({
   name: "chatMessage",
@@ -49,5 +49,3 @@ export const alertPreferenceWrite = defineWriteKind({
     });
   },
 });
-
-export const MESSAGE_WRITE_KINDS: WriteKind[] = [chatMessageWrite, alertPreferenceWrite];

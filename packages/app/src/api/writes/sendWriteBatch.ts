@@ -1,19 +1,21 @@
 import { isTransientError } from "@turncard/lib/errors/errorMessages";
 import type { SendResult, WriteBatch } from "@turncard/lib/sync/writeQueue";
 import { toRequestError } from "@/api/toRequestError";
-import { CARD_WRITE_KINDS } from "./cardWrites";
+import { cardWrite } from "./cardWrites";
 import type { WriteContext, WriteKind } from "./defineWriteKind";
-import { GAME_WRITE_KINDS } from "./gameWrites";
-import { MESSAGE_WRITE_KINDS } from "./messageWrites";
+import { junkEventWrite, wolfPickWrite } from "./gameWrites";
+import { alertPreferenceWrite, chatMessageWrite } from "./messageWrites";
 import { scoreWrite } from "./scoreWrite";
 import { settingsWrite } from "./settingsWrite";
 
 const WRITE_KINDS: WriteKind[] = [
   scoreWrite,
   settingsWrite,
-  ...GAME_WRITE_KINDS,
-  ...CARD_WRITE_KINDS,
-  ...MESSAGE_WRITE_KINDS,
+  junkEventWrite,
+  wolfPickWrite,
+  cardWrite,
+  alertPreferenceWrite,
+  chatMessageWrite,
 ];
 
 /** Sends one batch of the write queue and classifies the outcome. */

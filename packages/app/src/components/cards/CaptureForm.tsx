@@ -33,7 +33,7 @@ export function CaptureForm({ state, foursome: { foursome }, onSelectFoursome }:
   const { startScan } = useScanActions();
   const openSettings = useAction(imagePicker.openSettings, showToast);
 
-  const capture = useAction(async (source: ImageSource) => {
+  const capturePhoto = useAction(async (source: ImageSource) => {
     const uri = await imagePicker.pickImage(source, "card");
     if (uri === null) return;
     const cardId = await startScan({ outingId, foursome, uri });
@@ -45,17 +45,17 @@ export function CaptureForm({ state, foursome: { foursome }, onSelectFoursome }:
       variant="plain"
       icon="image-outline"
       label="Choose from library"
-      isDisabled={capture.isPending}
-      onPress={() => capture.run("gallery")}
+      isDisabled={capturePhoto.isPending}
+      onPress={() => capturePhoto.run("gallery")}
     />
   );
 
   async function handleOpenSettings(): Promise<void> {
     await openSettings.run();
-    capture.clearError();
+    capturePhoto.clearError();
   }
 
-  if (capture.errorCode === "cameraDenied") {
+  if (capturePhoto.errorCode === "cameraDenied") {
     return (
       <ScreenBody
         footer={
@@ -71,7 +71,11 @@ export function CaptureForm({ state, foursome: { foursome }, onSelectFoursome }:
           </>
         }
       >
-        <EmptyState icon="camera-off-outline" title="The camera is off" message={capture.errorMessage ?? undefined} />
+        <EmptyState
+          icon="camera-off-outline"
+          title="The camera is off"
+          message={capturePhoto.errorMessage ?? undefined}
+        />
       </ScreenBody>
     );
   }
@@ -80,12 +84,12 @@ export function CaptureForm({ state, foursome: { foursome }, onSelectFoursome }:
     <ScreenBody
       footer={
         <>
-          <ErrorBanner message={capture.errorMessage} />
+          <ErrorBanner message={capturePhoto.errorMessage} />
           <Button
             icon="camera-outline"
             label="Take photo"
-            isPending={capture.isPending}
-            onPress={() => capture.run("camera")}
+            isPending={capturePhoto.isPending}
+            onPress={() => capturePhoto.run("camera")}
           />
           {galleryButton}
         </>

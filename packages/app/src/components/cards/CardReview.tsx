@@ -52,7 +52,7 @@ export function CardReview({ state, scan, readJson, scannedFoursome, isOffline }
   const drafts = draft.rowDrafts ?? matchRows(reading, scorecardRows);
   const rows = reviewCard({ reading, drafts, scorecardRows, playOrder });
 
-  const confirm = useAction(async () => {
+  const postCard = useAction(async () => {
     const scores = getScoresToPost(rows);
     await saveScores(scores, { source: "scan", cardId });
     await confirmScan({ ...scan, foursome, entryIds: rows.flatMap(({ entryIds }) => entryIds) });
@@ -87,7 +87,7 @@ export function CardReview({ state, scan, readJson, scannedFoursome, isOffline }
           rows={rows}
           holes={round.holes}
           photo={photo}
-          confirm={confirm}
+          confirm={postCard}
           onChange={(changedDrafts) => updateDraft({ rowDrafts: { ...drafts, ...changedDrafts } })}
           onChangeRows={() => updateDraft({ areRowsConfirmed: false })}
           onOpenPhoto={() => navigation.navigate("CardPhoto", { outingId, cardId })}

@@ -14,7 +14,7 @@ interface DiscardScanButtonProps {
 export function DiscardScanButton({ scan }: DiscardScanButtonProps): ReactNode {
   const navigation = useRootNavigation();
   const { discardScan } = useScanActions();
-  const discard = useAction(async () => {
+  const discardCard = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: "Discard this scan?",
       message: "The photo is deleted and none of its scores post.",
@@ -27,5 +27,7 @@ export function DiscardScanButton({ scan }: DiscardScanButtonProps): ReactNode {
     await discardScan(scan);
   }, showToast);
 
-  return <IconButton icon="trash-can-outline" color="muted" accessibilityLabel="Discard scan" onPress={discard.run} />;
+  return (
+    <IconButton icon="trash-can-outline" color="muted" accessibilityLabel="Discard scan" onPress={discardCard.run} />
+  );
 }

@@ -2,12 +2,11 @@ import type { CellQuestion, ReviewQuestion } from "@turncard/lib/review/reviewCa
 import { getQuestionTitle } from "@turncard/lib/review/reviewText";
 import { formatCount } from "@turncard/lib/text/phrases";
 import { type ReactNode, useState } from "react";
+import { ListSection } from "@/components/common/ListSection";
 import { Button } from "@/ui/Button";
 import { Icon } from "@/ui/Icon";
-import { ListGroup } from "@/ui/ListGroup";
 import { ListRow } from "@/ui/ListRow";
 import { Row } from "@/ui/Row";
-import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 
 const COLLAPSED_ROW_COUNT = 4;
@@ -49,19 +48,17 @@ export function PostedDifferences({ differences, onSelect, onKeepPosted }: Poste
   }
 
   return (
-    <Section title={`Changes ${formatCount(differences.length, "posted score")}`}>
-      <ListGroup>
-        {shownDifferences.map(renderDifference)}
-        {shownDifferences.length < differences.length && (
-          <Button
-            variant="plain"
-            isCompact
-            label={`Show all ${differences.length}`}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-        <Button variant="plain" isCompact label="Keep what's posted" onPress={onKeepPosted} />
-      </ListGroup>
-    </Section>
+    <ListSection title={`Changes ${formatCount(differences.length, "posted score")}`}>
+      {shownDifferences.map(renderDifference)}
+      {shownDifferences.length < differences.length && (
+        <Button
+          variant="plain"
+          isCompact
+          label={`Show all ${differences.length}`}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      <Button variant="plain" isCompact label="Keep what's posted" onPress={onKeepPosted} />
+    </ListSection>
   );
 }

@@ -5,8 +5,8 @@ import type { RoundPlayer } from "@turncard/lib/scoring/round";
 import { joinDetails } from "@turncard/lib/text/phrases";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
+import { ListSection } from "@/components/common/ListSection";
 import { Icon } from "@/ui/Icon";
-import { ListGroup } from "@/ui/ListGroup";
 import { RadioRow } from "@/ui/RadioRow";
 import { Section } from "@/ui/Section";
 import { SegmentedControl } from "@/ui/SegmentedControl";
@@ -87,12 +87,10 @@ export function RowSheet({
           />
         </Section>
       )}
-      <Section title="Row on the card">
-        <ListGroup>
-          {candidates.map(renderCandidate)}
-          <RadioRow title="Not on this card" isSelected={!ownRow} onPress={() => onSelectCandidate(null)} />
-        </ListGroup>
-      </Section>
+      <ListSection title="Row on the card">
+        {candidates.map(renderCandidate)}
+        <RadioRow title="Not on this card" isSelected={!ownRow} onPress={() => onSelectCandidate(null)} />
+      </ListSection>
     </Sheet>
   );
 }

@@ -20,8 +20,8 @@ interface ScanFailureViewProps {
 export function ScanFailureView({ scan, errorCode }: ScanFailureViewProps): ReactNode {
   const navigation = useRootNavigation();
   const { retryScan, discardScan } = useScanActions();
-  const retry = useAction(() => retryScan(scan), showToast);
-  const retake = useAction(async () => {
+  const retryReading = useAction(() => retryScan(scan), showToast);
+  const retakePhoto = useAction(async () => {
     navigation.replace("ScanCard", { outingId: scan.outingId, foursome: scan.foursome });
     await discardScan(scan);
   }, showToast);
@@ -34,9 +34,9 @@ export function ScanFailureView({ scan, errorCode }: ScanFailureViewProps): Reac
       message={ERROR_MESSAGES[errorCode]}
       primaryAction={
         PHOTO_ERROR_CODES.includes(errorCode) ? (
-          <Button icon="camera-retake-outline" label="Take another photo" onPress={retake.run} />
+          <Button icon="camera-retake-outline" label="Take another photo" onPress={retakePhoto.run} />
         ) : (
-          <Button icon="refresh" label="Retry" onPress={retry.run} />
+          <Button icon="refresh" label="Retry" onPress={retryReading.run} />
         )
       }
     />

@@ -4,14 +4,13 @@ import { formatTimeOfDay } from "@turncard/lib/text/dates";
 import { joinDetails } from "@turncard/lib/text/phrases";
 import type { ReactNode } from "react";
 import { getUnconfirmedCardsSource } from "@/api/cardSources";
+import { ListSection } from "@/components/common/ListSection";
 import { useLiveData } from "@/hooks/useLiveData";
 import { useScans } from "@/hooks/useScans";
 import { useRootNavigation } from "@/navigators/rootStack";
 import { canScoreFoursome, type OutingState } from "@/stores/outingState";
 import type { IconName } from "@/ui/Icon";
-import { ListGroup } from "@/ui/ListGroup";
 import { ListRow } from "@/ui/ListRow";
-import { Section } from "@/ui/Section";
 
 const ICON_BY_STAGE: Record<ScanStage["name"], IconName> = {
   waiting: "cloud-off-outline",
@@ -36,18 +35,16 @@ export function UnconfirmedScans({ state }: UnconfirmedScansProps): ReactNode {
   if (scans.length === 0) return null;
 
   return (
-    <Section title="Unconfirmed scans">
-      <ListGroup>
-        {scans.map(({ outingId, cardId, foursome, takenAt, stage }) => (
-          <ListRow
-            key={cardId}
-            icon={ICON_BY_STAGE[stage.name]}
-            title={`Foursome ${foursome}'s card`}
-            subtitle={joinDetails(STAGE_LABELS[stage.name], formatTimeOfDay(takenAt))}
-            onPress={() => navigation.navigate("Review", { outingId, cardId })}
-          />
-        ))}
-      </ListGroup>
-    </Section>
+    <ListSection title="Unconfirmed scans">
+      {scans.map(({ outingId, cardId, foursome, takenAt, stage }) => (
+        <ListRow
+          key={cardId}
+          icon={ICON_BY_STAGE[stage.name]}
+          title={`Foursome ${foursome}'s card`}
+          subtitle={joinDetails(STAGE_LABELS[stage.name], formatTimeOfDay(takenAt))}
+          onPress={() => navigation.navigate("Review", { outingId, cardId })}
+        />
+      ))}
+    </ListSection>
   );
 }

@@ -8,6 +8,7 @@ import { formatHoles } from "@turncard/lib/text/scores";
 import { describeFinalResult } from "@turncard/lib/text/standings";
 import { type ReactNode, useEffect, useState } from "react";
 import { UnconfirmedScans } from "@/components/cards/UnconfirmedScans";
+import { ListSection } from "@/components/common/ListSection";
 import { GameStatusCard } from "@/components/games/GameStatusCard";
 import { MissingWolfPicks } from "@/components/games/MissingWolfPicks";
 import { useAction } from "@/hooks/useAction";
@@ -19,10 +20,8 @@ import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { ErrorBanner } from "@/ui/ErrorBanner";
 import { playSuccessHaptic } from "@/ui/haptics";
-import { ListGroup } from "@/ui/ListGroup";
 import { RadioRow } from "@/ui/RadioRow";
 import { ScreenBody } from "@/ui/ScreenBody";
-import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 import { MissingScores } from "./MissingScores";
 import { UnsentWrites } from "./UnsentWrites";
@@ -45,7 +44,7 @@ export function FinishOutingForm({ state }: FinishOutingFormProps): ReactNode {
   const commonHoleCount = round.holes.length - rainIgnoredHoles.length;
   const isRainFinish = isRainSelected && incompleteCards.length > 0;
 
-  const finish = useAction(async () => {
+  const finishOuting = useAction(async () => {
     await writeQueue.flushWrites();
     if (writeQueue.store.getState().writes.some(({ scopeId, state }) => scopeId === outing.id && state === "pending")) {
       throw new RequestError("unsentWrites", `outing ${outing.id} has pending writes after a flush`);
@@ -56,12 +55,12 @@ export function FinishOutingForm({ state }: FinishOutingFormProps): ReactNode {
   });
   const footer = (
     <>
-      <ErrorBanner message={finish.errorMessage} />
+      <ErrorBanner message={finishOuting.errorMessage} />
       <Button
         label={isRainFinish ? `Finish on ${formatCount(commonHoleCount, "hole")}` : "Finish and post results"}
         icon="flag-checkered"
-        isPending={finish.isPending}
-        onPress={finish.run}
+        isPending={finishOuting.isPending}
+        onPress={finishOuting.run}
       />
     </>
   );
@@ -79,31 +78,29 @@ export function FinishOutingForm({ state }: FinishOutingFormProps): ReactNode {
       <UnsentWrites outing={outing} />
       <UnconfirmedScans state={state} />
       {incompleteCards.length > 0 && (
-        <Section title="What counts">
-          <ListGroup>
-            <RadioRow
-              title={`All ${round.holes.length} holes`}
-              subtitle={
-                hasMoney(outing)
-                  ? "A missing score is a pickup in the bets."
-                  : "Players are ranked on the holes they scored."
-              }
-              isSelected={!isRainFinish}
-              onPress={() => setIsRainSelected(false)}
-            />
-            <RadioRow
-              title="Only holes everyone finished"
-              subtitle={
-                commonHoleCount === 0
-                  ? "No hole has a score from everyone yet."
-                  : `For rain or darkness. ${formatHoles(rainIgnoredHoles)} won't count.`
-              }
-              isSelected={isRainFinish}
-              isDisabled={commonHoleCount === 0}
-              onPress={() => setIsRainSelected(true)}
-            />
-          </ListGroup>
-        </Section>
+        <ListSection title="What counts">
+          <RadioRow
+            title={`All ${round.holes.length} holes`}
+            subtitle={
+              hasMoney(outing)
+                ? "A missing score is a pickup in the bets."
+                : "Players are ranked on the holes they scored."
+            }
+            isSelected={!isRainFinish}
+            onPress={() => setIsRainSelected(false)}
+          />
+          <RadioRow
+            title="Only holes everyone finished"
+            subtitle={
+              commonHoleCount === 0
+                ? "No hole has a score from everyone yet."
+                : `For rain or darkness. ${formatHoles(rainIgnoredHoles)} won't count.`
+            }
+            isSelected={isRainFinish}
+            isDisabled={commonHoleCount === 0}
+            onPress={() => setIsRainSelected(true)}
+          />
+        </ListSection>
       )}
       {missingCards.length > 0 && <MissingScores outing={outing} cards={missingCards} />}
       <MissingWolfPicks state={state} />

@@ -22,6 +22,7 @@ import { Button } from "@/ui/Button";
 import { Chip } from "@/ui/Chip";
 import { EmptyState } from "@/ui/EmptyState";
 import { Row } from "@/ui/Row";
+import { SearchField } from "@/ui/SearchField";
 import { Sheet } from "@/ui/Sheet";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
@@ -29,7 +30,6 @@ import { showToast } from "@/ui/Toast";
 import { AddPlayersBar } from "./AddPlayersBar";
 import { PlayerSheet } from "./PlayerSheet";
 import { RosterFoursomeCard } from "./RosterFoursomeCard";
-import { SearchField } from "./SearchField";
 import { TeamProposal } from "./TeamProposal";
 
 const MIN_SEARCHABLE_COUNT = 20;
@@ -54,7 +54,7 @@ export function RosterEditor({
   const [selectedPlayerId, setSelectedPlayerId] = useState<string | null>(null);
   const [selectedFoursome, setSelectedFoursome] = useState<number | null>(null);
   const [query, setQuery] = useState("");
-  const save = useAction(async (changedPlayers: RosterPlayer[]) => onChange(changedPlayers), showToast);
+  const saveRoster = useAction(async (changedPlayers: RosterPlayer[]) => onChange(changedPlayers), showToast);
 
   const foursomes = groupFoursomes(players);
   const queryKey = getNameKey(query);
@@ -75,7 +75,9 @@ export function RosterEditor({
   }
 
   function setStartHole(startHole: number): void {
-    void save.run(players.map((player) => (player.foursome === selectedFoursome ? { ...player, startHole } : player)));
+    void saveRoster.run(
+      players.map((player) => (player.foursome === selectedFoursome ? { ...player, startHole } : player)),
+    );
     setSelectedFoursome(null);
   }
 
@@ -95,8 +97,8 @@ export function RosterEditor({
             label="Shotgun start"
             icon={isShotgun ? "check" : "flag-variant-outline"}
             isSelected={isShotgun}
-            isDisabled={save.isPending}
-            onPress={() => save.run(assignStartHoles(players, details.holeRange, !isShotgun))}
+            isDisabled={saveRoster.isPending}
+            onPress={() => saveRoster.run(assignStartHoles(players, details.holeRange, !isShotgun))}
           />
           {hasUnevenFoursomes(players) && (
             <Button
@@ -105,7 +107,7 @@ export function RosterEditor({
               icon="scale-balance"
               variant="plain"
               isCompact
-              onPress={() => save.run(fillRequiredTeams(balanceFoursomes(players, details.holeRange)))}
+              onPress={() => saveRoster.run(fillRequiredTeams(balanceFoursomes(players, details.holeRange)))}
             />
           )}
         </Row>
