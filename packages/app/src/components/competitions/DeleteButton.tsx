@@ -16,7 +16,7 @@ interface DeleteButtonProps {
 /** Asks, deletes, and returns to the root tabs. */
 export function DeleteButton({ noun, consequence, onDelete }: DeleteButtonProps): ReactNode {
   const navigation = useRootNavigation();
-  const deletion = useAction(async () => {
+  const deleteCompetition = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: `Delete this ${noun}?`,
       message: consequence,
@@ -32,8 +32,8 @@ export function DeleteButton({ noun, consequence, onDelete }: DeleteButtonProps)
     <Button
       variant="danger"
       label={`Delete ${noun}`}
-      isPending={deletion.isPending}
-      onPress={deletion.run}
+      isPending={deleteCompetition.isPending}
+      onPress={deleteCompetition.run}
       style={styles.button}
     />
   );

@@ -12,6 +12,7 @@ import {
 } from "@turncard/lib/schema/gameConfig";
 import { FORMAT_LABELS, GAME_LABELS, JUNK_LABELS } from "@turncard/lib/text/labels";
 import type { ReactNode } from "react";
+import { ListSection } from "@/components/common/ListSection";
 import { ListGroup } from "@/ui/ListGroup";
 import { RadioRow } from "@/ui/RadioRow";
 import { Section } from "@/ui/Section";
@@ -85,20 +86,16 @@ export function GameSetupFields({ value, onChange }: GameSetupFieldsProps): Reac
 
   return (
     <>
-      <Section title="Format">
-        <ListGroup>{formatSchema.options.map(renderFormat)}</ListGroup>
-      </Section>
-      <Section title="Money game">
-        <ListGroup>
-          <RadioRow
-            title="No money game"
-            subtitle="Play for the leaderboard."
-            isSelected={value.game === null}
-            onPress={() => onChange(selectGame(value, null))}
-          />
-          {gameTypeSchema.options.filter((type) => isGameAllowed(value.format, type)).map(renderGame)}
-        </ListGroup>
-      </Section>
+      <ListSection title="Format">{formatSchema.options.map(renderFormat)}</ListSection>
+      <ListSection title="Money game">
+        <RadioRow
+          title="No money game"
+          subtitle="Play for the leaderboard."
+          isSelected={value.game === null}
+          onPress={() => onChange(selectGame(value, null))}
+        />
+        {gameTypeSchema.options.filter((type) => isGameAllowed(value.format, type)).map(renderGame)}
+      </ListSection>
       <Section title="Junk">
         {value.format === "scramble" ? (
           <Text variant="detail" color="muted">

@@ -12,7 +12,7 @@ interface PersonalHandicapProps {
 }
 
 export function PersonalHandicap({ records }: PersonalHandicapProps): ReactNode {
-  const [isSim, setIsSim] = useState(false);
+  const [isSim, setIsSim] = useState(records.length > 0 && records.every((record) => record.isSim));
   const history = computeHandicapHistory(
     records.filter((record) => record.isSim === isSim).flatMap(({ cards }) => cards),
   );

@@ -2,6 +2,7 @@ import { deleteSeasonCallable, seasonNameSchema, updateSeasonCallable } from "@t
 import { canAttachOuting } from "@turncard/lib/competitions/seasonStandings";
 import type { Outing } from "@turncard/lib/schema/outing";
 import type { Season } from "@turncard/lib/schema/season";
+import { pick } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { ListSection } from "@/components/common/ListSection";
 import { NameSheet } from "@/components/common/NameSheet";
@@ -62,8 +63,10 @@ export function SeasonSettings({ season, outings }: SeasonSettingsProps): ReactN
           <ListRow
             icon="plus"
             title="New outing"
-            subtitle="Pick this season as you set it up."
-            onPress={() => navigation.navigate("CreateOuting", { groupId: season.groupId })}
+            subtitle="It counts toward this season."
+            onPress={() =>
+              navigation.navigate("CreateOuting", { groupId: season.groupId, season: pick(season, ["id", "isSim"]) })
+            }
           />
         )}
       </ListSection>

@@ -31,7 +31,7 @@ export function PayCard({ ledger, transfer, eventName }: PayCardProps): ReactNod
   const payee = getAccount(ledger.accounts, toId);
   const storedUsername = ledger.payees.find(({ accountId }) => accountId === toId)?.venmoUsername;
 
-  const pay = useAction(async (username: string) => {
+  const payWithVenmo = useAction(async (username: string) => {
     setIsAskingUsername(false);
     await openVenmo({ username, amountCents, note: eventName });
     setHasOpenedVenmo(true);
@@ -42,7 +42,7 @@ export function PayCard({ ledger, transfer, eventName }: PayCardProps): ReactNod
   });
 
   function startPayment(): void {
-    if (storedUsername) void pay.run(storedUsername);
+    if (storedUsername) void payWithVenmo.run(storedUsername);
     else setIsAskingUsername(true);
   }
 
@@ -52,7 +52,7 @@ export function PayCard({ ledger, transfer, eventName }: PayCardProps): ReactNod
       amount={formatMoney(amountCents)}
       note={storedUsername && `@${storedUsername}`}
     >
-      <ErrorBanner message={markPaid.errorMessage ?? pay.errorMessage} />
+      <ErrorBanner message={markPaid.errorMessage ?? payWithVenmo.errorMessage} />
       {hasOpenedVenmo ? (
         <Stack style={styles.actions}>
           <Button
@@ -80,7 +80,7 @@ export function PayCard({ ledger, transfer, eventName }: PayCardProps): ReactNod
         <VenmoRecipientSheet
           payeeName={payee.name}
           amountCents={amountCents}
-          onSubmit={pay.run}
+          onSubmit={payWithVenmo.run}
           onClose={() => setIsAskingUsername(false)}
         />
       )}

@@ -22,7 +22,7 @@ export function TransferSheet({ scope, item: { transfer, payer, payee }, onClose
   const { callFunction } = useSession();
   const { paymentId } = transfer;
   const isPaid = paymentId !== null;
-  const toggle = useAction(async () => {
+  const togglePayment = useAction(async () => {
     if (isPaid) await callFunction(undoPaymentCallable, { scope, paymentId });
     else await callFunction(markPaidCallable, { scope, transfer });
     playSuccessHaptic();
@@ -32,13 +32,13 @@ export function TransferSheet({ scope, item: { transfer, payer, payee }, onClose
   return (
     <Sheet title={isPaid ? "Paid" : "Not paid yet"} onClose={onClose}>
       <AmountCard label={`${payer.name} to ${payee.name}`} amount={formatMoney(transfer.amountCents)} />
-      <ErrorBanner message={toggle.errorMessage} />
+      <ErrorBanner message={togglePayment.errorMessage} />
       <Button
         variant={isPaid ? "secondary" : "primary"}
         icon={isPaid ? "undo" : "check"}
         label={isPaid ? "Mark as not paid" : "Mark as paid"}
-        isPending={toggle.isPending}
-        onPress={toggle.run}
+        isPending={togglePayment.isPending}
+        onPress={togglePayment.run}
       />
     </Sheet>
   );

@@ -22,11 +22,11 @@ export function VenmoPrompt(): ReactNode {
     resolver: zodResolver(formSchema),
     defaultValues: { venmoUsername: "" },
   });
-  const answer = useAction(async (values: { venmoUsername?: string }) => {
+  const answerPrompt = useAction(async (values: { venmoUsername?: string }) => {
     await updateSettings({ ...values, hasAnsweredVenmoPrompt: true });
     showToast(values.venmoUsername ? `Saved @${values.venmoUsername}` : "You can add it later in your account");
   });
-  const submitForm = handleSubmit((values) => answer.run(values));
+  const submitForm = handleSubmit((values) => answerPrompt.run(values));
 
   if (!settings.value || settings.value.hasAnsweredVenmoPrompt || settings.value.venmoUsername !== null) return null;
   return (
@@ -38,9 +38,15 @@ export function VenmoPrompt(): ReactNode {
         hint="Optional. Whoever owes you can then pay in one tap."
         onSubmitEditing={() => submitForm()}
       />
-      <ErrorBanner message={answer.errorMessage} />
+      <ErrorBanner message={answerPrompt.errorMessage} />
       <Row>
-        <Button variant="secondary" isCompact label="No thanks" onPress={() => answer.run({})} style={styles.action} />
+        <Button
+          variant="secondary"
+          isCompact
+          label="No thanks"
+          onPress={() => answerPrompt.run({})}
+          style={styles.action}
+        />
         <Button isCompact label="Save" onPress={submitForm} style={styles.action} />
       </Row>
     </Card>

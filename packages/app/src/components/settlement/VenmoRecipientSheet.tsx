@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import Clipboard from "@react-native-clipboard/clipboard";
 import { venmoUsernameSchema } from "@turncard/lib/settlement/venmo";
 import { formatDollarAmount } from "@turncard/lib/text/dollarAmounts";
 import { formatMoney } from "@turncard/lib/text/money";
@@ -8,9 +7,9 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
 import { Button } from "@/ui/Button";
+import { copyText } from "@/ui/copyText";
 import { Sheet } from "@/ui/Sheet";
 import { Text } from "@/ui/Text";
-import { showToast } from "@/ui/Toast";
 import { VenmoUsernameField } from "./VenmoUsernameField";
 
 const formSchema = z.object({ username: venmoUsernameSchema });
@@ -36,8 +35,7 @@ export function VenmoRecipientSheet({
   const submitForm = handleSubmit(({ username }) => onSubmit(username));
 
   function copyAmount(): void {
-    Clipboard.setString(formatDollarAmount(amountCents));
-    showToast(`Copied ${formatMoney(amountCents)}`);
+    copyText(formatDollarAmount(amountCents), `Copied ${formatMoney(amountCents)}`);
     onClose();
   }
 

@@ -18,6 +18,7 @@ import { type TripBoardState, useTripBoard } from "@/hooks/useTripBoard";
 import { useRootNavigation } from "@/navigators/rootStack";
 import { EmptyState } from "@/ui/EmptyState";
 import { Stack } from "@/ui/Stack";
+import { limitFontScale } from "@/ui/Text";
 
 // Widths are in spacing steps.
 const DAY_COLUMN_WIDTH = 3.5;
@@ -59,7 +60,8 @@ export function TripBoard({ trip }: TripBoardProps): ReactNode {
 
   function renderTable({ days, leaderboard }: TripBoardState, view: BoardView): ReactNode {
     const dayColumns = days.map(createDayColumn);
-    const isOneLine = (FIXED_WIDTH + days.length * (DAY_COLUMN_WIDTH + COLUMN_GAP)) * SPACING_STEP * fontScale <= width;
+    const isOneLine =
+      (FIXED_WIDTH + days.length * (DAY_COLUMN_WIDTH + COLUMN_GAP)) * SPACING_STEP * limitFontScale(fontScale) <= width;
     return (
       <RankedTable
         label={`${BOARD_VIEW_LABELS[view]} leaderboard`}

@@ -35,7 +35,7 @@ export function TripDays({ state }: TripDaysProps): ReactNode {
       return !isPlayer && <Button label="Join this trip" onPress={() => navigation.navigate("Join", { code })} />;
     return (
       <Button
-        variant={days.some((day) => day.status === "penciled") ? "secondary" : "primary"}
+        variant={days.length > 0 ? "secondary" : "primary"}
         icon="pencil-plus-outline"
         label="Pencil in a day"
         onPress={() => navigation.navigate("TripDay", { tripId, dayId: randomUUID() })}

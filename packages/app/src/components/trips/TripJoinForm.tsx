@@ -26,7 +26,7 @@ export function TripJoinForm({ code, preview }: TripJoinFormProps): ReactNode {
   const guestMemberId = isTakingSpot ? preview.guestMemberId : null;
   const isEnteringOpenDay = guestMemberId === null && days.some((day) => day.status === "open");
 
-  const join = useAction(async (displayName: string) => {
+  const joinTrip = useAction(async (displayName: string) => {
     await callFunction(joinTripCallable, { code, displayName, guestMemberId });
     playSuccessHaptic();
     navigation.popTo("Trip", { tripId });
@@ -42,7 +42,7 @@ export function TripJoinForm({ code, preview }: TripJoinFormProps): ReactNode {
       title={preview.name}
       subtitle={joinDetails(describeTripProgress(days), captainName && `Captain ${captainName}`)}
       labels={[formatCount(preview.playerCount, "player"), ...uniq(compact(days.map((day) => day.courseName)))]}
-      join={join}
+      join={joinTrip}
     >
       <ListGroup>
         {preview.guestMemberId !== null && (

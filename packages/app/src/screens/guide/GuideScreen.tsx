@@ -2,14 +2,13 @@ import { FORMAT_SUMMARIES, GAME_SUMMARIES, JUNK_SUMMARIES } from "@turncard/lib/
 import { GUIDE_TITLES, type GuideTopic } from "@turncard/lib/guide/guidePages";
 import { formatSchema, gameTypeSchema, junkTypeSchema } from "@turncard/lib/schema/gameConfig";
 import type { ReactNode } from "react";
+import { ListSection } from "@/components/common/ListSection";
 import { TOPIC_ICONS } from "@/components/guide/topicIcons";
 import { useRootNavigation } from "@/navigators/rootStack";
-import { ListGroup } from "@/ui/ListGroup";
 import { ListRow } from "@/ui/ListRow";
 import { Screen } from "@/ui/Screen";
 import { ScreenBody } from "@/ui/ScreenBody";
 import { ScreenHeader } from "@/ui/ScreenHeader";
-import { Section } from "@/ui/Section";
 
 export function GuideScreen(): ReactNode {
   const navigation = useRootNavigation();
@@ -20,19 +19,17 @@ export function GuideScreen(): ReactNode {
     summaries: Record<Topic, string>,
   ): ReactNode {
     return (
-      <Section title={title}>
-        <ListGroup>
-          {topics.map((topic) => (
-            <ListRow
-              key={topic}
-              icon={TOPIC_ICONS[topic]}
-              title={GUIDE_TITLES[topic]}
-              subtitle={summaries[topic]}
-              onPress={() => navigation.navigate("GuidePage", { topic })}
-            />
-          ))}
-        </ListGroup>
-      </Section>
+      <ListSection title={title}>
+        {topics.map((topic) => (
+          <ListRow
+            key={topic}
+            icon={TOPIC_ICONS[topic]}
+            title={GUIDE_TITLES[topic]}
+            subtitle={summaries[topic]}
+            onPress={() => navigation.navigate("GuidePage", { topic })}
+          />
+        ))}
+      </ListSection>
     );
   }
 
