@@ -171,6 +171,15 @@ describe("addTripPlayers", () => {
     expect(await readTripPlayerNames(trip)).toEqual(["Maya Ortiz", "Cal Foster", "Jo Lindqvist"]);
   });
 
+  test("gives a player who is already on the trip the handicap in the list", async () => {
+    await callAs(maya, addTripPlayersCallable, {
+      tripId: trip.id,
+      players: [{ name: "Maya Ortiz", handicapIndex: 10 }],
+    });
+
+    expect((await readEntryByName(await openTestDay(trip, 1), "Maya Ortiz")).playingHandicap).toBe(10);
+  });
+
   test("refuses a 289th player", async () => {
     const players = range(287).map((index) => ({ name: `Guest ${index}` }));
 

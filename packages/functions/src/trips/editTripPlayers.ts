@@ -12,6 +12,7 @@ import { findPlayerMembers } from "../outings/createPlayerEntries";
 import { writeGuestDetails } from "../outings/guestDetails";
 import { editTripAsCaptain, readDayRosters, requireTripCapacity, writeTripPlayers } from "./tripDocuments";
 
+/** A player who is already on the trip takes the `handicapIndex` given, if any. */
 export const addTripPlayers = implementCallable(addTripPlayersCallable, ({ tripId, players }, { userId }) =>
   editTripAsCaptain(tripId, userId, async (transaction, trip) => {
     const members = await findPlayerMembers(transaction, { groupId: trip.groupId, players, callerId: userId });
@@ -20,7 +21,12 @@ export const addTripPlayers = implementCallable(addTripPlayersCallable, ({ tripI
       if (email !== null) writeGuestDetails(transaction, member, { email });
       return createTripPlayer(member, handicapIndex);
     });
-    const tripPlayers = uniqBy([...trip.players, ...addedPlayers], (player) => player.entryMemberId);
+    const typedIndexByMemberId = new Map(addedPlayers.map((player) => [player.entryMemberId, player.handicapIndex]));
+    const listedPlayers = trip.players.map((player) => ({
+      ...player,
+      handicapIndex: typedIndexByMemberId.get(player.entryMemberId) ?? player.handicapIndex,
+    }));
+    const tripPlayers = uniqBy([...listedPlayers, ...addedPlayers], (player) => player.entryMemberId);
     requireTripCapacity(tripPlayers.length);
     writeTripPlayers(transaction, trip, tripPlayers);
     return null;
