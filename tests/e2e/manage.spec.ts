@@ -144,6 +144,7 @@ test("Finish lists a missing hole, and the captain fills it in", async ({ openPh
   await tapButton(phone, "Save 1 score");
   await expect(findText(phone, "Ready to finish")).toBeVisible();
   await tapButton(phone, "Finish and post results");
+  await findButton(phone, "Settle up").waitFor();
 
   await expect(findText(phone, `Net winner: ${SAM}`)).toBeVisible();
 });

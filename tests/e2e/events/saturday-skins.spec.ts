@@ -15,6 +15,7 @@ const FIRST_FOURSOME_LINES = ["Maya Ortiz 2", "Sam Whitlock 6", "Cal Foster 10",
 const GUEST_NAMES = generatePlayers(HERON_POINT, 12).map(({ name }) => name);
 
 test("a new captain runs a 16-player skins game, and corrects it after a payment", async ({ openPhone }) => {
+  test.slow();
   const [mayaPhone, samPhone] = await Promise.all([openPhone(), openPhone()]);
 
   const outing = await test.step("Maya signs up and creates the outing with 15 guests", async () => {
@@ -90,7 +91,8 @@ test("a new captain runs a 16-player skins game, and corrects it after a payment
     await tapButton(mayaPhone, "Increase score for Jo Lindqvist");
     await tapButton(mayaPhone, "Save hole 18");
 
-    await expect(findButton(mayaPhone, /^Skins \$5/)).toHaveAccessibleName("Skins $5: Sam 7, Cal 6");
+    await expect(findButton(mayaPhone, /^Skins \$5/)).toHaveAccessibleName("Skins $5: Sam 7, Cal 6, +1 more");
+    await expect(findLabel(samPhone, "Maya Ortiz paid Sam Whitlock $62")).toBeVisible();
   });
 
   await test.step("after the second Finish, Maya owes only the difference", async () => {

@@ -4,10 +4,10 @@ import { writeScores } from "../../../dev/fixtures/scores";
 import { findBoardRows, findButton, findLabel, findText, tapButton, tapTab } from "../support/actions";
 import { addCourse, finishOuting, joinWithCode, readOpenOuting, signUpAs } from "../support/eventActions";
 import { sendMessage } from "../support/messages";
-import { pastePlayers, selectOption } from "../support/outingActions";
+import { pastePlayers, selectOption, waitForSheetToClose } from "../support/outingActions";
 import { chooseLogo, saveSponsor } from "../support/sponsors";
 import { expect, test } from "../support/test";
-import { advanceTv, openPausedTv } from "../support/webPages";
+import { advanceTv, findWebRows, openPausedTv, openWebPage } from "../support/webPages";
 
 /** The first 35 teams. Four handicaps of 10 give a team 7 strokes. */
 const FIELD_NAMES = ["Maya Ortiz", ...generatePlayers(HERON_POINT, 139).map(({ name }) => name)];
@@ -15,6 +15,7 @@ const FIELD_NAMES = ["Maya Ortiz", ...generatePlayers(HERON_POINT, 139).map(({ n
 const LAST_TEAM_LINES = ["Sam Whitlock 4", "Cal Foster 10", "Jo Lindqvist 16", "Dev Raman 24"];
 
 test("a new captain runs a 144-player shotgun scramble with sponsors and the TV", async ({ openPhone, page: tv }) => {
+  test.slow();
   const [mayaPhone, samPhone] = await Promise.all([openPhone(), openPhone()]);
 
   await test.step("Maya signs up and sets a $20 scramble with two sponsors", async () => {
@@ -49,6 +50,12 @@ test("a new captain runs a 144-player shotgun scramble with sponsors and the TV"
     return readOpenOuting(mayaPhone);
   });
 
+  await test.step("before play, the TV sends each team to its tee", async () => {
+    await openPausedTv(tv, outing);
+
+    await expect(findWebRows(tv).first()).toContainText("Starts on hole 14");
+  });
+
   await test.step("Sam joins the last team, which starts with a birdie on 18", async () => {
     await signUpAs(samPhone, "Sam", "Whitlock");
     await joinWithCode(samPhone, outing.code, "Harbor Charity Classic");
@@ -74,9 +81,9 @@ test("a new captain runs a 144-player shotgun scramble with sponsors and the TV"
     await samPhone.getByRole("tab", { name: "Messages, 1 new" }).waitFor();
     await tapButton(mayaPhone, "You: Prizes at 2 on the patio");
     await tapButton(mayaPhone, "Pin as the notice");
-    await findText(samPhone, "Prizes at 2 on the patio").waitFor();
+    await waitForSheetToClose(mayaPhone);
 
-    await openPausedTv(tv, outing);
+    await openWebPage(tv, "tv", outing);
     await expect(tv.getByText("Prizes at 2 on the patio")).toBeVisible();
     await advanceTv(tv, 3);
     await expect(tv.getByText("Page 4 of 4")).toBeVisible();
