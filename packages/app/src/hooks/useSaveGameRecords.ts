@@ -21,7 +21,7 @@ interface GameRecordActions {
 /** Returns functions that queue a junk event or a wolf pick. It shows at once; a failure shows a toast. */
 export function useSaveGameRecords(outingId: string, { synced }: MoneyState): GameRecordActions {
   const { writeQueue } = useSession();
-  const enqueue = useAction((write: NewWrite) => {
+  const enqueueWrite = useAction((write: NewWrite) => {
     playSelectionHaptic();
     return writeQueue.enqueueWrites([write]);
   }, showToast);
@@ -34,12 +34,16 @@ export function useSaveGameRecords(outingId: string, { synced }: MoneyState): Ga
     saveJunkEvent(event, player) {
       const change = createChange(event, player, synced.junkEventByKey.get(getJunkEventKey(event)));
       const summary = `${JUNK_EVENT_LABELS[event.type]}${event.isRetracted ? " removed" : ""}`;
-      return enqueue.run(junkEventWrite.createWrite(change, joinDetails(player.name, `Hole ${event.hole}`, summary)));
+      return enqueueWrite.run(
+        junkEventWrite.createWrite(change, joinDetails(player.name, `Hole ${event.hole}`, summary)),
+      );
     },
     saveWolfPick(wolfPick, wolf) {
       const change = createChange(wolfPick, wolf, synced.wolfPickByKey.get(getWolfPickKey(wolfPick)));
       const summary = wolfPick.pick ? "Wolf pick" : "Wolf pick removed";
-      return enqueue.run(wolfPickWrite.createWrite(change, joinDetails(wolf.name, `Hole ${wolfPick.hole}`, summary)));
+      return enqueueWrite.run(
+        wolfPickWrite.createWrite(change, joinDetails(wolf.name, `Hole ${wolfPick.hole}`, summary)),
+      );
     },
   };
 }

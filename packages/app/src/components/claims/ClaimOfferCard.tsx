@@ -33,7 +33,7 @@ export function ClaimOfferCard({ offer, onChange }: ClaimOfferCardProps): ReactN
   const isHero = state === "immediate";
   const [textColor, mutedColor] = isHero ? (["onHeader", "onHeaderMuted"] as const) : (["text", "muted"] as const);
 
-  const claim = useAction(async () => {
+  const claimRounds = useAction(async () => {
     const { status } = await callFunction(claimGuestCallable, { groupId, guestId });
     playSuccessHaptic();
     onChange();
@@ -42,7 +42,7 @@ export function ClaimOfferCard({ offer, onChange }: ClaimOfferCardProps): ReactN
     navigation.navigate("Group", { groupId });
   });
 
-  const dismiss = useAction(async () => {
+  const dismissOffer = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: "Not your rounds?",
       message: "We won't offer them again. The group's captain can still link them to you.",
@@ -83,22 +83,22 @@ export function ClaimOfferCard({ offer, onChange }: ClaimOfferCardProps): ReactN
       {state === "refused" && (
         <Banner tone="neutral" icon="account-cancel-outline" message="A captain said these aren't yours" />
       )}
-      <ErrorBanner message={claim.errorMessage ?? dismiss.errorMessage} />
+      <ErrorBanner message={claimRounds.errorMessage ?? dismissOffer.errorMessage} />
       <Stack gap={0.5}>
         {(state === "immediate" || state === "needsApproval") && (
           <Button
             variant={isHero ? "accent" : "primary"}
             label={isHero ? `Claim ${roundsLabel}` : "Ask the captain"}
-            isPending={claim.isPending}
-            onPress={claim.run}
+            isPending={claimRounds.isPending}
+            onPress={claimRounds.run}
           />
         )}
         <Button
           variant={isHero ? "plainOnHeader" : "plain"}
           isCompact
           label="That's not me"
-          isPending={dismiss.isPending}
-          onPress={dismiss.run}
+          isPending={dismissOffer.isPending}
+          onPress={dismissOffer.run}
         />
       </Stack>
     </Card>

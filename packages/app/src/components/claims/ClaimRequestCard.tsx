@@ -20,8 +20,8 @@ interface ClaimRequestCardProps {
 
 export function ClaimRequestCard({ claim }: ClaimRequestCardProps): ReactNode {
   const { callFunction } = useSession();
-  const approve = useAction(() => callFunction(linkGuestCallable, claimKeySchema.parse(claim)), showToast);
-  const decline = useAction(() => callFunction(declineClaimCallable, claimKeySchema.parse(claim)), showToast);
+  const approveClaim = useAction(() => callFunction(linkGuestCallable, claimKeySchema.parse(claim)), showToast);
+  const declineClaim = useAction(() => callFunction(declineClaimCallable, claimKeySchema.parse(claim)), showToast);
   return (
     <Card gap={1.5}>
       <Row gap={1.5}>
@@ -42,17 +42,17 @@ export function ClaimRequestCard({ claim }: ClaimRequestCardProps): ReactNode {
           variant="secondary"
           label="Decline"
           accessibilityLabel={`Decline ${claim.userName}`}
-          isPending={decline.isPending}
-          isDisabled={approve.isPending}
-          onPress={decline.run}
+          isPending={declineClaim.isPending}
+          isDisabled={approveClaim.isPending}
+          onPress={declineClaim.run}
           style={styles.button}
         />
         <Button
           label="Approve"
           accessibilityLabel={`Approve ${claim.userName}`}
-          isPending={approve.isPending}
-          isDisabled={decline.isPending}
-          onPress={approve.run}
+          isPending={approveClaim.isPending}
+          isDisabled={declineClaim.isPending}
+          onPress={approveClaim.run}
           style={styles.button}
         />
       </Row>

@@ -20,7 +20,7 @@ export function DecidedClaimRow({ claim }: DecidedClaimRowProps): ReactNode {
   const { callFunction } = useSession();
   const roundsLabel = formatCount(claim.entryIds.length, "round");
 
-  const undo = useAction(async () => {
+  const undoClaim = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: "Undo this claim?",
       message: `The guest ${guestName} gets ${roundsLabel} back. Anything ${userName} has played since stays theirs.`,
@@ -30,7 +30,7 @@ export function DecidedClaimRow({ claim }: DecidedClaimRowProps): ReactNode {
     if (isConfirmed) await callFunction(undoClaimCallable, claimKeySchema.parse(claim));
   }, showToast);
 
-  const link = useAction(async () => {
+  const linkGuest = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: `Link ${userName}?`,
       message: `${claim.maskedEmail} gets the rounds, handicap and balances of the guest ${guestName}.`,
@@ -40,7 +40,7 @@ export function DecidedClaimRow({ claim }: DecidedClaimRowProps): ReactNode {
   }, showToast);
 
   const { label, action } =
-    claim.status === "linked" ? { label: "Undo", action: undo } : { label: "Link", action: link };
+    claim.status === "linked" ? { label: "Undo", action: undoClaim } : { label: "Link", action: linkGuest };
   return (
     <ListRow
       title={userName}

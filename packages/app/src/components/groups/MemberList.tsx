@@ -2,7 +2,7 @@ import type { Member } from "@turncard/lib/schema/group";
 import { getNameKey } from "@turncard/lib/text/names";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { EmptyState } from "@/ui/EmptyState";
-import { TextField } from "@/ui/TextField";
+import { SearchField } from "@/ui/SearchField";
 import { CardList } from "./CardList";
 
 const MIN_SEARCHABLE_MEMBER_COUNT = 20;
@@ -20,16 +20,7 @@ export function MemberList({ members, renderRow }: MemberListProps): ReactNode {
   return (
     <>
       {members.length >= MIN_SEARCHABLE_MEMBER_COUNT && (
-        <TextField
-          isLabelHidden
-          label="Find a golfer"
-          placeholder="Find a golfer"
-          icon="magnify"
-          autoCorrect={false}
-          returnKeyType="search"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+        <SearchField label="Find a golfer" value={searchText} onChangeText={setSearchText} />
       )}
       {matchingMembers.length > 0 ? (
         <CardList items={matchingMembers} renderRow={renderRow} />

@@ -43,7 +43,7 @@ export function AccountScreen({ navigation }: RootScreenProps<"Account">): React
   const hasChanges = Object.keys(formState.dirtyFields).length > 0;
   useDiscardConfirmation(hasChanges);
 
-  const save = useAction(async ({ firstName, lastName, venmoUsername }: AccountForm) => {
+  const saveAccount = useAction(async ({ firstName, lastName, venmoUsername }: AccountForm) => {
     if (firstName !== user.firstName || lastName !== user.lastName) {
       await callFunction(renameAccountCallable, { firstName, lastName });
     }
@@ -60,12 +60,12 @@ export function AccountScreen({ navigation }: RootScreenProps<"Account">): React
       <ScreenBody
         footer={
           <>
-            <ErrorBanner message={save.errorMessage} />
+            <ErrorBanner message={saveAccount.errorMessage} />
             <Button
               label="Save"
               isDisabled={!hasChanges}
-              isPending={save.isPending}
-              onPress={handleSubmit((form) => save.run(form))}
+              isPending={saveAccount.isPending}
+              onPress={handleSubmit((form) => saveAccount.run(form))}
             />
           </>
         }
