@@ -93,7 +93,7 @@ const newTripPlayerSchema = newPlayerSchema.pick({
   handicapIndex: true,
 });
 
-/** Skips the players who are already on the trip. */
+/** A player who is already on the trip keeps their spot, and takes the `handicapIndex` given, if any. */
 export const addTripPlayersCallable = defineCallable({
   name: "addTripPlayers",
   requestSchema: tripKeySchema.extend({ players: z.array(newTripPlayerSchema).max(LIMITS.playersPerOuting) }),
