@@ -5,8 +5,7 @@ import { getMemberCollection, isUnclaimedGuest, type Member, memberSchema } from
 import type { User } from "@turncard/lib/schema/user";
 import { compact, flatMapAsync, intersectionBy, mapAsync, uniq, uniqBy } from "es-toolkit";
 import type { Query } from "firebase-admin/firestore";
-import { openCollectionGroup } from "../database/collectionGroups";
-import { findDocument, openCollection, readDocuments } from "../database/documents";
+import { findDocument, openCollection, openCollectionGroup, readDocuments } from "../database/documents";
 import { getMemberReference, readUserGroups } from "../groups/groupDocuments";
 import { readMemberEntries } from "../groups/memberEntries";
 import { findUserMember } from "../groups/members";

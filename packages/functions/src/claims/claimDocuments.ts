@@ -8,8 +8,7 @@ import {
 } from "@turncard/lib/schema/claim";
 import { type GuestEmail, getGuestEmailCollection, guestEmailSchema } from "@turncard/lib/schema/group";
 import type { DocumentReference, Transaction } from "firebase-admin/firestore";
-import { openCollectionGroup } from "../database/collectionGroups";
-import { openCollection, readDocuments } from "../database/documents";
+import { openCollection, openCollectionGroup, readDocuments } from "../database/documents";
 
 export function getClaimReference(key: ClaimKey): DocumentReference<Claim> {
   return openCollection(getClaimCollection(key.groupId)).doc(getClaimId(key));

@@ -1,8 +1,7 @@
 import { type Entry, entrySchema } from "@turncard/lib/schema/entry";
 import { chunk, flatMapAsync, forEachAsync, isEqual, uniq } from "es-toolkit";
 import { refreshBoard } from "../board/refreshBoard";
-import { openCollectionGroup } from "../database/collectionGroups";
-import { findDocument, MAX_QUERY_VALUE_COUNT, readDocuments } from "../database/documents";
+import { findDocument, MAX_QUERY_VALUE_COUNT, openCollectionGroup, readDocuments } from "../database/documents";
 import { getOutingReference, readEntries, runOutingTransaction } from "../outings/outingDocuments";
 import { refreshOutingResult } from "../outings/outingResults";
 import { writeRoster } from "../outings/roster";
