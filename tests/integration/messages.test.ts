@@ -10,7 +10,7 @@ import {
   reportMessageCallable,
   setNoticeCallable,
 } from "@turncard/lib/callables/messages";
-import { getErrorCode } from "@turncard/lib/errors/RequestError";
+import type { RequestError } from "@turncard/lib/errors/RequestError";
 import { getAlertPreferenceCollection } from "@turncard/lib/schema/alerts";
 import type { EventScope } from "@turncard/lib/schema/eventScope";
 import { getMessageReportCollection } from "@turncard/lib/schema/message";
@@ -168,7 +168,12 @@ describe("announceBeerCart", () => {
     const { outing, sam } = await createSharedOuting();
 
     const outcomes = await Promise.all(
-      range(16).map(() => announceBeerCart(sam, outing).then(() => "accepted", getErrorCode)),
+      range(16).map(() =>
+        announceBeerCart(sam, outing).then(
+          () => "accepted",
+          (error: RequestError) => error.code,
+        ),
+      ),
     );
 
     expect(countBy(outcomes, (outcome) => outcome)).toEqual({ accepted: 1, beerCartTooSoon: 15 });

@@ -10,7 +10,3 @@ export class RequestError extends Error {
     this.code = code;
   }
 }
-
-export function getErrorCode(error: unknown): ErrorCode {
-  return error instanceof RequestError ? error.code : "unexpected";
-}
