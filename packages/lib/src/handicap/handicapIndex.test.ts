@@ -17,6 +17,7 @@ describe("computeHandicapIndex", () => {
     ["ignores a round older than the latest 20", range(0, 21), 4.5],
     ["rounds a half up", [10.1, 10.2, 30, 30], 10.2],
     ["is at most 54.0", [61.3], 54],
+    ["is no better than +10.0", [-18], -10],
   ])("%s", (_title, differentials, expected) => {
     expect(computeHandicapIndex(buildRounds(differentials))).toBe(expected);
   });

@@ -1,11 +1,11 @@
-import { sortBy, sumBy } from "es-toolkit";
+import { clamp, sortBy, sumBy } from "es-toolkit";
+import { MAX_HANDICAP_INDEX, MIN_HANDICAP_INDEX } from "../schema/entry";
 import type { GroupHandicap } from "../schema/groupHandicap";
 import { divideAndRound, toTenths } from "./rounding";
 
 export const RECENT_ROUND_COUNT = 20;
 export const ROUND_COUNT_TO_REPLACE_SEED = 3;
 const BEST_ROUND_COUNT = 8;
-const MAX_HANDICAP_INDEX = 54;
 
 interface RatedRound {
   differential: number;
@@ -24,7 +24,7 @@ export function computeHandicapIndex(rounds: readonly RatedRound[]): number | nu
   const countedRounds = selectCountedRounds(rounds);
   if (countedRounds.length === 0) return null;
   const totalTenths = sumBy(countedRounds, (round) => toTenths(round.differential));
-  return Math.min(divideAndRound(totalTenths, countedRounds.length) / 10, MAX_HANDICAP_INDEX);
+  return clamp(divideAndRound(totalTenths, countedRounds.length) / 10, MIN_HANDICAP_INDEX, MAX_HANDICAP_INDEX);
 }
 
 export function isSeedApplicable(roundCount: number): boolean {

@@ -2,11 +2,17 @@ import { z } from "zod";
 import type { CollectionDefinition } from "./collection";
 import { foursomeNumberSchema, holeNumberSchema, idSchema } from "./primitives";
 
+export const MIN_HANDICAP_INDEX = -10;
+export const MAX_HANDICAP_INDEX = 54;
+
 const INDEX_MESSAGE = "A handicap is between +10 and 54, like 12.4.";
 const STROKES_MESSAGE = "Strokes are a whole number between +20 and 90.";
 
 /** A plus handicap is negative. */
-export const handicapIndexSchema = z.number(INDEX_MESSAGE).min(-10, INDEX_MESSAGE).max(54, INDEX_MESSAGE);
+export const handicapIndexSchema = z
+  .number(INDEX_MESSAGE)
+  .min(MIN_HANDICAP_INDEX, INDEX_MESSAGE)
+  .max(MAX_HANDICAP_INDEX, INDEX_MESSAGE);
 export const playingHandicapSchema = z.int(STROKES_MESSAGE).min(-20, STROKES_MESSAGE).max(90, STROKES_MESSAGE);
 
 export const entrySchema = z.object({
