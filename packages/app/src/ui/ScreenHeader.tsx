@@ -70,6 +70,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
   }),
   titleRow: (isRoot: boolean) => ({
     minHeight: theme.getSpacing(isRoot ? 9 : 7.5),
+    paddingVertical: theme.getSpacing(0.75),
     paddingLeft: theme.getSpacing(isRoot ? 2 : 0.5),
     paddingRight: theme.getSpacing(2),
   }),

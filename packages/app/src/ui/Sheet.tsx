@@ -89,7 +89,7 @@ export function Sheet({ title, hasUnsavedInput = false, onClose, children }: She
       backdropComponent={hasUnsavedInput ? InertBackdrop : ClosingBackdrop}
       topInset={runtime.insets.top + theme.getSpacing(2)}
       keyboardBlurBehavior="restore"
-      backgroundStyle={{ backgroundColor: theme.colors.background }}
+      backgroundStyle={{ backgroundColor: theme.colors.background, borderWidth: 1, borderColor: theme.colors.divider }}
       handleIndicatorStyle={{ backgroundColor: theme.colors.outline }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">

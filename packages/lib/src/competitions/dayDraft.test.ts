@@ -32,7 +32,7 @@ describe("createDayFormValues", () => {
   });
 
   test("shortens a 60-character trip name to fit the day's number", () => {
-    expect(createValues({}, "x".repeat(60)).name).toBe(`${"x".repeat(52)} · Day 1`);
+    expect(createValues({}, "x".repeat(60)).name).toBe(`Day 1 · ${"x".repeat(52)}`);
   });
 });
 

@@ -27,12 +27,12 @@ export function createDayFormValues(
   { trip, day, savedCourses, previousOuting }: DayDraftInput,
   today: string,
 ): OutingFormValues {
-  const nameSuffix = ` · Day ${trip.days.indexOf(day) + 1}`;
+  const name = `Day ${trip.days.indexOf(day) + 1} · ${trip.name}`;
   const savedCourse = savedCourses.find(({ name }) => getNameKey(name) === getNameKey(day.courseName ?? ""));
   const defaults = createOutingFormValues(day.date ?? today);
   return {
     ...defaults,
-    name: `${trip.name.slice(0, LIMITS.nameLength - nameSuffix.length)}${nameSuffix}`,
+    name: name.slice(0, LIMITS.nameLength),
     course: savedCourse ? omit(savedCourse, ["id"]) : null,
     gameConfig: previousOuting ? toOutingFormValues(previousOuting).gameConfig : defaults.gameConfig,
   };
