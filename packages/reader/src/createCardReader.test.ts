@@ -130,6 +130,14 @@ describe("layouts", () => {
   });
 });
 
+test("keeps concurrent reads apart", async () => {
+  const photos = await Promise.all([loadFixture("front-nine"), loadFixture("blank")]);
+
+  const readings = await Promise.all(photos.map((photo) => readPhoto(photo)));
+
+  expect(readings.map(formatRows)).toEqual([FRONT_NINE_ROWS, []]);
+});
+
 describe("rejections", () => {
   test.each([
     [1200, 900],

@@ -36,7 +36,7 @@ class Writer:
         self.height = canvas.cell_height * uniform(0.33, 1.02)
         self.width_scale = sample_log_uniform(0.65, 1.3)
         self.slant = gauss(0.02, 0.14)
-        self.pen_width = min(choice((1, 1, 2, 2, 2, 3, 3, 3, 4, 4, 5)), round(self.height / 7))
+        self.pen_width = min(choice((1, 1, 2, 2, 2, 3, 3, 3, 4, 4, 5, 6, 7)), round(self.height / 5.5))
         self.grain = choice((0.1, 0.3, 0.6))
 
     def distort_glyph(self, glyph: np.ndarray, height: float) -> np.ndarray:

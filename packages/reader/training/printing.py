@@ -29,16 +29,17 @@ def position_bitmap(canvas: Canvas, bitmap: np.ndarray, center: np.ndarray, widt
 
 def render_printed_text(canvas: Canvas, texts: dict[tuple[int, int], str], font_path: Path) -> np.ndarray:
     """Return the coverage of `texts`, which maps a cell offset to the text printed in that cell."""
-    height = canvas.cell_height * sample_log_uniform(0.19, 0.64)
+    height = canvas.cell_height * sample_log_uniform(0.19, 0.8)
     width_scale = sample_log_uniform(0.7, 1.2)
     displacement = (gauss(0, 0.05 * canvas.cell_width), gauss(0, 0.06 * canvas.cell_height))
+    weight_exponent = sample_log_uniform(0.5, 2.5)  # Below 1 the ink spreads, above 1 hairlines fade.
     coverage = canvas.create_layer()
     for offset, text in texts.items():
         bitmap = render_text(text, font_path)
         width = min(bitmap.shape[1] * height / bitmap.shape[0] * width_scale, canvas.cell_width * uniform(0.8, 0.98))
         center = canvas.get_cell_center(offset) + displacement
         coverage = np.maximum(coverage, position_bitmap(canvas, bitmap, center, width, height))
-    return coverage
+    return coverage**weight_exponent
 
 
 def render_watermark(canvas: Canvas, font_path: Path) -> np.ndarray:

@@ -28,7 +28,10 @@ const CHANCE_MATCH_COUNT = 1.5;
 const CHANCE_PAR_MATCH_COUNT = 4.5;
 /** Courses with named nines number the back nine from 1 as well. */
 const RENUMBERED_WEIGHT = 0.6;
-const HANDWRITING_WEIGHT = 0.7;
+/** Low enough that four scores which happen to equal their hole numbers do not make a player's row an anchor. */
+const HANDWRITING_WEIGHT = 0.6;
+const MIN_ANCHOR_SCORE = 1;
+const READING_ORDER_SCORE = 1.5;
 const MIN_SCORE = 3.5;
 /** Enough for a nine that continues a printed row of the other nine. */
 const MIN_CONTINUATION_SCORE = 1.2;
@@ -89,7 +92,7 @@ function scoreRun(printedRows: PrintedRow[], run: ColumnRun, course: Course, nin
   function matchSequence(values: number[], chanceMatchCount: number, weight = 1) {
     const best = maxBy(printedRows, (printedRow) => countMatches(printedRow, run, values));
     const score = best ? weight * Math.max(0, countMatches(best, run, values) - chanceMatchCount) : 0;
-    return { score, anchor: best && score > 1 ? getCenter(best.row) : undefined };
+    return { score, anchor: best && score > MIN_ANCHOR_SCORE ? getCenter(best.row) : undefined };
   }
   const numbered = matchSequence(sliceNine(range(1, 19), nineIndex), CHANCE_MATCH_COUNT);
   const renumbered = matchSequence(range(1, 10), CHANCE_MATCH_COUNT, RENUMBERED_WEIGHT);
@@ -127,7 +130,7 @@ function isOtherNine(match: NineMatch, other: NineMatch): boolean {
 /** Two tables numbered 1 to 9 that nothing else tells apart are taken in reading order. */
 function scoreSelection([first, second]: NineMatch[]): number {
   const isInReadingOrder = first && second && first.span.start < second.span.start;
-  return (first?.score ?? 0) + (second?.score ?? 0) + (isInReadingOrder ? 1.5 : 0);
+  return (first?.score ?? 0) + (second?.score ?? 0) + (isInReadingOrder ? READING_ORDER_SCORE : 0);
 }
 
 /** Locates each nine of `course` by its printed hole numbers, stroke indexes and pars. The front nine comes first. */
