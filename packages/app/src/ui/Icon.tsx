@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import type { ColorName } from "@turncard/lib/design/tokens";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useUnistyles } from "react-native-unistyles";
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
@@ -12,7 +12,7 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control carries the accessibility label. */
-export function Icon({ name, size = 22, color = "text" }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, size = 22, color = "text" }: IconProps): ReactNode {
   const { theme } = useUnistyles();
   return <MaterialCommunityIcons name={name} size={size} color={theme.colors[color]} aria-hidden />;
-}
+});

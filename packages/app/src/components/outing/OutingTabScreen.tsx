@@ -1,4 +1,6 @@
+import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { FocusedContent } from "@/components/common/FocusedContent";
 import { LoadBoundary } from "@/components/common/LoadBoundary";
 import { BeerCartBanner } from "@/components/messages/BeerCartBanner";
 import { useOutingState } from "@/hooks/useOutingState";
@@ -17,13 +19,16 @@ interface OutingTabScreenProps {
 
 /** The frame of each of an outing's tabs: the header, the sync banner and the loading and error states. */
 export function OutingTabScreen({ outingId, title, renderHeader, children }: OutingTabScreenProps): ReactNode {
+  const isFocused = useIsFocused();
   const data = useOutingState(outingId);
   return (
-    <Screen>
-      {(data.value && renderHeader?.(data.value)) ?? <OutingHeader state={data.value} title={title} />}
-      {data.value && <SyncBanner outingId={outingId} isOffline={data.isOffline} />}
-      {data.value && <BeerCartBanner outing={data.value.outing} />}
-      <LoadBoundary data={data}>{children}</LoadBoundary>
-    </Screen>
+    <FocusedContent isFocused={isFocused}>
+      <Screen>
+        {(data.value && renderHeader?.(data.value)) ?? <OutingHeader state={data.value} title={title} />}
+        {data.value && <SyncBanner outingId={outingId} isOffline={data.isOffline} />}
+        {data.value && <BeerCartBanner outing={data.value.outing} />}
+        <LoadBoundary data={data}>{children}</LoadBoundary>
+      </Screen>
+    </FocusedContent>
   );
 }
