@@ -23,6 +23,8 @@ export default defineConfig({
           include: ["tests/integration/**/*.test.ts"],
           // For a query in a transaction the emulator locks every collection of that name, so files would block each other.
           fileParallelism: false,
+          // The emulator ends a deadlock with the score trigger by timing out both transactions.
+          retry: { count: 1, condition: /Transaction lock timeout/ },
           ...EMULATOR_TIMEOUTS,
         },
       },

@@ -1,6 +1,6 @@
 import { clamp, maxBy, range, sum } from "es-toolkit";
 import type { Projection } from "../image/grayImage";
-import { contains, type Interval } from "./grid";
+import { containsPosition, type Interval } from "./grid";
 import { getStripCenter, STRIP_STEP } from "./measureStrips";
 import { type Profile, sumProfile } from "./profile";
 
@@ -23,7 +23,9 @@ const MIN_TEMPLATE_VALUE = 0.15;
 
 function findDensestStrip(strips: Profile[], seedSpan: Interval | undefined): number {
   const energies = strips.map(sumProfile);
-  const indexes = range(strips.length).filter((index) => !seedSpan || contains(seedSpan, getStripCenter(index)));
+  const indexes = range(strips.length).filter(
+    (index) => !seedSpan || containsPosition(seedSpan, getStripCenter(index)),
+  );
   return maxBy(indexes, (index) => sum(energies.slice(Math.max(0, index - 3), index + 4))) ?? 0;
 }
 

@@ -28,7 +28,7 @@ export function getLength({ start, end }: Interval): number {
   return end - start;
 }
 
-export function contains({ start, end }: Interval, position: number): boolean {
+export function containsPosition({ start, end }: Interval, position: number): boolean {
   return start <= position && position < end;
 }
 

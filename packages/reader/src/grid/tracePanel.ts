@@ -3,7 +3,7 @@ import { dropRightWhile, dropWhile, median } from "es-toolkit";
 import { type GrayImage, renderView, transposeImage, type View } from "../image/grayImage";
 import { alignStrips, straightenProjection, sumAlongLines } from "./alignStrips";
 import { findEdges, fitHoleEdges, fitSumColumns, repairRows } from "./fitLines";
-import { contains, createIntervals, getCenter, getLength, type Interval, type Plane } from "./grid";
+import { containsPosition, createIntervals, getCenter, getLength, type Interval, type Plane } from "./grid";
 import { getStripCenter, measureStrips, STRIP_STEP } from "./measureStrips";
 
 /** The table of one nine. Holes run along x, whichever way they run on the card. */
@@ -64,7 +64,7 @@ export function tracePanel(photo: GrayImage, location: PanelLocation): Panel {
   const anchorYs = anchors.filter((y) => y !== undefined);
 
   const rowStrips = measureStrips(image, MAX_RISE).map((strip, index) =>
-    contains(TRACED_SPAN, getStripCenter(index)) ? strip : strip.map((value) => value / 4),
+    containsPosition(TRACED_SPAN, getStripCenter(index)) ? strip : strip.map((value) => value / 4),
   );
   const rowLines = alignStrips(rowStrips);
   const rowEdges = findEdges(sumAlongLines(rowStrips, rowLines), MIN_ROW_HEIGHT);
@@ -73,7 +73,7 @@ export function tracePanel(photo: GrayImage, location: PanelLocation): Panel {
 
   const columnStrips = measureStrips(transposeImage(image), MAX_RISE);
   const columnLines = alignStrips(
-    columnStrips.map((strip) => strip.map((value, x) => (contains(TRACED_SPAN, x) ? value : 0))),
+    columnStrips.map((strip) => strip.map((value, x) => (containsPosition(TRACED_SPAN, x) ? value : 0))),
     { start: Math.min(...anchorYs) - 2 * PITCH, end: Math.max(...anchorYs) + 2 * PITCH },
   );
   const columnProfile = sumAlongLines(columnStrips, columnLines);

@@ -1,7 +1,7 @@
 import { difference, median, sumBy } from "es-toolkit";
 import type { CellPrediction } from "../cells/cellPrediction";
 import type { CellClassifier } from "../cells/createCellClassifier";
-import { contains, getCellQuad, getLength, type Interval, type Quad } from "../grid/grid";
+import { containsPosition, getCellQuad, getLength, type Interval, type Quad } from "../grid/grid";
 import { type Panel, tracePanel } from "../grid/tracePanel";
 import type { GrayImage } from "../image/grayImage";
 import { alignRows, type RowContent, type RowDescription } from "./alignRows";
@@ -61,7 +61,7 @@ async function describeRows(
   const panelRows: PanelRow[] = [];
   for (const row of panel.rows) {
     const quads = panel.holeColumns.map((column) => getCellQuad(panel, column, row));
-    const anchorIndex = panel.anchors.findIndex((anchor) => anchor !== undefined && contains(row, anchor));
+    const anchorIndex = panel.anchors.findIndex((anchor) => anchor !== undefined && containsPosition(row, anchor));
     // A good player's scores can match the pars, but not the hole numbers or stroke indexes.
     const isPrinted = anchorIndex >= 0 && anchorIndex !== PAR_ANCHOR_INDEX;
     panelRows.push({
