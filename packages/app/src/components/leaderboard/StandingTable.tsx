@@ -20,7 +20,7 @@ interface StandingTableProps
   scoreHeading: string;
 }
 
-function getScoreValue({ points, toPar }: Standing): CellValue {
+function getScoreCellValue({ points, toPar }: Standing): CellValue {
   return points === null ? getToParValue(toPar) : { text: String(points), color: "text" };
 }
 
@@ -31,7 +31,7 @@ export function StandingTable({ scoreHeading, ...tableProps }: StandingTableProp
     <RankedTable
       {...tableProps}
       nameLineCount={hasTeams ? 2 : 1}
-      columns={[{ heading: scoreHeading, variant: "number", width: 5, getValue: getScoreValue }, THRU_COLUMN]}
+      columns={[{ heading: scoreHeading, variant: "number", width: 5, getValue: getScoreCellValue }, THRU_COLUMN]}
       describeRow={describeStanding}
     />
   );
