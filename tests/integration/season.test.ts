@@ -1,4 +1,5 @@
 import { readOuting } from "@turncard/functions/outings/outingDocuments";
+import { getOutingResultReference } from "@turncard/functions/outings/outingResults";
 import { deleteOutingCallable, updateOutingCallable } from "@turncard/lib/callables/outings";
 import {
   createSeasonCallable,
@@ -68,6 +69,32 @@ describe("attaching an outing", () => {
 
     expect((await readSeason(season)).players).toEqual([]);
     expect((await readSeason(otherSeason)).players).toMatchObject([{ name: "Maya Ortiz", grossToPar: 8 }]);
+  });
+
+  test("removes the round from its season when a failed detachment is retried", async () => {
+    const { id: outingId } = await playTestOuting(season, { "Maya Ortiz": 80 });
+    const resultReference = getOutingResultReference(await playTestOuting(season, { "Maya Ortiz": 90 }));
+    const detachOuting = () => callAs(season.captain, setOutingSeasonCallable, { outingId, seasonId: null });
+    // An unparsable result makes the rebuild of the standings fail.
+    await resultReference.update({ date: "invalid" });
+    await expect(detachOuting()).rejects.toThrow();
+    await resultReference.update({ date: "2026-05-08" });
+
+    await detachOuting();
+
+    expect((await readSeason(season)).players).toMatchObject([{ roundCount: 1, grossToPar: 18 }]);
+  });
+
+  test("counts both of two outings that are attached simultaneously", async () => {
+    const { captain, seasonId } = season;
+    const outings = [
+      await playTestOuting({ captain }, { "Maya Ortiz": 80 }),
+      await playTestOuting({ captain }, { "Maya Ortiz": 90 }),
+    ];
+
+    await Promise.all(outings.map(({ id }) => callAs(captain, setOutingSeasonCallable, { outingId: id, seasonId })));
+
+    expect((await readSeason(season)).finishedOutingCount).toBe(2);
   });
 
   test.each([

@@ -1,11 +1,12 @@
 import { computeSeasonTotals } from "@turncard/lib/competitions/seasonStandings";
 import { findDocument } from "../database/documents";
 import { readMemberIndex } from "../groups/readMemberIndex";
-import { readSeasonResults, runSeasonTransaction } from "./seasonDocuments";
+import { getSeasonReference, readSeasonResults, runSeasonTransaction } from "./seasonDocuments";
 
 /** Rebuilds the totals that the season stores, so that a phone shows its standings from one document. Idempotent. */
 export function refreshSeason(groupId: string, seasonId: string): Promise<void> {
-  return runSeasonTransaction({ groupId, seasonId }, async (transaction, reference) => {
+  return runSeasonTransaction(groupId, async (transaction) => {
+    const reference = getSeasonReference({ groupId, seasonId });
     const season = await findDocument(reference, transaction);
     if (!season) return;
     const results = await readSeasonResults(transaction, season);

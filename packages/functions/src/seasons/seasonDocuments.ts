@@ -12,30 +12,35 @@ export function getSeasonReference({ groupId, seasonId }: SeasonKey): DocumentRe
   return openCollection(getSeasonCollection(groupId)).doc(seasonId);
 }
 
+/** One mutex covers all of a group's seasons, because moving an outing changes two of them. */
 export function runSeasonTransaction<Result>(
-  key: SeasonKey,
-  update: (transaction: Transaction, reference: DocumentReference<Season>) => Promise<Result>,
+  groupId: string,
+  update: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const reference = getSeasonReference(key);
-  return runTransaction(reference.path, (transaction) => update(transaction, reference));
+  return runTransaction(getSeasonCollection(groupId).path, update);
 }
 
-/** A phone chooses `seasonId`, so it is unique only within `groupId`. */
+/** A phone chooses a season's `id`, so it is unique only within `groupId`. */
 export async function readSeasonOutingIds(
   transaction: Transaction,
-  { groupId, seasonId }: SeasonKey,
+  { groupId, id }: Pick<Season, "groupId" | "id">,
 ): Promise<string[]> {
   const outings = getFirestore().collection(OUTING_COLLECTION.path);
-  const snapshot = await transaction.get(
-    outings.where("groupId", "==", groupId).where("seasonId", "==", seasonId).select(),
-  );
+  const snapshot = await transaction.get(outings.where("groupId", "==", groupId).where("seasonId", "==", id).select());
   return snapshot.docs.map((document) => document.id);
 }
 
-/** Returns the results of the season's finished outings, less any that was edited into a kind that cannot count. */
-export async function readSeasonResults(transaction: Transaction, season: Season): Promise<OutingResult[]> {
-  const outingIds = await readSeasonOutingIds(transaction, { groupId: season.groupId, seasonId: season.id });
+/** Returns the results of the finished outings among `outingIds`, less any of a kind that `season` cannot count. */
+export async function readCountedResults(
+  transaction: Transaction,
+  season: Season,
+  outingIds: readonly string[],
+): Promise<OutingResult[]> {
   const collection = openCollection(getOutingResultCollection(season.groupId));
   const references = outingIds.map((outingId) => collection.doc(outingId));
   return compact(await findDocuments(references, transaction)).filter((result) => !findSeasonConflict(season, result));
+}
+
+export async function readSeasonResults(transaction: Transaction, season: Season): Promise<OutingResult[]> {
+  return readCountedResults(transaction, season, await readSeasonOutingIds(transaction, season));
 }
