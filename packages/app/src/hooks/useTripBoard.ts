@@ -8,7 +8,6 @@ import { createOutingResult } from "@turncard/lib/outings/createOutingResult";
 import type { OutingResult } from "@turncard/lib/schema/outingResult";
 import type { Trip } from "@turncard/lib/schema/trip";
 import { compact, zip } from "es-toolkit";
-import { useStore } from "zustand";
 import { getOutingResultSource } from "@/api/competitionSources";
 import { getGroupSource } from "@/api/groupSources";
 import { getEntriesSource, getOutingSource, getScoresSource } from "@/api/outingSources";
@@ -16,6 +15,7 @@ import { getOutingState } from "@/stores/outingState";
 import { combineLiveData, type LiveData, mapLiveData, useLiveData } from "./useLiveData";
 import { useLiveDataList } from "./useLiveDataList";
 import { useSession } from "./useSession";
+import { useShownScoreWrites } from "./useShownScoreWrites";
 
 export interface TripBoardState {
   days: ScoredDay[];
@@ -24,8 +24,8 @@ export interface TripBoardState {
 
 /** Returns the running totals of the trip's open days, including this phone's unsent scores. */
 function useOpenDayResults(trip: Trip | undefined): LiveData<OutingResult[]> {
-  const { userId, writeQueue } = useSession();
-  const { writes } = useStore(writeQueue.store);
+  const { userId } = useSession();
+  const writes = useShownScoreWrites();
   const outingIds = compact(trip?.days.map((day) => day.status === "open" && day.outingId) ?? []);
   const documents = combineLiveData({
     group: useLiveData(trip ? getGroupSource(trip.groupId) : null),

@@ -9,7 +9,7 @@ import { computeTripLeaderboard, listScoredDays, type ScoredDay } from "./tripSt
 const PLAYERS = [buildTripPlayer("ann"), buildTripPlayer("bob")];
 
 function buildFinishedDay(...players: PlayerResult[]): ScoredDay {
-  return { dayNumber: 1, outingId: "outing", courseName: "Test Course", isFinished: true, players };
+  return { dayNumber: 1, outingId: "outing", courseName: "Test Course", isSim: false, isFinished: true, players };
 }
 
 function buildOpenDay(...players: PlayerResult[]): ScoredDay {

@@ -1,8 +1,8 @@
-import { compact, sumBy } from "es-toolkit";
+import { sumBy } from "es-toolkit";
 import type { OutingResult, PlayerResult } from "../schema/outingResult";
 import type { TripDay, TripPlayer } from "../schema/trip";
 import type { BoardView } from "../scoring/standings";
-import { selectFullRounds } from "./fullRounds";
+import { getFullHoleCount, isFullRound } from "./fullRounds";
 import { type Ranking, rankPlayers } from "./rankPlayers";
 
 /** More than any difference in total to-par, so that missed days order the board before scores do. */
@@ -14,6 +14,7 @@ export interface ScoredDay {
   dayNumber: number;
   outingId: string;
   courseName: string;
+  isSim: boolean;
   isFinished: boolean;
   players: readonly PlayerResult[];
 }
@@ -40,52 +41,67 @@ export function listScoredDays(days: readonly TripDay[], results: readonly Outin
   return days.flatMap(({ outingId, status }, index) => {
     const result = results.find(({ id }) => id === outingId);
     if (!result || result.format === "scramble") return [];
-    const { id, course, players } = result;
-    return { dayNumber: index + 1, outingId: id, courseName: course.name, isFinished: status === "finished", players };
+    const { id, course, isSim, players } = result;
+    return {
+      dayNumber: index + 1,
+      outingId: id,
+      courseName: course.name,
+      isSim,
+      isFinished: status === "finished",
+      players,
+    };
   });
 }
 
-function computeTotal(
-  player: TripPlayer,
-  rounds: readonly (PlayerResult | undefined)[],
-  { days, fullRounds }: { days: readonly ScoredDay[]; fullRounds: ReadonlySet<PlayerResult | undefined> },
-  view: BoardView,
-): Omit<TripStanding, keyof Ranking> {
-  const dayToPars = rounds.map((round) => (view === "gross" ? round?.grossToPar : round?.netToPar) ?? null);
-  const holeCount = sumBy(compact(rounds), (round) => round.thru);
-  const openRounds = compact(rounds.filter((_, index) => !days[index]?.isFinished));
-  return {
-    id: player.entryMemberId,
-    userId: player.userId,
-    name: player.name,
-    dayToPars,
-    toPar: holeCount === 0 ? null : sumBy(dayToPars, (toPar) => toPar ?? 0),
-    holeCount,
-    missedDayCount: days.filter((day, index) => day.isFinished && !fullRounds.has(rounds[index])).length,
-    liveThru: openRounds.filter((round) => !round.isComplete && !round.isWithdrawn).pop()?.thru ?? null,
-  };
+interface IndexedDay {
+  isFinished: boolean;
+  fullHoleCount: number;
+  roundByMemberId: Map<string | null, PlayerResult>;
+}
+
+type TripTotal = Omit<TripStanding, keyof Ranking>;
+
+function indexDay({ isFinished, players }: ScoredDay): IndexedDay {
+  const roundByMemberId: IndexedDay["roundByMemberId"] = new Map();
+  for (const round of players) roundByMemberId.set(round.memberId, round);
+  return { isFinished, fullHoleCount: getFullHoleCount(players), roundByMemberId };
+}
+
+/** One pass for both views, because it runs for every player at every new score. */
+function computeTotals(player: TripPlayer, days: readonly IndexedDay[]): Record<BoardView, TripTotal> {
+  const { entryMemberId: id, userId, name, replacedGuestId } = player;
+  const grossToPars: (number | null)[] = [];
+  const netToPars: (number | null)[] = [];
+  let holeCount = 0;
+  let missedDayCount = 0;
+  let liveThru: number | null = null;
+  for (const { isFinished, fullHoleCount, roundByMemberId } of days) {
+    const round = roundByMemberId.get(id) ?? roundByMemberId.get(replacedGuestId);
+    grossToPars.push(round?.grossToPar ?? null);
+    netToPars.push(round?.netToPar ?? null);
+    holeCount += round?.thru ?? 0;
+    if (isFinished && !(round && isFullRound(round, fullHoleCount))) missedDayCount += 1;
+    if (!isFinished && round && !round.isComplete && !round.isWithdrawn) liveThru = round.thru;
+  }
+
+  function createTotal(dayToPars: (number | null)[]): TripTotal {
+    const toPar = holeCount === 0 ? null : sumBy(dayToPars, (dayToPar) => dayToPar ?? 0);
+    return { id, userId, name, dayToPars, toPar, holeCount, missedDayCount, liveThru };
+  }
+  return { gross: createTotal(grossToPars), net: createTotal(netToPars) };
+}
+
+function rankTotals(totals: readonly TripTotal[]): TripStanding[] {
+  return rankPlayers(totals, {
+    isRanked: ({ toPar }) => toPar !== null,
+    getValue: ({ missedDayCount, toPar }) => missedDayCount * MISSED_DAY_WEIGHT + (toPar ?? 0),
+    getHoleCount: ({ holeCount }) => holeCount,
+  });
 }
 
 /** Sums to-par over `days`. A player who missed more finished days ranks below one who missed fewer. */
 export function computeTripLeaderboard(players: readonly TripPlayer[], days: readonly ScoredDay[]): TripLeaderboard {
-  const fullRounds = new Set(days.flatMap((day) => selectFullRounds(day.players)));
-  const roundMaps = days.map(
-    (day) => new Map<string | null, PlayerResult>(day.players.map((round) => [round.memberId, round])),
-  );
-
-  function rankView(view: BoardView): TripStanding[] {
-    const totals = players.map((player) => {
-      const rounds = roundMaps.map(
-        (roundByMemberId) => roundByMemberId.get(player.entryMemberId) ?? roundByMemberId.get(player.replacedGuestId),
-      );
-      return computeTotal(player, rounds, { days, fullRounds }, view);
-    });
-    return rankPlayers(totals, {
-      isRanked: ({ toPar }) => toPar !== null,
-      getValue: ({ missedDayCount, toPar }) => missedDayCount * MISSED_DAY_WEIGHT + (toPar ?? 0),
-      getHoleCount: ({ holeCount }) => holeCount,
-    });
-  }
-
-  return { gross: rankView("gross"), net: rankView("net") };
+  const indexedDays = days.map(indexDay);
+  const totals = players.map((player) => computeTotals(player, indexedDays));
+  return { gross: rankTotals(totals.map(({ gross }) => gross)), net: rankTotals(totals.map(({ net }) => net)) };
 }
