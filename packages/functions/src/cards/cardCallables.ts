@@ -12,6 +12,7 @@ import {
   requireCardEditor,
   requireScorer,
   runCardTransaction,
+  writeCard,
 } from "./cardDocuments";
 
 // A finished outing is accepted: the scores can sync before Finish and this request after it.
@@ -24,7 +25,7 @@ const confirmCard = implementCallable(confirmCardCallable, async (request, { use
   await runCardTransaction(request, async (transaction, storedCard) => {
     const card = storedCard ?? (await createCard(request, userId));
     await requireCardEditor(outing, card, userId);
-    transaction.set(getCardReference(request), {
+    writeCard(transaction, request, {
       ...card,
       foursome,
       entryIds: union(card.entryIds, intersection(entryIds, foursomeEntryIds)),

@@ -8,7 +8,7 @@ import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 import { readGroup, requireMember } from "../access/roles";
 import { findDocument, openCollection, readDocument, readDocuments } from "../database/documents";
 import { runTransaction } from "../database/transactions";
-import { getMediaReference } from "../media/mediaDocuments";
+import { getMediaReference, retainImage } from "../media/mediaDocuments";
 
 export function getCardReference({ outingId, cardId }: CardKey): DocumentReference<CardPhoto> {
   return openCollection(getCardCollection(outingId)).doc(cardId);
@@ -41,6 +41,12 @@ export async function createCard(request: CardKey & { foursome: number }, userId
     uploadedAt: now,
     updatedAt: now,
   };
+}
+
+/** Writes `card` and cancels the expiry of its photo. */
+export function writeCard(transaction: Transaction, key: CardKey, card: CardPhoto): void {
+  transaction.set(getCardReference(key), card);
+  retainImage(transaction, getCardMediaKey(key));
 }
 
 /** Refuses the request unless `userId` plays in `foursome` or is a captain. */

@@ -23,6 +23,7 @@ import {
   requireCardEditor,
   requireScorer,
   runCardTransaction,
+  writeCard,
 } from "./cardDocuments";
 import type { CardServices } from "./cardServices";
 
@@ -43,12 +44,7 @@ function startRead(request: ReadRequest, outing: Outing, userId: string): Promis
     if (storedCard && !needsRead(storedCard)) return false;
     const countRead = await checkRateLimits(transaction, `cardRead:${userId}`, [READ_LIMIT]);
     countRead();
-    transaction.set(getCardReference(request), {
-      ...card,
-      status: "uploaded",
-      failureCode: null,
-      updatedAt: Date.now(),
-    });
+    writeCard(transaction, request, { ...card, status: "uploaded", failureCode: null, updatedAt: Date.now() });
     return true;
   });
 }

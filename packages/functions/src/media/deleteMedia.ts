@@ -1,12 +1,11 @@
-import { findLogoKey, type MediaKey } from "@turncard/lib/schema/media";
 import { OUTING_COLLECTION, type Outing } from "@turncard/lib/schema/outing";
 import type { Sponsor } from "@turncard/lib/schema/sponsor";
-import { compact, differenceBy } from "es-toolkit";
+import { differenceBy } from "es-toolkit";
 import { getFirestore } from "firebase-admin/firestore";
 import { readGroup } from "../access/roles";
 import { getCardReference } from "../cards/cardDocuments";
 import { findDocument, openCollection, readDocuments } from "../database/documents";
-import { getMediaReference, MEDIA_COLLECTION } from "./mediaDocuments";
+import { getLogoKeys, getMediaReference, MEDIA_COLLECTION } from "./mediaDocuments";
 
 /** Deletes the card photos whose media `field` equals `value`, and their card documents. */
 async function deleteCardPhotos(field: "ownerId" | "card.outingId", value: string): Promise<void> {
@@ -25,10 +24,6 @@ async function deleteCardPhotos(field: "ownerId" | "card.outingId", value: strin
         .commit(),
     ),
   );
-}
-
-function getLogoKeys(sponsors: readonly Sponsor[]): MediaKey[] {
-  return compact(sponsors.map(({ logoUrl }) => logoUrl && findLogoKey(logoUrl)));
 }
 
 /**

@@ -1,6 +1,7 @@
 import { RequestError } from "@turncard/lib/errors/RequestError";
 import { LIMITS } from "@turncard/lib/limits";
 import { getMediaPath, type MediaKey } from "@turncard/lib/schema/media";
+import { Timestamp } from "firebase-admin/firestore";
 import { consumeRateLimits, HOUR_MS, type RateLimit } from "../access/rateLimits";
 import { readEventAsParticipant } from "../access/readEvent";
 import { readUser } from "../access/roles";
@@ -10,8 +11,12 @@ import { encodeImage } from "./encodeImage";
 import { getMediaReference } from "./mediaDocuments";
 
 const UPLOAD_LIMIT: RateLimit = { maxCount: LIMITS.uploadsPerHour, windowMs: HOUR_MS, errorCode: "tooManyUploads" };
+const UNREFERENCED_IMAGE_TTL_MS = 7 * 24 * HOUR_MS;
 
-/** Stores `upload` under `key`. A stored image never changes: its owner's repeated upload succeeds and is ignored. */
+/**
+ * Stores `upload` under `key`, where it expires unless `retainImage` follows. A stored image never changes: its owner's
+ * repeated upload succeeds and is ignored.
+ */
 export async function storeImage(key: MediaKey, upload: Buffer, userId: string): Promise<void> {
   const card = key.kind === "card" ? { outingId: key.outingId, cardId: key.id } : null;
   if (card) await readEventAsParticipant({ kind: "outing", id: card.outingId }, userId);
@@ -20,12 +25,13 @@ export async function storeImage(key: MediaKey, upload: Buffer, userId: string):
   const bytes = await encodeImage(upload, key.kind);
 
   const reference = getMediaReference(key);
+  const deleteAt = Timestamp.fromMillis(Date.now() + UNREFERENCED_IMAGE_TTL_MS);
   await runTransaction(reference.path, async (transaction) => {
     const storedMedia = await findDocument(reference, transaction);
     if (storedMedia && storedMedia.ownerId !== userId) {
       throw new RequestError("notAllowed", `${getMediaPath(key)} is not owned by user ${userId}`);
     }
-    if (!storedMedia) transaction.create(reference, { id: reference.id, ownerId: userId, card, bytes });
+    if (!storedMedia) transaction.create(reference, { id: reference.id, ownerId: userId, card, bytes, deleteAt });
   });
 }
 

@@ -2,9 +2,11 @@ import { removeSponsorCallable, saveSponsorCallable } from "@turncard/lib/callab
 import { RequestError } from "@turncard/lib/errors/RequestError";
 import { LIMITS } from "@turncard/lib/limits";
 import { type Sponsor, upsertSponsor } from "@turncard/lib/schema/sponsor";
+import { difference } from "es-toolkit";
 import { refreshBoard } from "../board/refreshBoard";
 import { type CallableImplementation, implementCallable } from "../callables/implementCallable";
 import { deleteUnusedLogos } from "../media/deleteMedia";
+import { retainLogos } from "../media/mediaDocuments";
 import { getOutingReference, readOutingAsCaptain, runOutingTransaction } from "../outings/outingDocuments";
 import { requireStoredLogos } from "./requireStoredLogos";
 
@@ -21,6 +23,7 @@ async function updateSponsors(
       throw new RequestError("sponsorLimit", `outing ${outingId} already has ${LIMITS.sponsorsPerOuting} sponsors`);
     }
     transaction.update(getOutingReference(outingId), { sponsors });
+    retainLogos(transaction, difference(sponsors, previousOuting.sponsors));
     return { previousOuting, sponsors };
   });
   await Promise.all([refreshBoard(outingId), deleteUnusedLogos(previousOuting, sponsors)]);
