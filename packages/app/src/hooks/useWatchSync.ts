@@ -43,6 +43,6 @@ export function useWatchSync(): void {
   }, [session, watchTransport, reportError]);
 
   useEffect(() => {
-    if (snapshot !== undefined) endpoint?.publishSnapshot(snapshot);
+    if (snapshot !== undefined) endpoint?.setSnapshot(snapshot);
   }, [endpoint, snapshot]);
 }

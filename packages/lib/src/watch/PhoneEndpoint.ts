@@ -1,4 +1,3 @@
-import { isEqual } from "es-toolkit";
 import type { ScoreChange } from "../sync/scoreChanges";
 import {
   sendMessage,
@@ -20,7 +19,10 @@ export interface PhoneEndpointOptions {
   reportError(error: unknown): void;
 }
 
-/** The phone's side of the protocol: it publishes snapshots and moves the watch's scores into the phone's queue. */
+/**
+ * The phone's side of the protocol: it serves snapshots and moves the watch's scores into the phone's queue.
+ * It sends only replies. The Wear OS transport can crash on a phone with no watch, and on a watch in the background.
+ */
 export class PhoneEndpoint {
   readonly close: () => void;
   private readonly options: PhoneEndpointOptions;
@@ -36,10 +38,8 @@ export class PhoneEndpoint {
     });
   }
 
-  publishSnapshot(snapshot: WatchSnapshot | null): void {
-    if (isEqual(snapshot, this.snapshot)) return;
+  setSnapshot(snapshot: WatchSnapshot | null): void {
     this.snapshot = snapshot;
-    this.sendSnapshot();
   }
 
   private sendSnapshot(): void {
@@ -52,6 +52,7 @@ export class PhoneEndpoint {
     if (message.kind === "snapshotRequest") this.sendSnapshot();
     if (message.kind !== "scores" || message.scores.some(({ userId }) => userId !== this.options.userId)) return;
     await this.options.enqueueChanges(message.scores.flatMap((score) => this.createChanges(score)));
+    this.sendSnapshot();
     sendMessage(this.options.transport, { kind: "acknowledgement", batchId: message.batchId });
   }
 

@@ -20,7 +20,7 @@ import {
 } from "./protocol";
 
 export const REPLY_TIMEOUT_MS = 4000;
-export const POLL_INTERVAL_MS = 15_000;
+export const POLL_INTERVAL_MS = 5000;
 /** A snapshot that is older than the current one by more than this follows a clock correction, not a reordering. */
 const MAX_REORDER_MS = 60_000;
 const SNAPSHOT_STORAGE_KEY = "turncard:watch:snapshot";
