@@ -11,7 +11,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: "unit",
-          include: ["packages/{lib,functions,reader,web}/src/**/*.test.{ts,tsx}"],
+          include: ["packages/{lib,functions,reader,web}/src/**/*.test.{ts,tsx}", "dev/reader/*.test.ts"],
           testTimeout: 60_000,
         },
       },

@@ -1,3 +1,4 @@
+import { MIN_CLEAR_CONFIDENCE } from "@turncard/lib/review/cardReading";
 import { maxBy, sumBy } from "es-toolkit";
 import { z } from "zod";
 
@@ -21,8 +22,6 @@ export interface ScoreCounts {
   missedCount: number;
 }
 
-const REVIEW_CONFIDENCE = 0.85;
-
 export function addCounts(counts: ScoreCounts[]): ScoreCounts {
   return {
     scoreCount: sumBy(counts, ({ scoreCount }) => scoreCount),
@@ -38,7 +37,7 @@ function compareRow(labelledRow: LabelledRow, readRow: ReadRow | undefined): Sco
     .map((expected, holeIndex) => ({
       expected,
       actual: readRow?.strokes[holeIndex] ?? null,
-      isConfident: (readRow?.confidences[holeIndex] ?? 1) >= REVIEW_CONFIDENCE,
+      isConfident: (readRow?.confidences[holeIndex] ?? 1) >= MIN_CLEAR_CONFIDENCE,
     }))
     .filter((_, holeIndex) => !labelledRow.unsureHoles.includes(holeIndex + 1));
   const scores = cells.filter(({ expected }) => expected !== null);

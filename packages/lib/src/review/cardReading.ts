@@ -1,5 +1,8 @@
 import { z } from "zod";
 
+/** Review asks about a cell that is read with a lower confidence. */
+export const MIN_CLEAR_CONFIDENCE = 0.85;
+
 const fractionSchema = z.number().min(0).max(1);
 const readStrokesSchema = z.number().int().min(1).max(15).nullable();
 const writtenSumSchema = z.number().int().nullable();

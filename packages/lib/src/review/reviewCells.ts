@@ -1,11 +1,8 @@
 import type { ScoreValue } from "../schema/score";
 import { getNine, type Hole } from "../scoring/holes";
 import { getScore, type RoundPlayer } from "../scoring/round";
-import type { CellReading, RowInterpretation } from "./cardReading";
+import { type CellReading, MIN_CLEAR_CONFIDENCE, type RowInterpretation } from "./cardReading";
 import type { RowDraft } from "./rowDrafts";
-
-/** A cell under this confidence is a review cell. */
-const MIN_CONFIDENCE = 0.85;
 
 const BLANK_READING: CellReading = { strokes: null, confidence: 1, alternatives: [] };
 
@@ -35,7 +32,7 @@ export function getPlayedHoles(rows: readonly AssignedRow[], playOrder: readonly
   const hasScoreByIndex = playOrder.map((hole) =>
     rows
       .map(({ interpretation }) => getCellReading(interpretation, hole))
-      .some(({ strokes, confidence }) => strokes !== null && confidence >= MIN_CONFIDENCE),
+      .some(({ strokes, confidence }) => strokes !== null && confidence >= MIN_CLEAR_CONFIDENCE),
   );
   return playOrder.slice(0, hasScoreByIndex.lastIndexOf(true) + 1);
 }
@@ -51,7 +48,7 @@ export function createReviewCells(
   const writtenSumByNine = { front: interpretation.writtenOut, back: interpretation.writtenIn };
 
   function findDoubt(hole: Hole, { strokes, confidence }: CellReading, postedScore: ScoreValue): ReviewCell["doubt"] {
-    const isUnsure = confidence < MIN_CONFIDENCE;
+    const isUnsure = confidence < MIN_CLEAR_CONFIDENCE;
     if (strokes !== null) return isUnsure && strokes !== postedScore ? "lowConfidence" : null;
     const nine = getNine(hole.number);
     if (postedScore !== null || !playedNines.has(nine)) return null;

@@ -1,4 +1,4 @@
-import type { Notation } from "@turncard/lib/review/cardReading";
+import { MIN_CLEAR_CONFIDENCE, type Notation } from "@turncard/lib/review/cardReading";
 import { range, sum } from "es-toolkit";
 import { type CellPrediction, getValueProbability } from "../cells/cellPrediction";
 import {
@@ -9,8 +9,6 @@ import {
   normalizeDistribution,
 } from "./distribution";
 
-/** Review asks about a cell whose confidence is lower. */
-const CLEAR_CONFIDENCE = 0.85;
 const MAX_SUM = 199;
 /** The likelihood of a written sum that is unrelated to the holes: misread, or another quantity. */
 const UNRELATED_SUM_LIKELIHOOD = 0.003;
@@ -52,7 +50,7 @@ export function applyWrittenSum(holes: Distribution[], sumLikelihoods: Distribut
       (_, strokes) => sum(multiplyDistributions(otherSums, likelihoods.slice(strokes))) + UNRELATED_SUM_LIKELIHOOD,
     );
     const conditioned = normalizeDistribution(multiplyDistributions(hole, support));
-    if (Math.max(...hole) < CLEAR_CONFIDENCE || findMode(conditioned) === findMode(hole)) {
+    if (Math.max(...hole) < MIN_CLEAR_CONFIDENCE || findMode(conditioned) === findMode(hole)) {
       return conditioned;
     }
     return hole.map((probability, strokes) => 0.6 * probability + 0.4 * (conditioned[strokes] ?? 0));
@@ -69,5 +67,5 @@ export function readWrittenSum(holes: Distribution[], sumLikelihoods: Distributi
   });
   const confidence =
     Math.max(...weights) / (sum(weights) + UNRELATED_SUM_LIKELIHOOD * (1.1 - Math.max(...sumLikelihoods)));
-  return holeSum > 0 && confidence >= CLEAR_CONFIDENCE ? findMode(weights) : null;
+  return holeSum > 0 && confidence >= MIN_CLEAR_CONFIDENCE ? findMode(weights) : null;
 }
