@@ -34,3 +34,7 @@ export async function acceptRows(phone: Page): Promise<void> {
 export function findReviewCells(phone: Page): Locator {
   return findButton(phone, /needs a check$/);
 }
+
+export function findPhoto(phone: Page): Locator {
+  return phone.getByRole("img", { name: "Photo of the scorecard" });
+}

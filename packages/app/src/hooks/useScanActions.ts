@@ -1,3 +1,4 @@
+import type { CardKey } from "@turncard/lib/callables/cards";
 import { RequestError } from "@turncard/lib/errors/RequestError";
 import type { CardRequest, Scan } from "@turncard/lib/review/scans";
 import { joinDetails } from "@turncard/lib/text/phrases";
@@ -9,8 +10,7 @@ import { useSession } from "./useSession";
 
 /** Each resolves once its request is stored on this phone. */
 interface ScanActions {
-  /** Returns the new card's id. */
-  startScan(photo: { outingId: string; foursome: number; uri: string }): Promise<string>;
+  startScan(photo: { outingId: string; foursome: number; uri: string }): Promise<CardKey>;
   retryScan(scan: Scan): Promise<void>;
   /** Attaches the photo to `scan.entryIds`. */
   confirmScan(scan: Scan): Promise<void>;
@@ -42,7 +42,7 @@ export function useScanActions(): ScanActions {
       }
       const takenAt = Date.now();
       await enqueueRequest({ action: "read", outingId, cardId, foursome, entryIds: [], takenAt, isUploaded: false });
-      return cardId;
+      return { outingId, cardId };
     },
     retryScan: (scan) => enqueueRequest({ ...scan, action: "read" }),
     confirmScan: (scan) => closeScan(scan, "confirm"),

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { AlertListener } from "@/components/alerts/AlertListener";
 import { WatchBridge } from "@/components/watch/WatchBridge";
+import { useResumeCardCapture } from "@/hooks/useCardCapture";
 import { useOpenPendingJoinCode } from "@/hooks/useJoinLinks";
 import { GroupsScreen } from "@/screens/groups/GroupsScreen";
 import { GuideScreen } from "@/screens/guide/GuideScreen";
@@ -14,6 +15,7 @@ const Tabs = createBottomTabNavigator<Record<"Home" | "Groups" | "MyHandicap" | 
 /** The stack's first screen. It stays mounted for the whole session, so it also hosts the app-wide listeners. */
 export function RootTabs(): ReactNode {
   useOpenPendingJoinCode();
+  useResumeCardCapture();
   return (
     <>
       <AlertListener />

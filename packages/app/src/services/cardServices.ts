@@ -31,6 +31,8 @@ export interface ImagePicker {
    * Rejects with "cameraDenied", "photoTooLarge" or "photoCorrupt".
    */
   pickImage(source: ImageSource, kind: MediaKey["kind"]): Promise<string | null>;
+  /** Returns, once, the result of a `pickImage` during which Android destroyed the app's activity, or else null. */
+  recoverImage(kind: MediaKey["kind"]): Promise<string | null>;
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
 }

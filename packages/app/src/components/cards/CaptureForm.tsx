@@ -2,11 +2,9 @@ import type { FoursomeProgress } from "@turncard/lib/scoring/foursomes";
 import type { ReactNode } from "react";
 import { FoursomePicker } from "@/components/scoring/FoursomePicker";
 import { useAction } from "@/hooks/useAction";
+import { useCardCapture } from "@/hooks/useCardCapture";
 import { useOpenOuting } from "@/hooks/useOpenOuting";
-import { useScanActions } from "@/hooks/useScanActions";
 import { useServices } from "@/hooks/useServices";
-import { useRootNavigation } from "@/navigators/rootStack";
-import type { ImageSource } from "@/services/cardServices";
 import type { OutingState } from "@/stores/outingState";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
@@ -27,18 +25,10 @@ interface CaptureFormProps {
 
 export function CaptureForm({ state, foursome: { foursome }, onSelectFoursome }: CaptureFormProps): ReactNode {
   const outingId = state.outing.id;
-  const navigation = useRootNavigation();
   const openOuting = useOpenOuting();
   const { imagePicker } = useServices();
-  const { startScan } = useScanActions();
   const openSettings = useAction(imagePicker.openSettings, showToast);
-
-  const capturePhoto = useAction(async (source: ImageSource) => {
-    const uri = await imagePicker.pickImage(source, "card");
-    if (uri === null) return;
-    const cardId = await startScan({ outingId, foursome, uri });
-    navigation.replace("Review", { outingId, cardId });
-  });
+  const capturePhoto = useCardCapture({ outingId, foursome });
 
   const galleryButton = (
     <Button

@@ -3,7 +3,7 @@ import { openSettings } from "expo-linking";
 import { createMediaStore, type PutFileRequest, type PutFileResponse } from "@/api/createMediaStore";
 import type { FirebaseClient } from "@/api/firebaseClient";
 import type { CardServices, FileDirectory } from "@/services/cardServices";
-import { pickImage } from "./pickImage";
+import { pickImage, recoverImage } from "./pickImage";
 
 /** Files are addressed by name because iOS moves the app's container, and so every URI, at each app update. */
 function openDirectory(directory: Directory): FileDirectory {
@@ -46,7 +46,7 @@ export function createNativeCardServices(firebase: FirebaseClient, functionsUrl:
   const cacheDirectory = openDirectory(new Directory(Paths.cache, "media"));
   return {
     mediaStore: createMediaStore({ firebase, functionsUrl, cacheDirectory, putFile }),
-    imagePicker: { pickImage, openSettings },
+    imagePicker: { pickImage, recoverImage, openSettings },
     scanDirectory: openDirectory(new Directory(Paths.document, "scans")),
   };
 }
