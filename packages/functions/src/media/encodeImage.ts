@@ -1,6 +1,7 @@
 import { RequestError } from "@turncard/lib/errors/RequestError";
 import { LIMITS } from "@turncard/lib/limits";
 import { MAX_IMAGE_SIDE_BY_KIND, type MediaKey } from "@turncard/lib/schema/media";
+import { addLogoBackdrop } from "../sponsors/addLogoBackdrop";
 
 /** Leaves room for the other fields in a Firestore document of 1 MiB. */
 const MAX_STORED_BYTES = 900_000;
@@ -44,8 +45,9 @@ export async function encodeImage(upload: Buffer, kind: MediaKey["kind"]): Promi
     throw new RequestError("photoTooLarge", `upload has ${pixelCount} pixels, limit ${LIMITS.uploadPixels}`);
   }
 
+  const image = kind === "logo" ? await addLogoBackdrop(upload).catch(throwCorruptPhoto) : upload;
   for (const { format, maxSide, quality } of ENCODINGS_BY_KIND[kind]) {
-    const bytes = await sharp(upload, { autoOrient: true })
+    const bytes = await sharp(image, { autoOrient: true })
       .resize(maxSide, maxSide, { fit: "inside", withoutEnlargement: true })
       .toFormat(format, { quality })
       .toBuffer()
