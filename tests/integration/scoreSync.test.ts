@@ -1,10 +1,11 @@
-import { getOutingReference, readScores } from "@turncard/functions/outings/outingDocuments";
+import { getOutingReference, readEntries, readScores } from "@turncard/functions/outings/outingDocuments";
 import type { Entry } from "@turncard/lib/schema/entry";
-import { getScoreValue, type ScoreValue } from "@turncard/lib/schema/score";
+import { getScoreCollection, getScoreValue, type ScoreValue } from "@turncard/lib/schema/score";
 import type { User } from "@turncard/lib/schema/user";
 import { createMemoryStorage } from "@turncard/lib/testing/createMemoryStorage";
 import { range } from "es-toolkit";
 import { setLogLevel } from "firebase/firestore";
+import { getFirestore } from "firebase-admin/firestore";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { createAccount } from "../../dev/fixtures/accounts";
 import { createTestOuting, joinGuestSpot, readEntryByName } from "../../dev/fixtures/outings";
@@ -14,8 +15,17 @@ const HOUR_MS = 3_600_000;
 
 setLogLevel("silent");
 
+interface Scenario {
+  maya: User;
+  sam: User;
+  /** Sam's entry. */
+  entry: Entry;
+  mayaEntry: Entry;
+  otherFoursomeEntry: Entry;
+}
+
 /** Maya is the captain. Sam plays with her; Cal is in another foursome. */
-async function createScenario(): Promise<{ maya: User; sam: User; entry: Entry; otherFoursomeEntry: Entry }> {
+async function createScenario(): Promise<Scenario> {
   const [maya, sam] = [await createAccount("Maya Ortiz"), await createAccount("Sam Whitlock")];
   const outing = await createTestOuting({
     captain: maya,
@@ -26,6 +36,7 @@ async function createScenario(): Promise<{ maya: User; sam: User; entry: Entry; 
     maya,
     sam,
     entry: await readEntryByName(outing, "Sam Whitlock"),
+    mayaEntry: await readEntryByName(outing, "Maya Ortiz"),
     otherFoursomeEntry: await readEntryByName(outing, "Cal Foster"),
   };
 }
@@ -67,6 +78,53 @@ test("two phones on one account keep each other's holes", async () => {
   await Promise.all([firstPhone.drainQueue(), secondPhone.drainQueue()]);
 
   expect(await readStoredScores(entry, 2)).toEqual([5, 6]);
+});
+
+test("a whole card of five players is committed at once", async () => {
+  const maya = await createAccount("Maya Ortiz");
+  const players = range(5).map((index) => ({ name: `Player ${index}`, foursome: 1 }));
+  const outing = await createTestOuting({ captain: maya, players });
+  const entries = await readEntries(outing.id);
+  const scorer = await openScorer(maya);
+
+  await scorer.saveScores(entries.flatMap((entry) => range(1, 19).map((hole) => ({ entry, hole, score: 5 }))));
+  await scorer.drainQueue();
+
+  const { docs } = await getFirestore().collection(getScoreCollection(outing.id).path).get();
+  const commitTimes = docs.map(({ updateTime }) => updateTime.valueOf());
+  expect(commitTimes).toEqual(Array(10).fill(commitTimes[0]));
+});
+
+test("a captain's offline scores for a whole field are all sent", async () => {
+  const maya = await createAccount("Maya Ortiz");
+  const outing = await createTestOuting({ captain: maya, players: range(24).map((index) => `Player ${index}`) });
+  const scorer = await openScorer(maya);
+
+  await scorer.saveScores((await readEntries(outing.id)).map((entry) => ({ entry, hole: 1, score: 5 })));
+  await scorer.drainQueue();
+
+  expect((await readScores(outing.id)).size).toBe(24);
+});
+
+test("a score that release 1.0.0 queued is sent", async () => {
+  const { sam, entry } = await createScenario();
+  const storage = createMemoryStorage();
+  const { id: entryId, outingId } = entry;
+  const write = {
+    kind: "score",
+    key: `score:${entryId}:1`,
+    batchKey: `score:${entryId}:front`,
+    scopeId: outingId,
+    description: "Sam Whitlock · Hole 1 · Score 5",
+    payload: { outingId, entryId, hole: 1, score: 5, source: "manual", cardId: null, savedAt: 1, baseUpdatedAt: 0 },
+    state: "pending",
+    rejectionCode: null,
+  };
+  await storage.setItem("queue", JSON.stringify({ version: 1, writes: [write] }));
+
+  await (await openScorer(sam, { storage })).drainQueue();
+
+  expect(await readStoredScores(entry, 1)).toEqual([5]);
 });
 
 test("an earlier offline save does not replace a later correction", async () => {
@@ -147,4 +205,16 @@ test("a score for a removed player stays queued with the reason", async () => {
   const { sam, entry } = await createScenario();
 
   expect(await postScore(sam, { ...entry, id: "removed" }, 1, 5)).toMatchObject([{ rejectionCode: "playerRemoved" }]);
+});
+
+test("a removed player's score does not hold back the rest of the save", async () => {
+  const { sam, entry, mayaEntry } = await createScenario();
+  const scorer = await openScorer(sam);
+  const entries = [mayaEntry, { ...entry, id: "removed" }, entry];
+
+  await scorer.saveScores(entries.map((scoredEntry) => ({ entry: scoredEntry, hole: 1, score: 5 })));
+
+  expect(await scorer.drainQueue()).toMatchObject([
+    { payload: { entryId: "removed" }, rejectionCode: "playerRemoved" },
+  ]);
 });

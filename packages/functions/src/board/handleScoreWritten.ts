@@ -1,4 +1,3 @@
-import { clamp, delay } from "es-toolkit";
 import { type QueryDocumentSnapshot, Timestamp } from "firebase-admin/firestore";
 import type { PushSender } from "../alerts/pushSender";
 import { sendOutingAlert } from "../alerts/sendOutingAlert";
@@ -13,9 +12,7 @@ import {
 import { isHandled, mergeSave } from "./mergeSave";
 import { buildBoard } from "./refreshBoard";
 
-/** A save writes a document a player, each in its own transaction. The handler allows this long for the others. */
-const SAVE_DELAY_MS = 1000;
-/** A scorer's documents that were synced within this time of the event's are merged with it. */
+/** A save commits a document a player. The scorer's documents synced within this time of the event's are merged with it. */
 const SAVE_WINDOW_MS = 10_000;
 /** A failed event is retried for a day. Past this age it updates the board and sends no alert. */
 const MAX_ALERT_AGE_MS = 15 * 60 * 1000;
@@ -44,7 +41,6 @@ export async function handleScoreWritten(
   pushSender: PushSender,
 ): Promise<void> {
   const document = parseScoreSnapshot(snapshot);
-  await delay(clamp(snapshot.updateTime.toMillis() + SAVE_DELAY_MS - Date.now(), 0, SAVE_DELAY_MS));
 
   const result = await runBoardTransaction(outingId, async (transaction) => {
     const board = (await findBoard(outingId, transaction)) ?? (await buildBoard(outingId));

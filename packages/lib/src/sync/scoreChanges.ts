@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { holeNumberSchema, idSchema, timestampSchema } from "../schema/primitives";
-import { type HoleScore, PICKUP, scoreSourceSchema, scoreValueSchema } from "../schema/score";
-import { HOLES_PER_NINE } from "../scoring/holes";
+import { type HoleScore, type Nine, PICKUP, scoreSourceSchema, scoreValueSchema } from "../schema/score";
+import { getNine, HOLES_PER_NINE } from "../scoring/holes";
 import { createEmptyScores, type ScoresByEntryId } from "./resolveScores";
 import { type ClockReading, computeUpdatedAt } from "./versioning";
 import type { QueuedWrite } from "./writeQueue";
@@ -18,6 +18,25 @@ export const scoreChangeSchema = z.object({
   baseUpdatedAt: timestampSchema,
 });
 export type ScoreChange = z.infer<typeof scoreChangeSchema>;
+
+/** The changes to one score document. */
+export interface NineChanges {
+  entryId: string;
+  holeRange: Nine;
+  changes: ScoreChange[];
+}
+
+export function groupChangesByNine(changes: readonly ScoreChange[]): NineChanges[] {
+  const nineByKey = new Map<string, NineChanges>();
+  for (const change of changes) {
+    const holeRange = getNine(change.hole);
+    const key = `${change.entryId}:${holeRange}`;
+    const nine = nineByKey.get(key) ?? { entryId: change.entryId, holeRange, changes: [] };
+    nine.changes.push(change);
+    nineByKey.set(key, nine);
+  }
+  return [...nineByKey.values()];
+}
 
 function toHoleScore({ score, source, cardId }: ScoreChange, updatedAt: number): HoleScore {
   return { strokes: score === PICKUP ? null : score, isPickedUp: score === PICKUP, source, cardId, updatedAt };

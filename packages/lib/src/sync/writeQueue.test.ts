@@ -120,6 +120,14 @@ test("a rejected write does not block the others", async () => {
   expect(listWrites(queue)).toEqual(["a=4 rejected", "b=4 sent"]);
 });
 
+test("a rejected write does not block the others in its batch", async () => {
+  const queue = createQueue({ sendBatch: async (batch) => (batch.some(({ key }) => key === "b") ? REJECTED : SENT) });
+
+  await sendWrites(queue, ...["a", "b", "c"].map((key) => ({ ...buildWrite(key), batchKey: "outing" })));
+
+  expect(listWrites(queue)).toEqual(["a=4 sent", "b=4 rejected", "c=4 sent"]);
+});
+
 test("a deferred write is retried while another batch is still in flight", async () => {
   const sendBatch = vi
     .fn()

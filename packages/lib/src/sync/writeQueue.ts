@@ -141,19 +141,35 @@ export class WriteQueue {
     while (!this.isClosed) {
       const [firstWrite, ...otherWrites] = this.getPendingWrites().filter((write) => write.batchKey === batchKey);
       if (!firstWrite) return;
-      const batch: WriteBatch = [firstWrite, ...otherWrites];
-      const result = await this.options.sendBatch(batch);
-      if (result.outcome === "deferred" || this.isClosed) return;
-      const rejectionCode = result.outcome === "rejected" ? result.code : null;
-      await this.updateWrites((writes) =>
-        writes.map((write) => {
-          if (!batch.includes(write)) return write;
-          const settledWrite = { ...write, state: result.outcome, rejectionCode };
-          this.sentAtByWrite.set(settledWrite, Date.now());
-          return settledWrite;
-        }),
-      );
+      const isSettled = await this.settleBatch([firstWrite, ...otherWrites]);
+      if (!isSettled) return;
     }
+  }
+
+  /**
+   * Sends `batch` and records the outcome; returns false when a write stays pending. The writes of a rejected batch are
+   * sent again one at a time, so that only those that the server refuses are rejected.
+   */
+  private async settleBatch(batch: WriteBatch): Promise<boolean> {
+    const result = await this.options.sendBatch(batch);
+    if (result.outcome === "deferred" || this.isClosed) return false;
+    if (result.outcome === "rejected" && batch.length > 1) {
+      for (const write of batch) {
+        if (this.getPendingWrites().includes(write) && !(await this.settleBatch([write]))) return false;
+      }
+      return true;
+    }
+
+    const rejectionCode = result.outcome === "rejected" ? result.code : null;
+    await this.updateWrites((writes) =>
+      writes.map((write) => {
+        if (!batch.includes(write)) return write;
+        const settledWrite = { ...write, state: result.outcome, rejectionCode };
+        this.sentAtByWrite.set(settledWrite, Date.now());
+        return settledWrite;
+      }),
+    );
+    return true;
   }
 
   private async removeExpiredWrites(): Promise<void> {

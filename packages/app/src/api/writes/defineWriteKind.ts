@@ -15,7 +15,7 @@ interface WriteKindOptions<Payload> {
   payloadSchema: z.ZodType<Payload>;
   /** `key` and `batchKey` need to be unique within this kind only. */
   getKeys(payload: Payload): Pick<NewWrite, "key" | "batchKey" | "scopeId">;
-  /** Must be idempotent. A `RequestError` that names a refusal rejects the batch; any other failure is retried. */
+  /** Must be idempotent. A `RequestError` that names a refusal rejects the write; any other failure is retried. */
   sendPayloads(payloads: [Payload, ...Payload[]], context: WriteContext): Promise<void>;
 }
 
