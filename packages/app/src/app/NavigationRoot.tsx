@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useUnistyles } from "react-native-unistyles";
+import { SheetHost } from "@/ui/SheetHost";
 
 interface NavigationRootProps {
   children: ReactNode;
@@ -11,7 +11,7 @@ export function NavigationRoot({ children }: NavigationRootProps): ReactNode {
   const { background } = useUnistyles().theme.colors;
   return (
     <NavigationContainer theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetHost>{children}</SheetHost>
     </NavigationContainer>
   );
 }

@@ -1,8 +1,9 @@
 import { BottomSheetModal } from "@gorhom/bottom-sheet";
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEventAsync, isHiddenFromAccessibility, screen } from "@testing-library/react-native";
 import { Keyboard } from "react-native";
 import { renderWithSession } from "@/testing/renderWithSession";
 import { Sheet } from "./Sheet";
+import { SheetHost } from "./SheetHost";
 import { Text } from "./Text";
 
 async function renderSheet(): Promise<{ onClose: jest.Mock }> {
@@ -40,4 +41,19 @@ test("closes at once when it has no unsaved input", async () => {
   await fireEventAsync.press(screen.getByLabelText("Close"));
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test("hides the screen below it from screen readers", async () => {
+  await renderWithSession(
+    <>
+      <SheetHost>
+        <Text>Leaderboard</Text>
+      </SheetHost>
+      <Sheet title="Notice" onClose={jest.fn()}>
+        <Text>Carts on paths only.</Text>
+      </Sheet>
+    </>,
+  );
+
+  expect(isHiddenFromAccessibility(screen.getByText("Leaderboard", { includeHiddenElements: true }))).toBe(true);
 });

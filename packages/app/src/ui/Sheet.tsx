@@ -12,6 +12,7 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { confirmDiscard } from "./Dialog";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
+import { useCountOpenSheet } from "./SheetHost";
 import { Text } from "./Text";
 
 export const IsInSheetContext = createContext(false);
@@ -49,6 +50,7 @@ export function Sheet({ title, hasUnsavedInput = false, onClose, children }: She
   const { theme, rt: runtime } = useUnistyles();
   const navigation = useNavigation();
   const modalRef = useRef<BottomSheetModal>(null);
+  useCountOpenSheet();
 
   const requestClose = useCallback(async () => {
     const canClose = !hasUnsavedInput || (await confirmDiscard());

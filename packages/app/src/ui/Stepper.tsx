@@ -1,10 +1,11 @@
 import type { ColorName } from "@turncard/lib/design/tokens";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { playSelectionHaptic } from "./haptics";
 import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 import { Text } from "./Text";
+import { announceOnVoiceOver } from "./useVoiceOverAnnouncement";
 
 interface StepperProps {
   /** Names the value for screen readers: "Increase {label}". */
@@ -24,7 +25,15 @@ export function Stepper({
   canIncrease = true,
   onStep,
 }: StepperProps): ReactNode {
+  // A value that changes without a step, as on the next hole, is not announced.
+  const hasSteppedRef = useRef(false);
+  useEffect(() => {
+    if (hasSteppedRef.current) announceOnVoiceOver(valueText);
+    hasSteppedRef.current = false;
+  }, [valueText]);
+
   function handleStep(delta: 1 | -1): void {
+    hasSteppedRef.current = true;
     playSelectionHaptic();
     onStep(delta);
   }

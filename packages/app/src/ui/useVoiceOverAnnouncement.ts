@@ -1,9 +1,14 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 
-/** Speaks each new `message` on iOS, which ignores `aria-live`. */
+/** Speaks `message` on iOS, which ignores `aria-live`. */
+export function announceOnVoiceOver(message: string): void {
+  if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Announces each new `message`. */
 export function useVoiceOverAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    if (message && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
+    if (message) announceOnVoiceOver(message);
   }, [message]);
 }
