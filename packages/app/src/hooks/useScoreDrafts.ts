@@ -32,14 +32,18 @@ interface ScoreDrafts {
   setSkipped(player: RoundPlayer, isSkipped: boolean): void;
 }
 
-function getCellKey({ player, hole }: ScorecardCell): string {
-  return `${player.entryId}:${hole.number}`;
-}
+/** Each form has its own drafts: the keypad posts a whole card, which must not include a stepper that was left unsaved. */
+const KEY_PREFIX_BY_FORM = { keypad: "", steppers: "steppers:" };
 
 /** Scores that were entered but not saved. They post nothing, and survive leaving the screen or the app. */
-export function useScoreDrafts(): ScoreDrafts {
+export function useScoreDrafts(form: keyof typeof KEY_PREFIX_BY_FORM): ScoreDrafts {
   const store = getDraftStore(useSession());
   const { scoreByCellKey, skippedEntryIds } = useStore(store);
+
+  function getCellKey({ player, hole }: ScorecardCell): string {
+    return `${KEY_PREFIX_BY_FORM[form]}${player.entryId}:${hole.number}`;
+  }
+
   return {
     getDraft: (cell) => scoreByCellKey[getCellKey(cell)],
     setDraft: (cell, score) =>

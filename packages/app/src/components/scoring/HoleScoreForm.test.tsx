@@ -1,17 +1,20 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { noop } from "es-toolkit";
+import { AccessibilityInfo } from "react-native";
 import type { OutingState } from "@/stores/outingState";
 import type { Session } from "@/stores/session";
 import { buildOutingState } from "@/testing/buildOutingState";
 import { getQueuedPayloads, renderWithSession } from "@/testing/renderWithSession";
 import { HoleScoreForm } from "./HoleScoreForm";
 
-function renderFirstHole(state: OutingState): Promise<Session> {
+afterEach(() => jest.useRealTimers());
+
+function renderFirstHole(state: OutingState, onSaved = noop): Promise<Session> {
   const [foursome] = state.foursomes;
   const [hole] = state.round.holes;
   if (!foursome || !hole) throw new Error("state must have a foursome and a hole");
   return renderWithSession(
-    <HoleScoreForm state={state} foursome={foursome} hole={hole} onSelectFoursome={noop} onSaved={noop} />,
+    <HoleScoreForm state={state} foursome={foursome} hole={hole} onSelectFoursome={noop} onSaved={onSaved} />,
   );
 }
 
@@ -27,6 +30,15 @@ test("queues nothing before Save", async () => {
   expect(getQueuedPayloads(session)).toEqual([]);
 });
 
+test("announces a stepped score to VoiceOver", async () => {
+  await renderFirstHole(buildOutingState({ Sam: {} }));
+
+  await pressControl("Increase score for Sam");
+  await pressControl("Increase score for Sam");
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("6");
+});
+
 test("saves an untouched stepper as par", async () => {
   const session = await renderFirstHole(buildOutingState({ Sam: {}, Cal: {} }));
 
@@ -37,6 +49,18 @@ test("saves an untouched stepper as par", async () => {
     { entryId: "Sam", score: 3 },
     { entryId: "Cal", score: 4 },
   ]);
+});
+
+test("ignores the second tap of a double tap on Save", async () => {
+  jest.useFakeTimers();
+  const onSaved = jest.fn();
+  await renderFirstHole(buildOutingState({ Sam: {} }), onSaved);
+  const saveButton = screen.getByLabelText("Save hole 1");
+
+  await fireEventAsync.press(saveButton);
+  await fireEventAsync.press(saveButton);
+
+  expect(onSaved).toHaveBeenCalledTimes(1);
 });
 
 test("does not save a posted score again", async () => {

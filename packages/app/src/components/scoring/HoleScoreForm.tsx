@@ -3,10 +3,12 @@ import type { FoursomeProgress } from "@turncard/lib/scoring/foursomes";
 import type { Hole } from "@turncard/lib/scoring/holes";
 import { getScore, type RoundPlayer } from "@turncard/lib/scoring/round";
 import { getScorecardRows } from "@turncard/lib/scoring/scorecardRows";
+import { noop } from "es-toolkit";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { WolfPickCard } from "@/components/games/WolfPickCard";
 import { useAction } from "@/hooks/useAction";
+import { useExpiringState } from "@/hooks/useExpiringState";
 import { useSaveScores } from "@/hooks/useSaveScores";
 import { useScoreDrafts } from "@/hooks/useScoreDrafts";
 import { useRootNavigation } from "@/navigators/rootStack";
@@ -18,6 +20,9 @@ import { Row } from "@/ui/Row";
 import { ScreenBody } from "@/ui/ScreenBody";
 import { FoursomePicker } from "./FoursomePicker";
 import { ScoreStepperCard } from "./ScoreStepperCard";
+
+/** Save is replaced by a confirmation for this long, so that a double tap cannot post pars for the next hole. */
+const CONFIRMATION_DURATION_MS = 700;
 
 interface HoleScoreFormProps {
   state: OutingState;
@@ -31,7 +36,8 @@ interface HoleScoreFormProps {
 export function HoleScoreForm({ state, foursome, hole, onSelectFoursome, onSaved }: HoleScoreFormProps): ReactNode {
   const navigation = useRootNavigation();
   const saveScores = useSaveScores(state);
-  const drafts = useScoreDrafts();
+  const drafts = useScoreDrafts("steppers");
+  const [savedHoleNumber, setSavedHoleNumber] = useExpiringState<number>(CONFIRMATION_DURATION_MS);
   const rows = getScorecardRows(foursome, state.round.format).map((row) => ({
     ...row,
     score: getShownScore(row.player),
@@ -59,6 +65,7 @@ export function HoleScoreForm({ state, foursome, hole, onSelectFoursome, onSaved
     );
     drafts.removeDrafts(rows.map(({ player }) => ({ player, hole })));
     playSuccessHaptic();
+    setSavedHoleNumber(hole.number);
     onSaved();
   });
 
@@ -67,7 +74,11 @@ export function HoleScoreForm({ state, foursome, hole, onSelectFoursome, onSaved
       footer={
         <>
           <ErrorBanner message={saveHole.errorMessage} />
-          <Button label={`Save hole ${hole.number}`} onPress={saveHole.run} />
+          {savedHoleNumber === null ? (
+            <Button label={`Save hole ${hole.number}`} onPress={saveHole.run} />
+          ) : (
+            <Button variant="secondary" icon="check" label={`Hole ${savedHoleNumber} saved`} onPress={noop} />
+          )}
         </>
       }
     >

@@ -38,7 +38,7 @@ interface KeypadCardFormProps {
 export function KeypadCardForm({ state, foursome, onSaved }: KeypadCardFormProps): ReactNode {
   const { round } = state;
   const saveScores = useSaveScores(state);
-  const drafts = useScoreDrafts();
+  const drafts = useScoreDrafts("keypad");
   const rows = getScorecardRows(foursome, round.format);
   const cells = chunk(round.holes, HOLES_PER_NINE).flatMap((nineHoles) =>
     rows.flatMap((row) => nineHoles.map((hole) => ({ ...row, hole, score: getShownScore(row.player, hole) }))),
