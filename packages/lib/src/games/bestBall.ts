@@ -1,7 +1,7 @@
 import type { Game } from "../schema/gameConfig";
 import type { Hole } from "../scoring/holes";
 import { groupPlayers, type RoundPlayer } from "../scoring/round";
-import { type Contest, getPlayerResult, mapHoles } from "./contest";
+import { type Contest, getNet, mapHoles } from "./contest";
 import type { GameResult } from "./gameResult";
 import { awardPot, createNetSide } from "./pot";
 
@@ -9,8 +9,8 @@ import { awardPot, createNetSide } from "./pot";
 function findBestNet(team: readonly RoundPlayer[], hole: Hole, contest: Contest): number | null {
   let bestNet: number | null = null;
   for (const player of team) {
-    const result = getPlayerResult(player, hole, contest);
-    if (result && (bestNet === null || result.net < bestNet)) bestNet = result.net;
+    const net = getNet(player, hole, contest);
+    if (net !== null && (bestNet === null || net < bestNet)) bestNet = net;
   }
   return bestNet;
 }

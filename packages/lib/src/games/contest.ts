@@ -1,7 +1,7 @@
-import { PICKUP } from "../schema/score";
+import { PICKUP, type ScoreValue } from "../schema/score";
 import { getPlayOrder, HOLES_PER_COURSE, type Hole } from "../scoring/holes";
 import { getScore, groupPlayers, hasStarted, type Round, type RoundPlayer } from "../scoring/round";
-import { getHoleResult, getStrokesReceived, type HoleResult } from "../scoring/strokes";
+import { getGrossStrokes, getStrokesReceived } from "../scoring/strokes";
 import { createNameShortener } from "../text/shortNames";
 
 /** The players who bet against each other, and the holes that count for them. */
@@ -21,8 +21,16 @@ export interface Contest {
 /** 18 items, indexed by hole number − 1. Null where the hole has no value yet. */
 export type HoleValues = readonly (number | null)[];
 
+const EMPTY_HOLE_VALUES: HoleValues = Array.from({ length: HOLES_PER_COURSE }, () => null);
+
 /** The value of a pickup where a hole is won by the lowest net. */
 export const PICKUP_NET = Number.POSITIVE_INFINITY;
+
+function fillWithPickups(player: RoundPlayer, holes: readonly Hole[]): ScoreValue[] {
+  const scores = [...player.scores];
+  for (const hole of holes) scores[hole.number - 1] ??= PICKUP;
+  return scores;
+}
 
 function createContest(
   roster: readonly RoundPlayer[],
@@ -34,13 +42,11 @@ function createContest(
   const scoredHoles = scheduledHoles.filter((hole) => startedPlayers.some((player) => getScore(player, hole) !== null));
   const shortenName = createNameShortener(startedPlayers.map((player) => player.name));
 
-  const players = startedPlayers.map((player) => {
-    const scores = [...player.scores];
-    if (isFinished || player.isWithdrawn) {
-      for (const hole of scoredHoles) scores[hole.number - 1] ??= PICKUP;
-    }
-    return { ...player, name: shortenName(player.name), scores };
-  });
+  const players = startedPlayers.map((player) => ({
+    ...player,
+    name: shortenName(player.name),
+    scores: isFinished || player.isWithdrawn ? fillWithPickups(player, scoredHoles) : player.scores,
+  }));
   return {
     foursome,
     players,
@@ -68,29 +74,21 @@ export function getHoleValue(values: HoleValues, hole: Hole): number | null {
 
 /** Returns `getValue` of each counted hole. */
 export function mapHoles({ holes }: Contest, getValue: (hole: Hole) => number | null): HoleValues {
-  const values = new Array<number | null>(HOLES_PER_COURSE).fill(null);
+  const values = [...EMPTY_HOLE_VALUES];
   for (const hole of holes) values[hole.number - 1] = getValue(hole);
   return values;
 }
 
-export function getPlayerResult(player: RoundPlayer, hole: Hole, { scheduledHoles }: Contest): HoleResult | null {
+/** Returns null until the player posts `hole`. A pickup counts as net double bogey. */
+export function getNet(player: RoundPlayer, hole: Hole, { scheduledHoles }: Contest): number | null {
+  const score = getScore(player, hole);
+  if (score === null) return null;
   const strokesReceived = getStrokesReceived(player.playingHandicap, hole, scheduledHoles.length);
-  return getHoleResult(getScore(player, hole), hole, strokesReceived);
+  return getGrossStrokes(score, hole, strokesReceived) - strokesReceived;
 }
 
 export function isHoleDecided(players: readonly RoundPlayer[], hole: Hole): boolean {
   return players.every((player) => getScore(player, hole) !== null);
-}
-
-/** Returns the side's best net on `hole`, or null until all its players have posted it. */
-export function findSideNet(side: readonly RoundPlayer[], hole: Hole, contest: Contest): number | null {
-  let bestNet = PICKUP_NET;
-  for (const player of side) {
-    const result = getPlayerResult(player, hole, contest);
-    if (!result) return null;
-    if (!result.isPickedUp) bestNet = Math.min(bestNet, result.net);
-  }
-  return bestNet;
 }
 
 export interface LowNet {
@@ -104,10 +102,11 @@ export interface LowNet {
 export function findLowNet(players: readonly RoundPlayer[], hole: Hole, contest: Contest): LowNet {
   let lowNet: LowNet = { net: PICKUP_NET, players: [] };
   for (const player of players) {
-    const result = getPlayerResult(player, hole, contest);
-    if (!result || result.isPickedUp) continue;
-    if (result.net < lowNet.net) lowNet = { net: result.net, players: [player] };
-    else if (result.net === lowNet.net) lowNet.players.push(player);
+    const score = getScore(player, hole);
+    if (typeof score !== "number") continue;
+    const net = score - getStrokesReceived(player.playingHandicap, hole, contest.scheduledHoles.length);
+    if (net < lowNet.net) lowNet = { net, players: [player] };
+    else if (net === lowNet.net) lowNet.players.push(player);
   }
   return lowNet;
 }

@@ -1,7 +1,7 @@
 import type { Hole } from "../scoring/holes";
 import type { RoundPlayer } from "../scoring/round";
 import { formatMoney } from "../text/money";
-import { formatHoles } from "../text/scores";
+import { formatRanges } from "../text/scores";
 import { type Contest, getEntryIds, type HoleValues, joinNames } from "./contest";
 
 export interface Payout {
@@ -93,44 +93,55 @@ export function createHoleLine(
 }
 
 export function itemizePayout(payout: Payout, winLabel: string, lossLabel: string = winLabel): BalanceItem[] {
-  return [
-    ...payout.winnerIds.map((entryId) => ({ entryId, label: winLabel, amountCents: payout.winCents })),
-    ...payout.loserIds.map((entryId) => ({ entryId, label: lossLabel, amountCents: -payout.lossCents })),
-  ];
+  const items: BalanceItem[] = [];
+  for (const entryId of payout.winnerIds) items.push({ entryId, label: winLabel, amountCents: payout.winCents });
+  for (const entryId of payout.loserIds) items.push({ entryId, label: lossLabel, amountCents: -payout.lossCents });
+  return items;
 }
 
-type HoleTotals = Map<string, { holes: number[]; amountCents: number }>;
+interface HoleTotal {
+  entryId: string;
+  /** Ascending. */
+  holes: number[];
+  amountCents: number;
+}
 
-function addToTotals(totals: HoleTotals, entryIds: readonly string[], hole: number, amountCents: number): void {
+function addToTotals(
+  totalByEntryId: Map<string, HoleTotal>,
+  entryIds: readonly string[],
+  hole: number,
+  amountCents: number,
+): void {
   for (const entryId of entryIds) {
-    const total = totals.get(entryId);
+    const total = totalByEntryId.get(entryId);
     if (total) {
-      if (!total.holes.includes(hole)) total.holes.push(hole);
+      if (total.holes[total.holes.length - 1] !== hole) total.holes.push(hole);
       total.amountCents += amountCents;
     } else {
-      totals.set(entryId, { holes: [hole], amountCents });
+      totalByEntryId.set(entryId, { entryId, holes: [hole], amountCents });
     }
   }
 }
 
-function itemizeTotals(totals: HoleTotals, labelPrefix: string): BalanceItem[] {
-  return [...totals].map(([entryId, { holes, amountCents }]) => ({
-    entryId,
-    label: `${labelPrefix} ${formatHoles(holes).toLowerCase()}`,
-    amountCents,
-  }));
+function itemizeTotal({ entryId, holes, amountCents }: HoleTotal, label: string): BalanceItem {
+  const direction = amountCents > 0 ? "up" : "down";
+  const holeText = holes.length === 1 ? `hole ${holes[0]}` : `holes ${formatRanges(holes)}`;
+  return { entryId, label: `${label} · ${direction} on ${holeText}`, amountCents };
 }
 
 /** Returns up to two items a player, which name the holes that they won and the holes that they paid on. */
 export function itemizeHoleLines(lines: readonly HoleLine[], label: string): BalanceItem[] {
-  const wins: HoleTotals = new Map();
-  const losses: HoleTotals = new Map();
+  const wins = new Map<string, HoleTotal>();
+  const losses = new Map<string, HoleTotal>();
   for (const { hole, payout } of [...lines].sort((first, second) => first.hole - second.hole)) {
     if (!payout) continue;
     addToTotals(wins, payout.winnerIds, hole, payout.winCents);
     addToTotals(losses, payout.loserIds, hole, -payout.lossCents);
   }
-  return [...itemizeTotals(wins, `${label} · up on`), ...itemizeTotals(losses, `${label} · down on`)];
+  const items: BalanceItem[] = [];
+  for (const total of wins.values()) items.push(itemizeTotal(total, label));
+  for (const total of losses.values()) items.push(itemizeTotal(total, label));
+  return items;
 }
 
 export function sumBalanceItems(items: readonly BalanceItem[]): Map<string, number> {

@@ -7,10 +7,12 @@ import { JUNK_LABELS } from "../text/labels";
 import { joinDetails } from "../text/phrases";
 import { type Contest, isHoleDecided } from "./contest";
 import {
+  type BalanceItem,
   collectFromOthers,
   createHoleLine,
   createTally,
   formatTally,
+  type GameLine,
   type GameResult,
   itemizeHoleLines,
   itemizePayout,
@@ -25,6 +27,7 @@ export const JUNK_EVENT_LABELS: Record<JunkType, string> = {
 };
 
 interface Award {
+  type: JunkType;
   hole: Hole;
   player: RoundPlayer;
 }
@@ -54,14 +57,16 @@ export function findJunkOffers(bets: readonly JunkBet[], players: readonly Round
     .filter((offer) => offer.players.length > 0);
 }
 
-/** Returns the events of `type` that the scores support, in play order and then tee order. */
-function findAwards({ holes, players }: Contest, type: JunkType, events: readonly JunkEvent[]): Award[] {
+/** Returns the events that the scores support, in play order and then tee order. */
+function findAwards({ holes, players }: Contest, events: readonly JunkEvent[]): Award[] {
   const awards: Award[] = [];
   for (const event of events) {
-    if (event.type !== type || event.isRetracted) continue;
+    if (event.isRetracted) continue;
     const hole = holes.find(({ number }) => number === event.hole);
     const player = players.find(({ entryId }) => entryId === event.entryId);
-    if (hole && player && canEarnJunk(type, hole, getScore(player, hole))) awards.push({ hole, player });
+    if (hole && player && canEarnJunk(event.type, hole, getScore(player, hole))) {
+      awards.push({ type: event.type, hole, player });
+    }
   }
   return awards.sort(
     (first, second) =>
@@ -103,15 +108,18 @@ function computeSnake(contest: Contest, { valueCents }: JunkBet, { hole, player:
 
 /** Combines every junk bet of one foursome. Its `status` is empty until some junk is earned. */
 export function computeJunk(contest: Contest, bets: readonly JunkBet[], events: readonly JunkEvent[]): GameResult {
-  const results = bets.flatMap((bet) => {
-    const awards = findAwards(contest, bet.type, events);
+  const allAwards = findAwards(contest, events);
+  const statuses: string[] = [];
+  const lines: GameLine[] = [];
+  const balanceItems: BalanceItem[] = [];
+  for (const bet of bets) {
+    const awards = allAwards.filter((award) => award.type === bet.type);
     const lastAward = awards[awards.length - 1];
-    if (!lastAward) return [];
-    return bet.type === "snake" ? computeSnake(contest, bet, lastAward) : computeBonus(contest, bet, awards);
-  });
-  return {
-    status: joinDetails(...results.map((result) => result.status)),
-    lines: results.flatMap((result) => result.lines),
-    balanceItems: results.flatMap((result) => result.balanceItems),
-  };
+    if (!lastAward) continue;
+    const result = bet.type === "snake" ? computeSnake(contest, bet, lastAward) : computeBonus(contest, bet, awards);
+    statuses.push(result.status);
+    lines.push(...result.lines);
+    balanceItems.push(...result.balanceItems);
+  }
+  return { status: joinDetails(...statuses), lines, balanceItems };
 }

@@ -5,12 +5,14 @@ import { createBetLine, createMatches, describeBet, describeRoundRobin, itemizeB
 
 /** Each match is one bet over all the holes. */
 export function computeMatchPlay(contest: Contest, { stakeCents }: Game): GameResult {
-  const bets = createMatches(contest).map((match) => playBet(match, contest.holes));
-  const balanceItems = bets.flatMap((bet) => itemizeBet(bet, stakeCents, bet.match.title));
+  const bets = createMatches(contest).map((match) =>
+    playBet(match, { title: match.title, holes: contest.holes, isPress: false }),
+  );
+  const balanceItems = bets.flatMap((bet) => itemizeBet(bet, stakeCents));
   const onlyBet = bets.length === 1 ? bets[0] : undefined;
   return {
     status: onlyBet ? describeBet(onlyBet) : describeRoundRobin(contest, bets.length, balanceItems),
-    lines: bets.map((bet) => createBetLine(bet, stakeCents, { title: bet.match.title })),
+    lines: bets.map((bet) => createBetLine(bet, stakeCents)),
     balanceItems,
   };
 }

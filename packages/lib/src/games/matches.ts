@@ -1,7 +1,8 @@
 import type { Hole } from "../scoring/holes";
-import type { RoundPlayer } from "../scoring/round";
+import { getScore, type RoundPlayer } from "../scoring/round";
+import { getStrokesReceived } from "../scoring/strokes";
 import { formatCount, joinDetails } from "../text/phrases";
-import { type Contest, findSideNet, getEntryIds, getHoleValue, type HoleValues, joinNames, mapHoles } from "./contest";
+import { type Contest, getEntryIds, getHoleValue, type HoleValues, joinNames, mapHoles, PICKUP_NET } from "./contest";
 import {
   type BalanceItem,
   describeMoneyLeader,
@@ -28,11 +29,16 @@ export interface Match {
   sides: [MatchSide, MatchSide];
 }
 
-/** A match over some of the holes. */
-export interface Bet {
-  match: Match;
+export interface BetTerms {
+  title: string;
   /** In play order. */
   holes: readonly Hole[];
+  isPress: boolean;
+}
+
+/** A match over some of the holes. */
+export interface Bet extends BetTerms {
+  match: Match;
   /** Holes up for the first side; negative when it is down. */
   lead: number;
   remainingHoleCount: number;
@@ -62,11 +68,29 @@ export function getPairings(players: readonly RoundPlayer[]): Pairing[] {
   );
 }
 
+/** Returns the player's net on each counted hole, with `PICKUP_NET` for a pickup. */
+function getMatchNets(player: RoundPlayer, contest: Contest): HoleValues {
+  const holeCount = contest.scheduledHoles.length;
+  return mapHoles(contest, (hole) => {
+    const score = getScore(player, hole);
+    if (typeof score === "number") return score - getStrokesReceived(player.playingHandicap, hole, holeCount);
+    return score === null ? null : PICKUP_NET;
+  });
+}
+
+/** A hole has no value until both players have posted it. */
+function getBestNets(first: HoleValues, second: HoleValues): HoleValues {
+  return first.map((net, index) => {
+    const otherNet = second[index] ?? null;
+    return net === null || otherNet === null ? null : Math.min(net, otherNet);
+  });
+}
+
 function createSide(players: readonly RoundPlayer[], contest: Contest): MatchSide {
   return {
     name: joinNames(players),
     entryIds: getEntryIds(players),
-    values: mapHoles(contest, (hole) => findSideNet(players, hole, contest)),
+    values: players.map((player) => getMatchNets(player, contest)).reduce(getBestNets),
   };
 }
 
@@ -83,22 +107,33 @@ export function createMatches(contest: Contest): Match[] {
 }
 
 /** Plays `holes` in order until the lead exceeds the holes left. A hole that is not decided yet counts as left. */
-export function playBet(match: Match, holes: readonly Hole[]): Bet {
-  const bet: Bet = { match, holes, lead: 0, remainingHoleCount: holes.length, isClosed: false, twoDownIndex: null };
-  holes.forEach((hole, index) => {
-    const firstNet = getHoleValue(match.sides[0].values, hole);
-    const secondNet = getHoleValue(match.sides[1].values, hole);
-    if (bet.isClosed || firstNet === null || secondNet === null) return;
-    if (firstNet !== secondNet) bet.lead += firstNet < secondNet ? 1 : -1;
-    bet.remainingHoleCount -= 1;
-    if (Math.abs(bet.lead) === 2) bet.twoDownIndex ??= index;
-    bet.isClosed = bet.remainingHoleCount === 0 || Math.abs(bet.lead) > bet.remainingHoleCount;
-  });
-  return bet;
+export function playBet(match: Match, { title, holes, isPress }: BetTerms): Bet {
+  const firstNets = match.sides[0].values;
+  const secondNets = match.sides[1].values;
+  let lead = 0;
+  let remainingHoleCount = holes.length;
+  let twoDownIndex: number | null = null;
+  let isClosed = false;
+  for (const hole of holes) {
+    const firstNet = getHoleValue(firstNets, hole);
+    const secondNet = getHoleValue(secondNets, hole);
+    if (firstNet === null || secondNet === null) continue;
+    if (firstNet !== secondNet) lead += firstNet < secondNet ? 1 : -1;
+    remainingHoleCount -= 1;
+    const margin = Math.abs(lead);
+    if (margin === 2) twoDownIndex ??= holes.indexOf(hole);
+    isClosed = remainingHoleCount === 0 || margin > remainingHoleCount;
+    if (isClosed) break;
+  }
+  return { match, title, holes, isPress, lead, remainingHoleCount, isClosed, twoDownIndex };
 }
 
-function getLeaderAndTrailer({ match: { sides }, lead }: Bet): [MatchSide, MatchSide] {
-  return lead >= 0 ? sides : [sides[1], sides[0]];
+function getLeader({ match, lead }: Bet): MatchSide {
+  return match.sides[lead > 0 ? 0 : 1];
+}
+
+function getTrailer({ match, lead }: Bet): MatchSide {
+  return match.sides[lead > 0 ? 1 : 0];
 }
 
 function formatMargin({ lead, remainingHoleCount, isClosed }: Bet, direction: "up" | "down"): string {
@@ -108,26 +143,25 @@ function formatMargin({ lead, remainingHoleCount, isClosed }: Bet, direction: "u
 /** Returns "Maya won 3 & 2", "Maya leading, 2 up with 5 to play", "All square with 5 to play" or "Halved". */
 export function describeBet(bet: Bet): string {
   if (bet.remainingHoleCount === bet.holes.length) return "Not started";
-  const remainder = `with ${bet.remainingHoleCount} to play`;
-  if (bet.lead === 0) return bet.isClosed ? "Halved" : `All square ${remainder}`;
-  const [leader] = getLeaderAndTrailer(bet);
+  if (bet.lead === 0) return bet.isClosed ? "Halved" : `All square with ${bet.remainingHoleCount} to play`;
+  const { name } = getLeader(bet);
   const margin = formatMargin(bet, "up");
-  return bet.isClosed ? `${leader.name} won ${margin}` : `${leader.name} leading, ${margin} ${remainder}`;
+  return bet.isClosed ? `${name} won ${margin}` : `${name} leading, ${margin} with ${bet.remainingHoleCount} to play`;
 }
 
 /** An open bet pays its leader provisionally. */
 function findBetPayout(bet: Bet, stakeCents: number): Payout | undefined {
   if (bet.lead === 0) return undefined;
-  const [leader, trailer] = getLeaderAndTrailer(bet);
-  return { winnerIds: leader.entryIds, loserIds: trailer.entryIds, winCents: stakeCents, lossCents: stakeCents };
+  return {
+    winnerIds: getLeader(bet).entryIds,
+    loserIds: getTrailer(bet).entryIds,
+    winCents: stakeCents,
+    lossCents: stakeCents,
+  };
 }
 
-export function createBetLine(
-  bet: Bet,
-  stakeCents: number,
-  { title, section, isPress }: Pick<GameLine, "title" | "section" | "isPress">,
-): GameLine {
-  const { match, holes } = bet;
+export function createBetLine(bet: Bet, stakeCents: number, section?: string): GameLine {
+  const { match, holes, title, isPress } = bet;
   return {
     marker: formatHoleSpan(holes),
     title,
@@ -145,13 +179,13 @@ export function createBetLine(
   };
 }
 
-export function itemizeBet(bet: Bet, stakeCents: number, label: string): BalanceItem[] {
+export function itemizeBet(bet: Bet, stakeCents: number): BalanceItem[] {
   const payout = findBetPayout(bet, stakeCents);
   if (!payout) return [];
   return itemizePayout(
     payout,
-    `${label} · ${bet.isClosed ? "won" : "leading,"} ${formatMargin(bet, "up")}`,
-    `${label} · ${bet.isClosed ? "lost" : "trailing,"} ${formatMargin(bet, "down")}`,
+    `${bet.title} · ${bet.isClosed ? "won" : "leading,"} ${formatMargin(bet, "up")}`,
+    `${bet.title} · ${bet.isClosed ? "lost" : "trailing,"} ${formatMargin(bet, "down")}`,
   );
 }
 

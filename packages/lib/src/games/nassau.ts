@@ -1,4 +1,3 @@
-import { flatMap } from "es-toolkit";
 import type { Game } from "../schema/gameConfig";
 import { nineSchema } from "../schema/score";
 import { getNine, HOLES_PER_NINE } from "../scoring/holes";
@@ -8,6 +7,7 @@ import type { Contest } from "./contest";
 import type { BalanceItem, GameResult } from "./gameResult";
 import {
   type Bet,
+  type BetTerms,
   createBetLine,
   createMatches,
   describeBet,
@@ -17,72 +17,81 @@ import {
   playBet,
 } from "./matches";
 
-interface NassauBet {
-  bet: Bet;
-  title: string;
-  isPress: boolean;
+function getNineTerms({ holes }: Contest): BetTerms[] {
+  return nineSchema.options
+    .map((nine) => ({
+      title: HOLE_RANGE_LABELS[nine],
+      holes: holes.filter((hole) => getNine(hole.number) === nine),
+      isPress: false,
+    }))
+    .filter((terms) => terms.holes.length > 0);
 }
 
-/** Returns the chain of presses under `bet`. Each runs from the hole after a side first goes 2 down in the one before. */
-function playPresses({ match, holes, twoDownIndex }: Bet): NassauBet[] {
-  const pressHoles = twoDownIndex === null ? [] : holes.slice(twoDownIndex + 1);
-  const [firstHole] = pressHoles;
-  if (!firstHole) return [];
-  const bet = playBet(match, pressHoles);
-  return [{ bet, title: `Press on ${firstHole.number}`, isPress: true }, ...playPresses(bet)];
+/** A press runs from the hole after a side first goes 2 down in `bet`. */
+function findPressTerms(bet: Bet): BetTerms | undefined {
+  if (bet.twoDownIndex === null) return undefined;
+  const holes = bet.holes.slice(bet.twoDownIndex + 1);
+  return holes[0] && { title: `Press on ${holes[0].number}`, holes, isPress: true };
 }
 
-function playNassau(match: Match, contest: Contest, pressRule: Game["pressRule"]): NassauBet[] {
-  const bets: NassauBet[] = [];
-  for (const nine of nineSchema.options) {
-    const holes = contest.holes.filter((hole) => getNine(hole.number) === nine);
-    if (holes.length === 0) continue;
-    const bet = playBet(match, holes);
-    bets.push({ bet, title: HOLE_RANGE_LABELS[nine], isPress: false });
-    if (pressRule === "auto") bets.push(...playPresses(bet));
-  }
-  if (contest.scheduledHoles.length > HOLES_PER_NINE) {
-    bets.push({ bet: playBet(match, contest.holes), title: "Overall", isPress: false });
+/** Returns the bet on each of `nines`, followed by its chain of presses. */
+function playNines(match: Match, nines: readonly BetTerms[], pressRule: Game["pressRule"]): Bet[] {
+  const bets: Bet[] = [];
+  for (const nine of nines) {
+    let terms: BetTerms | undefined = nine;
+    while (terms) {
+      const bet = playBet(match, terms);
+      bets.push(bet);
+      terms = pressRule === "auto" ? findPressTerms(bet) : undefined;
+    }
   }
   return bets;
 }
 
-/** Returns one item a player for a whole match. A round robin has up to 44 bets a player, too many to list. */
-function itemizeMatch(match: Match, bets: readonly NassauBet[], stakeCents: number): BalanceItem[] {
-  const firstWinCount = bets.filter(({ bet }) => bet.lead > 0).length;
-  const secondWinCount = bets.filter(({ bet }) => bet.lead < 0).length;
-  return match.entryIds.map((entryId) => {
-    const isFirstSide = match.sides[0].entryIds.includes(entryId);
-    const winCount = isFirstSide ? firstWinCount : secondWinCount;
-    const lossCount = isFirstSide ? secondWinCount : firstWinCount;
+/** Returns one item a player for a singles match. A round robin has up to 44 bets a player, too many to list. */
+function itemizeSinglesMatch({ title, entryIds }: Match, bets: readonly Bet[], stakeCents: number): BalanceItem[] {
+  const firstWinCount = bets.filter((bet) => bet.lead > 0).length;
+  const secondWinCount = bets.filter((bet) => bet.lead < 0).length;
+  return entryIds.map((entryId, index) => {
+    const winCount = index === 0 ? firstWinCount : secondWinCount;
+    const lossCount = index === 0 ? secondWinCount : firstWinCount;
     return {
       entryId,
-      label: `${match.title} · up in ${formatCount(winCount, "bet")}, down in ${lossCount}`,
+      label: `${title} · up in ${formatCount(winCount, "bet")}, down in ${lossCount}`,
       amountCents: (winCount - lossCount) * stakeCents,
     };
   });
 }
 
+function describeMatch(bets: readonly Bet[]): string {
+  const longestBet = bets.filter((bet) => !bet.isPress).pop();
+  const pressCount = bets.filter((bet) => bet.isPress).length;
+  return joinDetails(
+    longestBet && describeBet(longestBet),
+    pressCount > 0 && formatCount(pressCount, "press", "presses"),
+  );
+}
+
 /** Each match has a bet on each nine, with its presses, and a bet on all 18 holes. */
 export function computeNassau(contest: Contest, { stakeCents, pressRule }: Game): GameResult {
-  const nassaus = createMatches(contest).map((match) => ({ match, bets: playNassau(match, contest, pressRule) }));
-  const allBets = flatMap(nassaus, ({ bets }) => bets);
-  const lines = allBets.map(({ bet, title, isPress }) =>
-    createBetLine(bet, stakeCents, { title, isPress, section: bet.match.title }),
-  );
-  if (nassaus.length > 1) {
-    const balanceItems = flatMap(nassaus, ({ match, bets }) => itemizeMatch(match, bets, stakeCents));
-    return { status: describeRoundRobin(contest, nassaus.length, balanceItems), lines, balanceItems };
+  const matches = createMatches(contest);
+  const isRoundRobin = matches.length > 1;
+  const nines = getNineTerms(contest);
+  const overall = { title: "Overall", holes: contest.holes, isPress: false };
+  const allBets: Bet[] = [];
+  const balanceItems: BalanceItem[] = [];
+  for (const match of matches) {
+    const bets = playNines(match, nines, pressRule);
+    if (contest.scheduledHoles.length > HOLES_PER_NINE) bets.push(playBet(match, overall));
+    const items = isRoundRobin
+      ? itemizeSinglesMatch(match, bets, stakeCents)
+      : bets.flatMap((bet) => itemizeBet(bet, stakeCents));
+    allBets.push(...bets);
+    balanceItems.push(...items);
   }
-
-  const longestBet = allBets.filter(({ isPress }) => !isPress).pop();
-  const pressCount = allBets.filter(({ isPress }) => isPress).length;
   return {
-    status: joinDetails(
-      longestBet && describeBet(longestBet.bet),
-      pressCount > 0 && formatCount(pressCount, "press", "presses"),
-    ),
-    lines,
-    balanceItems: allBets.flatMap(({ bet, title }) => itemizeBet(bet, stakeCents, title)),
+    status: isRoundRobin ? describeRoundRobin(contest, matches.length, balanceItems) : describeMatch(allBets),
+    lines: allBets.map((bet) => createBetLine(bet, stakeCents, bet.match.title)),
+    balanceItems,
   };
 }

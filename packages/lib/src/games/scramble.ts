@@ -1,7 +1,7 @@
 import type { Game } from "../schema/gameConfig";
 import { mergeScrambleTeam } from "../scoring/competitors";
 import { groupPlayers, hasStarted, type Round } from "../scoring/round";
-import { type Contest, createFieldContest, getPlayerResult, mapHoles } from "./contest";
+import { type Contest, createFieldContest, getNet, mapHoles } from "./contest";
 import type { GameResult } from "./gameResult";
 import { awardPot, createNetSide } from "./pot";
 
@@ -20,7 +20,7 @@ export function createScrambleContest(round: Round): Contest {
 /** The team with the lowest net takes the pot. `contest` comes from `createScrambleContest`. */
 export function computeScramble(contest: Contest, { stakeCents }: Game): GameResult {
   const sides = groupPlayers(contest.players, (player) => player.foursome).map((team) => {
-    const nets = mapHoles(contest, (hole) => getPlayerResult(team[0], hole, contest)?.net ?? null);
+    const nets = mapHoles(contest, (hole) => getNet(team[0], hole, contest));
     return createNetSide(team, nets, contest);
   });
   return awardPot(contest, sides, { stakeCents, rowName: "Net", caption: "The team's net score on each hole." });

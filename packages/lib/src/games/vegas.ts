@@ -1,9 +1,9 @@
 import { sumBy } from "es-toolkit";
 import type { Game } from "../schema/gameConfig";
 import type { Hole } from "../scoring/holes";
-import type { RoundPlayer } from "../scoring/round";
+import { getScore, type RoundPlayer } from "../scoring/round";
 import { formatCount, joinDetails } from "../text/phrases";
-import { type Contest, getEntryIds, getPlayerResult, isHoleDecided, joinNames } from "./contest";
+import { type Contest, getEntryIds, getNet, isHoleDecided, joinNames } from "./contest";
 import { createHoleLine, type GameResult, type HoleLine, itemizeHoleLines } from "./gameResult";
 import { findEqualTeams } from "./teams";
 
@@ -33,11 +33,12 @@ function createTeam(players: RoundPlayer[]): VegasTeam {
 function getTeamScore({ players }: VegasTeam, hole: Hole, contest: Contest): TeamScore {
   const teamScore = { lowNet: Number.POSITIVE_INFINITY, highNet: 1, hasGrossBirdie: false };
   for (const player of players) {
-    const result = getPlayerResult(player, hole, contest);
-    if (!result) continue;
-    teamScore.lowNet = Math.min(teamScore.lowNet, Math.max(result.net, 1));
-    teamScore.highNet = Math.max(teamScore.highNet, result.net);
-    teamScore.hasGrossBirdie ||= !result.isPickedUp && result.gross < hole.par;
+    const score = getScore(player, hole);
+    const net = getNet(player, hole, contest);
+    if (net === null) continue;
+    teamScore.lowNet = Math.min(teamScore.lowNet, Math.max(net, 1));
+    teamScore.highNet = Math.max(teamScore.highNet, net);
+    teamScore.hasGrossBirdie ||= typeof score === "number" && score < hole.par;
   }
   return teamScore;
 }

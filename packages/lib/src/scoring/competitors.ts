@@ -1,28 +1,20 @@
 import { getFirstName } from "../text/names";
-import type { Hole } from "./holes";
-import { getPlayerResults, groupPlayers, type Round, type RoundPlayer } from "./round";
+import { groupPlayers, type Round, type RoundPlayer } from "./round";
 import { computeScrambleHandicap } from "./strokes";
 
-export interface CountedStrokes {
-  gross: number;
-  net: number;
-}
+type Team = readonly [RoundPlayer, ...RoundPlayer[]];
 
 /** What one leaderboard row ranks: a player, or a team in a team format. */
 export interface Competitor {
   id: string;
   name: string;
   entryIds: string[];
-  foursome: number;
-  startHole: number;
   /** Null for a best-ball team, whose players keep their own strokes. */
   playingHandicap: number | null;
   isWithdrawn: boolean;
-  /** Parallel to `Round.holes`. */
-  results: (CountedStrokes | null)[];
+  /** The lowest of their scores counts on each hole. A scramble team is one merged player. */
+  players: Team;
 }
-
-type Team = readonly [RoundPlayer, ...RoundPlayer[]];
 
 function getTeamName(players: readonly RoundPlayer[]): string {
   if (players.length === 1) return players[0]?.name ?? "";
@@ -45,57 +37,36 @@ export function mergeScrambleTeam(team: Team): RoundPlayer {
   };
 }
 
-function createPlayerCompetitor(player: RoundPlayer, holes: readonly Hole[]): Competitor {
-  return {
-    id: player.entryId,
-    name: player.name,
-    entryIds: [player.entryId],
-    foursome: player.foursome,
-    startHole: player.startHole,
-    playingHandicap: player.playingHandicap,
-    isWithdrawn: player.isWithdrawn,
-    results: getPlayerResults(player, holes),
-  };
+function createPlayerCompetitor(player: RoundPlayer): Competitor {
+  const { entryId, name, playingHandicap, isWithdrawn } = player;
+  return { id: entryId, name, entryIds: [entryId], playingHandicap, isWithdrawn, players: [player] };
 }
 
-function createScrambleCompetitor(team: Team, holes: readonly Hole[]): Competitor {
+function createScrambleCompetitor(team: Team): Competitor {
   return {
-    ...createPlayerCompetitor(mergeScrambleTeam(team), holes),
+    ...createPlayerCompetitor(mergeScrambleTeam(team)),
     id: `foursome-${team[0].foursome}`,
     entryIds: team.map((player) => player.entryId),
   };
 }
 
-function getBestBall(first: CountedStrokes | null, second: CountedStrokes | null): CountedStrokes | null {
-  if (!first || !second) return first ?? second;
-  return { gross: Math.min(first.gross, second.gross), net: Math.min(first.net, second.net) };
-}
-
-function createBestBallCompetitor(team: Team, holes: readonly Hole[]): Competitor {
-  if (team[0].team === null) return createPlayerCompetitor(team[0], holes);
-  const resultsByPlayer = team.map((player) => getPlayerResults(player, holes));
+function createBestBallCompetitor(team: Team): Competitor {
+  if (team[0].team === null) return createPlayerCompetitor(team[0]);
   return {
     id: `team-${team[0].team}`,
     name: getTeamName(team),
     entryIds: team.map((player) => player.entryId),
-    foursome: team[0].foursome,
-    startHole: team[0].startHole,
     playingHandicap: null,
     isWithdrawn: team.every((player) => player.isWithdrawn),
-    results: holes.map((_, index) =>
-      resultsByPlayer.reduce<CountedStrokes | null>((best, results) => getBestBall(best, results[index] ?? null), null),
-    ),
+    players: team,
   };
 }
 
 /** Returns the leaderboard's competitors for `round.format`. A best-ball player with no team competes alone. */
-export function getCompetitors({ format, players, holes }: Round): Competitor[] {
-  if (format === "scramble") {
-    return groupPlayers(players, (player) => player.foursome).map((team) => createScrambleCompetitor(team, holes));
-  }
+export function getCompetitors({ format, players }: Round): Competitor[] {
+  if (format === "scramble") return groupPlayers(players, (player) => player.foursome).map(createScrambleCompetitor);
   if (format === "bestBall") {
-    const teams = groupPlayers(players, (player) => player.team ?? player.entryId);
-    return teams.map((team) => createBestBallCompetitor(team, holes));
+    return groupPlayers(players, (player) => player.team ?? player.entryId).map(createBestBallCompetitor);
   }
-  return players.map((player) => createPlayerCompetitor(player, holes));
+  return players.map(createPlayerCompetitor);
 }

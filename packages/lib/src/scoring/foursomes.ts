@@ -25,14 +25,16 @@ export function findNextHole<Item>(playOrder: readonly Item[], isCompletedByInde
   return playOrder[isCompletedByIndex.lastIndexOf(true) + 1] ?? playOrder[isCompletedByIndex.indexOf(false)] ?? null;
 }
 
+function isHoleCompleted(startedPlayers: readonly RoundPlayer[], hole: Hole, format: Format): boolean {
+  // A scramble team has one score, whichever teammates it was saved to.
+  if (format === "scramble") return startedPlayers.some((player) => getScore(player, hole) !== null);
+  return startedPlayers.length > 0 && startedPlayers.every((player) => getScore(player, hole) !== null);
+}
+
 function computeProgress(players: [RoundPlayer, ...RoundPlayer[]], { holes, format }: Round): FoursomeProgress {
   const playOrder = getPlayOrder(holes, players[0].startHole);
   const startedPlayers = players.filter((player) => !player.isWithdrawn && hasStarted(player, holes));
-  // A scramble team has one score, whichever teammates it was saved to.
-  const requiredScoreCount = format === "scramble" ? 1 : Math.max(startedPlayers.length, 1);
-  const isCompletedByIndex = playOrder.map(
-    (hole) => startedPlayers.filter((player) => getScore(player, hole) !== null).length >= requiredScoreCount,
-  );
+  const isCompletedByIndex = playOrder.map((hole) => isHoleCompleted(startedPlayers, hole, format));
   return {
     foursome: players[0].foursome,
     players,

@@ -34,9 +34,6 @@ export function getFirstHoleNumber(holeRange: HoleRange): number {
 
 /** Returns `holes` from `startHole` onward, wrapping. A `startHole` outside `holes` starts at the first hole. */
 export function getPlayOrder(holes: readonly Hole[], startHole: number): Hole[] {
-  const startIndex = Math.max(
-    holes.findIndex((hole) => hole.number === startHole),
-    0,
-  );
-  return [...holes.slice(startIndex), ...holes.slice(0, startIndex)];
+  const startIndex = holes.findIndex((hole) => hole.number === startHole);
+  return startIndex > 0 ? holes.slice(startIndex).concat(holes.slice(0, startIndex)) : holes.slice();
 }

@@ -4,7 +4,6 @@ import type { Outing } from "../schema/outing";
 import { getScoreValue, type ScoreValue } from "../schema/score";
 import type { ScoresByEntryId } from "../sync/resolveScores";
 import { getHoles, type Hole } from "./holes";
-import { getHoleResult, getStrokesReceived, type HoleResult } from "./strokes";
 
 export interface RoundPlayer {
   entryId: string;
@@ -69,13 +68,6 @@ export type RoundPhase = "beforePlay" | "live" | "final";
 export function getRoundPhase({ players, holes, isFinished }: Round): RoundPhase {
   if (isFinished) return "final";
   return players.some((player) => hasStarted(player, holes)) ? "live" : "beforePlay";
-}
-
-/** Returns the player's result on each of `holes`, with full strokes. */
-export function getPlayerResults(player: RoundPlayer, holes: readonly Hole[]): (HoleResult | null)[] {
-  return holes.map((hole) =>
-    getHoleResult(getScore(player, hole), hole, getStrokesReceived(player.playingHandicap, hole, holes.length)),
-  );
 }
 
 /** Groups `players` by `getKey`, keeping their order. No group is empty. */

@@ -1,8 +1,9 @@
+import { getSortKey } from "../text/names";
 import { type Competitor, getCompetitors } from "./competitors";
-import { HOLES_PER_COURSE } from "./holes";
+import { getPlayOrder } from "./holes";
 import { getPositionByValue } from "./positions";
-import type { Round } from "./round";
-import { getStablefordPoints } from "./strokes";
+import { getScore, type Round } from "./round";
+import { getGrossStrokes, getStablefordPoints, getStrokesReceived } from "./strokes";
 
 export type BoardView = "gross" | "net";
 
@@ -30,6 +31,8 @@ export type Leaderboard = Record<BoardView, Standing[]>;
 
 interface Total {
   competitor: Competitor;
+  /** Compared instead of the name, because an `Intl.Collator` call for each comparison dominates the sort. */
+  sortKey: string;
   thru: number;
   toPar: number;
   /** The ranked quantity, lowest first: to-par, or negated points in stableford. */
@@ -38,29 +41,37 @@ interface Total {
   previousRankingValue: number;
 }
 
-const nameCollator = new Intl.Collator("en");
+function createTotal(competitor: Competitor, sortKey: string): Total {
+  return { competitor, sortKey, thru: 0, toPar: 0, rankingValue: 0, previousRankingValue: 0 };
+}
 
-function computeTotal(competitor: Competitor, { holes, format }: Round, view: BoardView): Total {
-  let thru = 0;
-  let toPar = 0;
-  let rankingValue = 0;
-  let latestPlayIndex = -1;
-  let latestHoleValue = 0;
-  holes.forEach((hole, index) => {
-    const result = competitor.results[index];
-    if (!result) return;
-    const holeToPar = result[view] - hole.par;
-    const holeValue = format === "stableford" ? -getStablefordPoints(result[view], hole.par) : holeToPar;
-    const playIndex = (hole.number - competitor.startHole + HOLES_PER_COURSE) % HOLES_PER_COURSE;
-    thru += 1;
-    toPar += holeToPar;
-    rankingValue += holeValue;
-    if (playIndex > latestPlayIndex) {
-      latestPlayIndex = playIndex;
-      latestHoleValue = holeValue;
+function addHole(total: Total, strokes: number, par: number, isStableford: boolean): void {
+  total.thru += 1;
+  total.toPar += strokes - par;
+  total.previousRankingValue = total.rankingValue;
+  total.rankingValue = isStableford ? total.rankingValue - getStablefordPoints(strokes, par) : total.toPar;
+}
+
+function computeTotals(competitor: Competitor, { holes, format }: Round): Record<BoardView, Total> {
+  const isStableford = format === "stableford";
+  const sortKey = getSortKey(competitor.name);
+  const totals = { gross: createTotal(competitor, sortKey), net: createTotal(competitor, sortKey) };
+  for (const hole of getPlayOrder(holes, competitor.players[0].startHole)) {
+    let bestGross: number | null = null;
+    let bestNet: number | null = null;
+    for (const player of competitor.players) {
+      const score = getScore(player, hole);
+      if (score === null) continue;
+      const strokesReceived = getStrokesReceived(player.playingHandicap, hole, holes.length);
+      const gross = getGrossStrokes(score, hole, strokesReceived);
+      const net = gross - strokesReceived;
+      if (bestGross === null || gross < bestGross) bestGross = gross;
+      if (bestNet === null || net < bestNet) bestNet = net;
     }
-  });
-  return { competitor, thru, toPar, rankingValue, previousRankingValue: rankingValue - latestHoleValue };
+    if (bestGross !== null) addHole(totals.gross, bestGross, hole.par, isStableford);
+    if (bestNet !== null) addHole(totals.net, bestNet, hole.par, isStableford);
+  }
+  return totals;
 }
 
 function isRanked({ competitor, thru }: Total): boolean {
@@ -68,17 +79,16 @@ function isRanked({ competitor, thru }: Total): boolean {
 }
 
 function compareTotals(first: Total, second: Total): number {
-  return (
-    Number(first.competitor.isWithdrawn) - Number(second.competitor.isWithdrawn) ||
-    Number(first.thru === 0) - Number(second.thru === 0) ||
-    first.rankingValue - second.rankingValue ||
-    second.thru - first.thru ||
-    nameCollator.compare(first.competitor.name, second.competitor.name)
-  );
+  if (first.competitor.isWithdrawn !== second.competitor.isWithdrawn) return first.competitor.isWithdrawn ? 1 : -1;
+  const hasBothScores = first.thru > 0 && second.thru > 0;
+  if (hasBothScores && first.rankingValue !== second.rankingValue) return first.rankingValue - second.rankingValue;
+  if (first.thru !== second.thru) return second.thru - first.thru;
+  if (first.sortKey !== second.sortKey) return first.sortKey < second.sortKey ? -1 : 1;
+  return 0;
 }
 
-function rankCompetitors(competitors: readonly Competitor[], round: Round, view: BoardView): Standing[] {
-  const totals = competitors.map((competitor) => computeTotal(competitor, round, view)).sort(compareTotals);
+function rankTotals(unsortedTotals: readonly Total[], round: Round): Standing[] {
+  const totals = [...unsortedTotals].sort(compareTotals);
   const rankedTotals = totals.filter(isRanked);
   const positionByValue = getPositionByValue(rankedTotals.map((total) => total.rankingValue));
   const previousPositionByValue = getPositionByValue(rankedTotals.map((total) => total.previousRankingValue));
@@ -91,7 +101,7 @@ function rankCompetitors(competitors: readonly Competitor[], round: Round, view:
       id: competitor.id,
       name: competitor.name,
       entryIds: competitor.entryIds,
-      foursome: competitor.foursome,
+      foursome: competitor.players[0].foursome,
       playingHandicap: competitor.playingHandicap,
       position: competitor.isWithdrawn ? "WD" : (position?.label ?? null),
       rank: position?.rank ?? null,
@@ -106,8 +116,10 @@ function rankCompetitors(competitors: readonly Competitor[], round: Round, view:
 
 /** Returns both views in display order: ranked competitors, then those with no score, then the withdrawn. */
 export function computeLeaderboard(round: Round): Leaderboard {
-  const competitors = getCompetitors(round);
-  return { gross: rankCompetitors(competitors, round, "gross"), net: rankCompetitors(competitors, round, "net") };
+  const totals = getCompetitors(round).map((competitor) => computeTotals(competitor, round));
+  const grossTotals = totals.map(({ gross }) => gross);
+  const netTotals = totals.map(({ net }) => net);
+  return { gross: rankTotals(grossTotals, round), net: rankTotals(netTotals, round) };
 }
 
 export function findStanding(standings: readonly Standing[], entryId: string | undefined): Standing | undefined {

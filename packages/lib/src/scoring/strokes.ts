@@ -15,12 +15,16 @@ export function getStrokesReceived(playingHandicap: number, hole: Hole, holeCoun
   return Math.floor((playingHandicap - hole.strokeIndexRank) / holeCount) + 1;
 }
 
+/** Returns the gross strokes that `score` counts for: net double bogey for a pickup. */
+export function getGrossStrokes(score: NonNullable<ScoreValue>, hole: Hole, strokesReceived: number): number {
+  return typeof score === "number" ? score : hole.par + 2 + strokesReceived;
+}
+
 /** Returns the gross and net strokes for `score`, or null when the hole has no score. */
 export function getHoleResult(score: ScoreValue, hole: Hole, strokesReceived: number): HoleResult | null {
   if (score === null) return null;
-  const isPickedUp = typeof score !== "number";
-  const gross = isPickedUp ? hole.par + 2 + strokesReceived : score;
-  return { gross, net: gross - strokesReceived, strokesReceived, isPickedUp };
+  const gross = getGrossStrokes(score, hole, strokesReceived);
+  return { gross, net: gross - strokesReceived, strokesReceived, isPickedUp: typeof score !== "number" };
 }
 
 export function getStablefordPoints(strokes: number, par: number): number {

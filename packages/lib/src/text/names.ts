@@ -12,13 +12,17 @@ export function cleanName(text: string): string {
     .trim();
 }
 
+/** Returns `name` in lower case without accents, so that comparing two keys gives alphabetical order. */
+export function getSortKey(name: string): string {
+  return name
+    .normalize("NFD")
+    .replace(/[\u0300-\u036F]/g, "")
+    .toLowerCase();
+}
+
 /** Returns a key that is equal for names that differ only in case, accents, spacing or apostrophe style. */
 export function getNameKey(name: string): string {
-  return cleanName(name)
-    .normalize("NFD")
-    .replace(/[\u0300-\u036F]|\s/g, "")
-    .replace(/[‘’]/g, "'")
-    .toLowerCase();
+  return getSortKey(cleanName(name)).replace(/\s/g, "").replace(/[‘’]/g, "'");
 }
 
 export function getFullName({ firstName, lastName }: PersonName): string {
@@ -26,7 +30,8 @@ export function getFullName({ firstName, lastName }: PersonName): string {
 }
 
 export function getFirstName(name: string): string {
-  return name.split(" ")[0] ?? name;
+  const spaceIndex = name.indexOf(" ");
+  return spaceIndex === -1 ? name : name.slice(0, spaceIndex);
 }
 
 export function getInitials(name: string): string {

@@ -41,12 +41,20 @@ export function formatStrokesReceived(playingHandicap: number): string {
   return playingHandicap > 0 ? formatCount(playingHandicap, "stroke") : `Plays off +${-playingHandicap}`;
 }
 
+/** Returns "1–3, 7" for `numbers` in ascending order. */
+export function formatRanges(numbers: readonly number[]): string {
+  let text = "";
+  numbers.forEach((number, index) => {
+    if (index === 0) text = String(number);
+    else if (numbers[index - 1] !== number - 1) text += `, ${number}`;
+    else if (numbers[index + 1] !== number + 1) text += `–${number}`;
+  });
+  return text;
+}
+
 /** Returns "Hole 4" or "Holes 1–3, 7" for `holes` in ascending order. */
 export function formatHoles(holes: readonly number[]): string {
-  const firstHoles = holes.filter((hole) => !holes.includes(hole - 1));
-  const lastHoles = holes.filter((hole) => !holes.includes(hole + 1));
-  const ranges = firstHoles.map((hole, index) => (hole === lastHoles[index] ? hole : `${hole}–${lastHoles[index]}`));
-  return `${holes.length === 1 ? "Hole" : "Holes"} ${ranges.join(", ")}`;
+  return `${holes.length === 1 ? "Hole" : "Holes"} ${formatRanges(holes)}`;
 }
 
 /** Returns "Foursome 1 · 12 strokes". `playingHandicap` is null for a best-ball team. */
