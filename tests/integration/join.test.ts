@@ -2,6 +2,7 @@ import { runGroupTransaction } from "@turncard/functions/groups/groupDocuments";
 import { addGuestMember } from "@turncard/functions/groups/members";
 import { getOutingReference, readEntries, readOuting } from "@turncard/functions/outings/outingDocuments";
 import { joinOutingCallable, previewCodeCallable, type SpotChoice } from "@turncard/lib/callables/join";
+import { joinTripCallable } from "@turncard/lib/callables/trips";
 import type { Outing } from "@turncard/lib/schema/outing";
 import type { User } from "@turncard/lib/schema/user";
 import { getFullName } from "@turncard/lib/text/names";
@@ -10,6 +11,7 @@ import { describe, expect, test } from "vitest";
 import { createAccount } from "../../dev/fixtures/accounts";
 import { createTestOuting, joinGuestSpot, type PlayerFixture, readEntryByName } from "../../dev/fixtures/outings";
 import { callAs } from "../../dev/fixtures/server";
+import { createTestTrip, joinTestTrip, openTestDay } from "../../dev/fixtures/trips";
 
 async function createOutingWith(...guests: PlayerFixture[]): Promise<Outing> {
   return createTestOuting({ captain: await createAccount("Maya Ortiz"), players: ["Maya Ortiz", ...guests] });
@@ -96,6 +98,16 @@ describe("joinOuting", () => {
     await expect(join).rejects.toMatchObject({ code: "nameReserved" });
   });
 
+  test("refuses another guest's name for a guest spot, and leaves the spot unclaimed", async () => {
+    const outing = await createOutingWith("Sam Whitlock", "Cal Foster");
+    const { id: entryId } = await readEntryByName(outing, "Sam Whitlock");
+
+    const join = joinOuting(await createAccount("Sam Whitlock"), outing, { kind: "guestSpot", entryId }, "Cal Foster");
+
+    await expect(join).rejects.toMatchObject({ code: "nameReserved" });
+    expect(await readEntryByName(outing, "Sam Whitlock")).toMatchObject({ userId: null });
+  });
+
   test("refuses a finished outing", async () => {
     const outing = await createOutingWith();
     await getOutingReference(outing.id).update({ status: "finished" });
@@ -165,5 +177,28 @@ describe("joinOuting", () => {
     await Promise.allSettled(users.map((user) => joinOuting(user, outing, { kind: "foursome", foursome: 1 })));
 
     expect(await readEntries(outing.id)).toHaveLength(5);
+  });
+});
+
+describe("joinTrip", () => {
+  test("gives a guest spot's entry in the open day the edited name", async () => {
+    const trip = await createTestTrip({ captain: await createAccount("Maya Ortiz"), players: ["Sam Whitlock"] });
+    const outing = await openTestDay(trip, 1);
+    const { memberId: guestMemberId } = await readEntryByName(outing, "Sam Whitlock");
+    const sam = await createAccount("Sam Whitlock");
+
+    await callAs(sam, joinTripCallable, { code: trip.code, displayName: "Sammy", guestMemberId });
+
+    expect(await readEntryByName(outing, "Sammy")).toMatchObject({ userId: sam.id });
+  });
+
+  test("refuses a guest's name in a repeated request", async () => {
+    const trip = await createTestTrip({ captain: await createAccount("Maya Ortiz"), players: ["Cal Foster"] });
+    const sam = await createAccount("Sam Whitlock");
+    await joinTestTrip(trip, sam);
+
+    const join = callAs(sam, joinTripCallable, { code: trip.code, displayName: "Cal Foster", guestMemberId: null });
+
+    await expect(join).rejects.toMatchObject({ code: "nameReserved" });
   });
 });

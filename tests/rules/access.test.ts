@@ -19,6 +19,7 @@ const READERS_BY_SERVER_PATH: Record<string, Role[]> = {
   "users/owner": ["owner"],
   "users/owner/handicaps/outdoor": ["owner"],
   "users/owner/knownGuests/id": [],
+  "users/owner/removals/id": [],
   "groups/group": MEMBERS,
   "groups/group/members/id": MEMBERS,
   "groups/group/courses/id": MEMBERS,

@@ -8,6 +8,7 @@ import { GROUP_CALLABLES } from "../groups/groupCallables";
 import { HANDICAP_CALLABLES } from "../handicaps/handicapCallables";
 import { joinOuting } from "../join/joinOuting";
 import { previewCode } from "../join/previewCode";
+import { replaceJoinCode } from "../join/replaceJoinCode";
 import { LADDER_CALLABLES } from "../ladders/ladderCallables";
 import { MESSAGE_CALLABLES } from "../messages/messageCallables";
 import { OUTING_CALLABLES } from "../outings/outingCallables";
@@ -21,6 +22,7 @@ export const CALLABLES = [
   getServerTime,
   previewCode,
   joinOuting,
+  replaceJoinCode,
   ...OUTING_CALLABLES,
   ...SETTLEMENT_CALLABLES,
   ...CARD_CALLABLES,

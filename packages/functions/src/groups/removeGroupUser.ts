@@ -4,6 +4,7 @@ import { getRolesAfterDeparture } from "@turncard/lib/groups/departure";
 import type { Group } from "@turncard/lib/schema/group";
 import { OUTING_COLLECTION } from "@turncard/lib/schema/outing";
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
+import { deleteRemoval, recordRemoval } from "../access/removals";
 import { readGroup, requireCaptain } from "../access/roles";
 import { implementCallable } from "../callables/implementCallable";
 import { getClaimReference, markClaimsUpdated, readGroupClaims } from "../claims/claimDocuments";
@@ -26,12 +27,19 @@ export function revokeGroupAccess(transaction: Transaction, group: Group, userId
   }
 }
 
-async function convertMemberToGuest(transaction: Transaction, groupId: string, userId: string): Promise<void> {
+async function convertMemberToGuest(
+  transaction: Transaction,
+  groupId: string,
+  userId: string,
+  isByCaptain: boolean,
+): Promise<void> {
   const group = await readGroup(groupId, transaction);
   const member = await findUserMember(groupId, userId, transaction);
   if (!member) return;
   const claims = await readGroupClaims(transaction, groupId, ["userId", userId]);
 
+  if (isByCaptain) await recordRemoval(transaction, groupId, userId);
+  else deleteRemoval(transaction, groupId, userId);
   revokeGroupAccess(transaction, group, userId);
   transaction.update(getMemberReference(groupId, member.id), { userId: null });
   transaction.set(openKnownGuests(userId).doc(member.id), { id: member.id, groupId, relation: "formerMember" });
@@ -54,8 +62,12 @@ async function reassignCreatedOutings(groupId: string, userId: string): Promise<
 }
 
 /** Removes the account from the group. Its member stays as a guest, so no one's results change. Idempotent. */
-export async function removeUserFromGroup(groupId: string, userId: string): Promise<void> {
-  await runGroupTransaction(groupId, (transaction) => convertMemberToGuest(transaction, groupId, userId));
+export async function removeUserFromGroup(
+  groupId: string,
+  userId: string,
+  { isByCaptain = false } = {},
+): Promise<void> {
+  await runGroupTransaction(groupId, (transaction) => convertMemberToGuest(transaction, groupId, userId, isByCaptain));
 
   const formerMembers = await readFormerMembers(userId);
   const memberIds = formerMembers.filter((member) => member.groupId === groupId).map((member) => member.id);
@@ -68,7 +80,8 @@ export async function removeUserFromGroup(groupId: string, userId: string): Prom
 }
 
 export const removeGroupUser = implementCallable(removeGroupUserCallable, async ({ groupId, userId }, context) => {
-  if (userId !== context.userId) requireCaptain(await readGroup(groupId), context.userId);
-  await removeUserFromGroup(groupId, userId);
+  const isByCaptain = userId !== context.userId;
+  if (isByCaptain) requireCaptain(await readGroup(groupId), context.userId);
+  await removeUserFromGroup(groupId, userId, { isByCaptain });
   return null;
 });

@@ -1,26 +1,28 @@
 import { RequestError } from "@turncard/lib/errors/RequestError";
 import type { Entry } from "@turncard/lib/schema/entry";
+import type { Member } from "@turncard/lib/schema/group";
 import type { Outing } from "@turncard/lib/schema/outing";
 import type { User } from "@turncard/lib/schema/user";
 import { getNameKey } from "@turncard/lib/text/names";
 
-function findGuestEntries(entries: readonly Entry[], nameKey: string): Entry[] {
-  return entries.filter((entry) => entry.userId === null && getNameKey(entry.displayName) === nameKey);
-}
-
 /** Returns the unclaimed entries under the user's sign-up name. */
 export function findGuestSpots(entries: readonly Entry[], user: User): Entry[] {
-  return findGuestEntries(entries, user.signUpNameKey);
+  return entries.filter((entry) => entry.userId === null && getNameKey(entry.displayName) === user.signUpNameKey);
 }
 
 export function requireJoinable(outing: Outing): void {
   if (outing.status !== "open") throw new RequestError("joinClosed", `outing ${outing.id} has status ${outing.status}`);
 }
 
-/** Refuses an edited `displayName` that equals a guest's: it cannot take that spot and would duplicate it. */
-export function requireUnreservedName(displayName: string, entries: readonly Entry[], user: User): void {
+/** Refuses an edited `displayName` that a guest among `players` has: it cannot take that spot and would duplicate it. */
+export function requireUnreservedName(
+  displayName: string,
+  players: readonly Pick<Member, "name" | "userId">[],
+  user: User,
+): void {
   const nameKey = getNameKey(displayName);
-  if (nameKey !== user.signUpNameKey && findGuestEntries(entries, nameKey).length > 0) {
-    throw new RequestError("nameReserved", `displayName "${displayName}" belongs to an unclaimed entry`);
+  const isGuestName = players.some(({ name, userId }) => userId === null && getNameKey(name) === nameKey);
+  if (isGuestName && nameKey !== user.signUpNameKey) {
+    throw new RequestError("nameReserved", `displayName "${displayName}" belongs to a guest`);
   }
 }

@@ -1,5 +1,6 @@
 import { joinOutingCallable, type SpotChoice } from "@turncard/lib/callables/join";
 import { RequestError } from "@turncard/lib/errors/RequestError";
+import { toRosterPlayers } from "@turncard/lib/roster/rosterPlayer";
 import type { Entry } from "@turncard/lib/schema/entry";
 import type { Outing } from "@turncard/lib/schema/outing";
 import type { User } from "@turncard/lib/schema/user";
@@ -40,11 +41,11 @@ function selectFoursome(
   return { foursome, startHole: startHole ?? getFirstHoleNumber(outing.holeRange) };
 }
 
-/** Claims the guest's earlier rounds, or asks a captain to approve that. The join itself never waits for approval. */
-async function claimGuestHistory(outingId: string, user: User, entryId: string): Promise<void> {
+async function claimOutingGuest({ outingId, user, displayName }: JoinRequest, entryId: string): Promise<void> {
   const [outing, entries] = await Promise.all([readOuting(outingId), readEntries(outingId)]);
   if (entries.some((entry) => entry.userId === user.id)) return;
   requireJoinable(outing);
+  requireUnreservedName(displayName, toRosterPlayers(entries), user);
   await claimGuestWithCode({ user, groupId: outing.groupId, memberId: getGuestSpot(entries, user, entryId).memberId });
 }
 
@@ -57,6 +58,7 @@ async function writeUserEntry(
   const replaceEntry = (entry: Entry): void =>
     writeRoster(transaction, outing, entries, [...entries.filter(({ id }) => id !== entry.id), entry]);
 
+  requireUnreservedName(displayName, toRosterPlayers(entries), user);
   const ownEntry = entries.find((entry) => entry.userId === user.id);
   if (ownEntry) {
     // A claim that took effect has already linked the spot, which leaves only the name to set.
@@ -65,7 +67,6 @@ async function writeUserEntry(
     return;
   }
   requireJoinable(outing);
-  requireUnreservedName(displayName, entries, user);
 
   const existingMember = await findUserMember(outing.groupId, user.id, transaction);
   if (!existingMember) await requireMemberCapacity(outing.groupId, 1, transaction);
@@ -89,13 +90,13 @@ async function writeUserEntry(
 
 /** Idempotent: a user who has already joined gets the same outing and no second entry. */
 export const joinOuting = implementCallable(joinOutingCallable, async ({ code, displayName, spot }, { userId }) => {
-  const [{ kind, targetId: outingId }, user] = await Promise.all([resolveJoinCode(code, userId), readUser(userId)]);
-  if (kind !== "outing") throw new RequestError("unknownCode", `join code ${code} belongs to a ${kind}`);
+  const user = await readUser(userId);
+  const { kind, id: outingId } = await resolveJoinCode(code, user);
+  if (kind !== "outing") throw new RequestError("unknownCode", `join code ${code} has kind ${kind}, expected outing`);
 
-  if (spot.kind === "guestSpot") await claimGuestHistory(outingId, user, spot.entryId);
-  await runOutingTransaction(outingId, (transaction) =>
-    writeUserEntry(transaction, { outingId, user, displayName, spot }),
-  );
+  const request = { outingId, user, displayName, spot };
+  if (spot.kind === "guestSpot") await claimOutingGuest(request, spot.entryId);
+  await runOutingTransaction(outingId, (transaction) => writeUserEntry(transaction, request));
   await refreshOutingViews(await readOuting(outingId));
   return { outingId };
 });

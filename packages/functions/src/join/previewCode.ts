@@ -53,6 +53,7 @@ async function previewOuting(outingId: string, user: User): Promise<OutingPrevie
 }
 
 export const previewCode = implementCallable(previewCodeCallable, async ({ code }, { userId }) => {
-  const [{ kind, targetId }, user] = await Promise.all([resolveJoinCode(code, userId), readUser(userId)]);
-  return kind === "trip" ? previewTrip(targetId, user) : previewOuting(targetId, user);
+  const user = await readUser(userId);
+  const { kind, id } = await resolveJoinCode(code, user);
+  return kind === "trip" ? previewTrip(id, user) : previewOuting(id, user);
 });

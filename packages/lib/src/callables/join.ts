@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { extractJoinCode, JOIN_CODE_LENGTH } from "../join/joinCode";
+import { eventScopeSchema } from "../schema/eventScope";
 import { gameConfigSchema } from "../schema/gameConfig";
 import { holeRangeSchema } from "../schema/outing";
 import {
@@ -70,4 +71,10 @@ export const joinOutingCallable = defineCallable({
   name: "joinOuting",
   requestSchema: z.object({ code: joinCodeSchema, displayName: displayNameSchema, spot: spotChoiceSchema }),
   responseSchema: z.object({ outingId: idSchema }),
+});
+
+export const replaceJoinCodeCallable = defineCallable({
+  name: "replaceJoinCode",
+  requestSchema: z.object({ scope: eventScopeSchema }),
+  responseSchema: z.null(),
 });

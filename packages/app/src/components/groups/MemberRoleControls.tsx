@@ -36,7 +36,7 @@ export function MemberRoleControls({ group, userId, name }: MemberRoleControlsPr
   const removeUser = useAction(async () => {
     const isConfirmed = await confirmAction({
       title: `Remove ${name}?`,
-      message: `They lose access to ${group.name}. Their rounds and handicap stay here as a guest's.`,
+      message: `They lose access to ${group.name}, and no code lets them back in until you add them as a player with their email. Their rounds and handicap stay here as a guest's.`,
       confirmLabel: "Remove",
       isDestructive: true,
     });

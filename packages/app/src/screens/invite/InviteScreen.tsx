@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { LiveScreen } from "@/components/common/LiveScreen";
 import { InviteCard } from "@/components/join/InviteCard";
+import { ReplaceCodeButton } from "@/components/join/ReplaceCodeButton";
 import { PublicLinks } from "@/components/sharing/PublicLinks";
 import { useOutingState } from "@/hooks/useOutingState";
 import type { RootScreenProps } from "@/navigators/rootStack";
@@ -24,7 +25,12 @@ export function InviteScreen({ route, navigation }: RootScreenProps<"Invite">): 
             isNew && <Button label="Go to leaderboard" onPress={() => navigation.replace("Outing", { outingId })} />
           }
         >
-          {state.outing.status === "open" && <InviteCard eventName={state.outing.name} code={state.outing.code} />}
+          {state.outing.status === "open" && (
+            <>
+              <InviteCard eventName={state.outing.name} code={state.outing.code} />
+              {state.isCaptain && !isNew && <ReplaceCodeButton scope={{ kind: "outing", id: outingId }} />}
+            </>
+          )}
           <PublicLinks state={state} />
         </ScreenBody>
       )}
