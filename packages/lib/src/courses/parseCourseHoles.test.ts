@@ -35,6 +35,51 @@ test("reads a spreadsheet with a line for each hole", () => {
   expect(parseCourseHoles(["Hole\tYards\tPar\tSI", ...lines, "Total\t7200\t72"].join("\n"))).toEqual(HOLES);
 });
 
+test.each<[string, (hole: number, par: number, strokeIndex: number | undefined) => unknown[]]>([
+  ["no hole column", (_hole, par, strokeIndex) => [par, strokeIndex]],
+  ["the hole column last", (hole, par, strokeIndex) => [strokeIndex, par, hole]],
+  ["a missing yardage", (hole, par, strokeIndex) => [hole, hole === 4 ? "" : 400, par, strokeIndex]],
+])("reads a line for each hole with %s", (_title, getCells) => {
+  const lines = PARS.map((par, index) => getCells(index + 1, par, STROKE_INDEXES[index]).join("\t"));
+
+  expect(parseCourseHoles(lines.join("\n"))).toEqual(HOLES);
+});
+
+test("reads two nines side by side", () => {
+  const holes = PARS.map((par, index) => `${index + 1} ${par} ${STROKE_INDEXES[index]}`);
+  const lines = holes.slice(0, 9).map((hole, index) => `${hole} ${holes[index + 9]}`);
+
+  expect(parseCourseHoles(lines.join("\n"))).toEqual(HOLES);
+});
+
+test("reads a line for each cell", () => {
+  expect(parseCourseHoles(["Par", ...PARS, 72, "Handicap", ...STROKE_INDEXES].join("\r\n"))).toEqual(HOLES);
+});
+
+test("joins nines that are labelled front and back", () => {
+  const text = "Front par 4 5 3 4 4 4 3 5 4\nBack par 4 4 3 5 4 3 4 5 4";
+
+  expect(parseCourseHoles(text).pars).toEqual(PARS);
+});
+
+test("joins nines that each have two rows with one label", () => {
+  const text = `Par 4 5 3 4 4 4 3 5 4
+    Par 4 5 3 5 4 4 3 5 4
+    Par 4 4 3 5 4 3 4 5 4
+    Par 4 5 3 5 4 3 4 5 4`;
+
+  expect(parseCourseHoles(text).pars).toEqual(PARS);
+});
+
+test("skips players' score rows", () => {
+  const text = `Sam ${PARS.map(() => 5).join(" ")}
+    Cal ${PARS.map((par) => par + 2).join(" ")}
+    Par ${PARS.join(" ")}
+    HCP ${STROKE_INDEXES.join(" ")}`;
+
+  expect(parseCourseHoles(text)).toEqual(HOLES);
+});
+
 test("reads stroke indexes in ascending order when their row is labelled", () => {
   expect(parseCourseHoles("Index 1 2 3 4 5 6 7 8 9").strokeIndexes).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9]);
 });

@@ -13,6 +13,7 @@ test.each([
   "Join SUNDAY SKINS on Turncard with code K7RM4X: https://turncard.test/join/K7RM4X",
   "SUNDAY game, the code is k7rm4x.",
   "Use K7RM4X tomorrow",
+  "SUNDAY golf, use k7rm4x",
 ])("extracts the code from %j", (text) => {
   expect(extractJoinCode(text)).toBe("K7RM4X");
 });

@@ -20,6 +20,7 @@ describe("a text message", () => {
     "• Sam Whitlock: 12,4",
     "- Sam Whitlock, 12.4",
     "Sam Whitlock-12.4",
+    "Sam Whitlock 12.4 paid $20",
     "Sam Whitlock hcp 12.4 ⛳",
     "Sam Whitlock (cart) 555-201-3344 12.4",
     "\u200ESam\u00A0Whitlock  12.4\r\n\r\n",
@@ -29,6 +30,16 @@ describe("a text message", () => {
 
   test("reads plus, scratch and missing handicaps", () => {
     expect(parseHandicaps("Sam +2\nCal scratch\nJo N/A\nDev")).toEqual({ Sam: -2, Cal: 0, Jo: null, Dev: null });
+  });
+
+  test.each([
+    ["Sam .8", 0.8],
+    ["Sam +.5", -0.5],
+    ["Sam + 2", -2],
+    ["Sam plus 2", -2],
+    ["Sam $20", null],
+  ])("reads the handicap of %j as %s", (text, expected) => {
+    expect(parseHandicaps(text)).toEqual({ Sam: expected });
   });
 
   test("reads several players on one line", () => {
@@ -70,6 +81,14 @@ describe("a text message", () => {
     expect(parseFoursomes("Group 1\nSam\nCal\n\nGroup 3: Jo, Dev")).toEqual([1, 1, 3, 3]);
   });
 
+  test.each(["Team", "Hole"])("reads %s headings as foursomes", (word) => {
+    expect(parseFoursomes(`${word} 1\nSam\nCal\n${word} 2: Jo`)).toEqual([1, 1, 2]);
+  });
+
+  test("ignores the punctuation after a tee time", () => {
+    expect(parseFoursomes("8:10 Sam\n8:10 - Cal\n8:20 Jo")).toEqual([1, 1, 2]);
+  });
+
   test("numbers tee times in order", () => {
     expect(parseFoursomes("8:10 am Sam / Cal\n8:20 Amy / Dev")).toEqual([1, 1, 2, 2]);
   });
@@ -93,6 +112,9 @@ describe("a spreadsheet", () => {
     "Sam Whitlock\t12.4",
     "1\tSam\tWhitlock\t555-201-3344\t12.4",
     "Whitlock, Sam\t12.4",
+    "Sam Whitlock 12.4\t",
+    "Sam Whitlock\tHeron Point\t12.4",
+    "Name\tWHS Index\nSam Whitlock\t12.4",
     "Name,Paid,Handicap\nSam Whitlock,40,12.4\n,,\nTotal,40,",
     'Spring Open\n\nHCP;Player\n12,4;"Whitlock, Sam"',
     "\uFEFFLast Name\tFirst Name\tGHIN #\tH.I.\nWhitlock\tSam\t1234567\t12.4",
@@ -107,6 +129,26 @@ describe("a spreadsheet", () => {
     ]);
   });
 
+  test("keeps a row that was typed below the cells", () => {
+    expect(parseHandicaps("Sam\t12.4\nCal 8")).toEqual({ Sam: 12.4, Cal: 8 });
+  });
+
+  test("reads group rows between players as foursomes", () => {
+    expect(parseFoursomes("Group 1\nSam\t12\nCal\t8\nGroup 2\nJo\t16")).toEqual([1, 1, 2]);
+  });
+
+  test.each([
+    "8:10\tSam Whitlock\t12\tFoster, Cal\n8:20\tJo Lindqvist\tDev Raman",
+    "Hole\tPlayer 1\tPlayer 2\n1\tSam Whitlock (12)\tCal Foster\n1\tJo Lindqvist\tDev Raman",
+  ])("reads every player of the tee sheet %j", (text) => {
+    expect(parsePlayerList(text).players).toMatchObject([
+      { name: "Sam Whitlock", foursome: 1, handicapIndex: 12 },
+      { name: "Cal Foster", foursome: 1 },
+      { name: "Jo Lindqvist", foursome: 2 },
+      { name: "Dev Raman", foursome: 2 },
+    ]);
+  });
+
   test("reads a negative number as a plus handicap", () => {
     expect(parseHandicaps("Sam\t-1.5")).toEqual({ Sam: -1.5 });
   });
@@ -115,6 +157,7 @@ describe("a spreadsheet", () => {
 describe("errors", () => {
   test.each([
     ["Sam 124", "“Sam 124”: A handicap is between +10 and 54, like 12.4."],
+    ["Sam\t(1.5)", "“Sam (1.5)”: A handicap is between +10 and 54, like 12.4."],
     ["Name,Email\nSam,sam@", "“Sam sam@”: Enter an email like sam@example.com."],
     ["Name,Handicap\n,12", "“12”: Enter a name."],
     ["José\njose", "“jose”: That name is already on the list. Add an initial to tell them apart."],

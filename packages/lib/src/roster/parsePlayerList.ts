@@ -24,9 +24,17 @@ function getFoursomeNumber(label: string, labels: readonly string[]): number | n
   return foursomeNumberSchema.safeParse(Number(digits)).data ?? labels.indexOf(label) + 1;
 }
 
+/** Unifies line ends, and writes "plus 2" as "+2" and ".8" as "0.8". */
+function normalizeText(text: string): string {
+  return text
+    .replace(/\r\n?/g, "\n")
+    .replace(/\bplus +(?=\.?\d)/gi, "+")
+    .replace(/(?<=[\s+(,;|-])\.(?=\d)/g, "0.");
+}
+
 /** Parses players copied from a message or a spreadsheet. `isLastNameFirst` reads "Whitlock, Sam" as one player. */
 export function parsePlayerList(pastedText: string, { isLastNameFirst = false } = {}): PlayerList {
-  const text = pastedText.replace(/\r\n?/g, "\n");
+  const text = normalizeText(pastedText);
   const records = readPlayerTable(text) ?? readPlayerLines(text, isLastNameFirst);
   const foursomeLabels = uniq(records.map((record) => record.foursome).filter(Boolean));
   const nameKeys = new Set<string>();

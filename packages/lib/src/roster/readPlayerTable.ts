@@ -2,17 +2,20 @@ import { isEqual, maxBy } from "es-toolkit";
 import Papa from "papaparse";
 import { cleanName } from "../text/names";
 import { type PlayerRecord, reorderLastNameFirst } from "./playerRecord";
+import { readPlayerCells } from "./readPlayerCells";
 
 const DELIMITERS = ["\t", ",", ";", "|"];
 /** Title rows can precede the header. */
 const HEADER_SEARCH_ROW_COUNT = 10;
+const SUMMARY_ROW_PATTERN = /^(totals?\b|average\b|count:?$)/i;
+const TAB_AFTER_LETTER_PATTERN = /\p{L}[^\n]*\t/u;
 
 /** Matched against a heading's letters, in lower case. */
 const HEADING_PATTERNS = {
   name: /^(full|player|golfer|member)?names?$|^(player|golfer)s?$/,
   firstName: /^(first|given)(name)?$/,
   lastName: /^(last|family|sur)(name)?$/,
-  handicapIndex: /^(ghin|usga|current)?(handicap|hcp|hdcp|hcap|index)(index)?$|^h[ic]$/,
+  handicapIndex: /^(ghin|usga|whs|current)?(handicap|hcp|hdcp|hcap|index)(index)?$|^h[ic]$/,
   email: /^email(address)?$/,
   foursome: /^(foursome|group)(no|number)?$|^teetime$/,
 };
@@ -61,30 +64,16 @@ function readHeadedRow(cells: readonly string[], columns: Header["columns"]): Pl
   };
 }
 
-/** Reads a row by its content: a name in one or two cells, the first number after it, and an email anywhere. */
-function readUnheadedRow(cells: readonly string[]): PlayerRecord {
-  const isHandicap = (cell: string): boolean => /^([+\-−]?\d{1,3}([.,]\d+)?|scr(atch)?|nh|n\/a)$/i.test(cell);
-  const isName = (cell: string): boolean => /\p{L}/u.test(cell) && !/[@\d]/.test(cell) && !isHandicap(cell);
-  const nameIndex = cells.findIndex(isName);
-  const [name = "", ...laterCells] = nameIndex < 0 ? ["", ...cells] : cells.slice(nameIndex);
-  const [nextCell = ""] = laterCells;
-  return {
-    name: !name.includes(" ") && isName(nextCell) ? `${name} ${nextCell}` : reorderLastNameFirst(name),
-    handicapIndex: laterCells.find(isHandicap) ?? "",
-    email: cells.find((cell) => cell.includes("@")) ?? "",
-    foursome: "",
-  };
-}
-
 function isPlayerRow({ name, handicapIndex, email }: PlayerRecord): boolean {
-  return /[\p{L}\d]/u.test(name + handicapIndex + email) && !/^(totals?|average|count)\b/i.test(name);
+  return /[\p{L}\d]/u.test(name + handicapIndex + email) && !SUMMARY_ROW_PATTERN.test(name);
 }
 
 /** Reads spreadsheet cells or delimited text with a header row. Returns null when `text` is neither. */
 export function readPlayerTable(text: string): PlayerRecord[] | null {
   const header = findHeader(text);
-  if (!header)
-    return /\p{L}[^\n]*\t/u.test(text) ? readRows(text, "\t").map(readUnheadedRow).filter(isPlayerRow) : null;
+  if (!header) {
+    return TAB_AFTER_LETTER_PATTERN.test(text) ? readPlayerCells(readRows(text, "\t")).filter(isPlayerRow) : null;
+  }
 
   const [headerCells, ...rows] = readRows(text, header.delimiter).slice(header.rowIndex);
   return rows

@@ -22,7 +22,7 @@ export function PasteCardForm({ onPaste }: PasteCardFormProps): ReactNode {
         placeholder={"Par 4 5 3 4 4 4 3 5 4 …\nHCP 7 13 17 1 5 9 15 11 3 …"}
         hint={
           hasHoles
-            ? `Found ${holes.pars.length} pars and ${holes.strokeIndexes.length} stroke indexes.`
+            ? `Found ${holes.pars.length || "no"} pars and ${holes.strokeIndexes.length || "no"} stroke indexes.`
             : "Copy the card from the course's website or a spreadsheet. Yardages and totals are skipped."
         }
         errorMessage={hasHoles || text.trim() === "" ? undefined : "No row here has 9 or 18 pars or stroke indexes."}
