@@ -55,6 +55,15 @@ test("simultaneous changes to different fields are both kept", async () => {
   expect(await readEntryByName(outing, SAM)).toMatchObject({ foursome: 2, status: "withdrawn" });
 });
 
+test("a new tee order is stored", async () => {
+  const outing = await createOuting();
+  const reorderedEntryIds = (await readEntries(outing.id)).map((entry) => entry.id).reverse();
+
+  await updateRoster(outing, { reorderedEntryIds });
+
+  expect(await readNames(outing)).toEqual(["Cal", SAM]);
+});
+
 test("strokes are frozen after the first score", async () => {
   const outing = await createOuting();
   await writeScores(outing, { [SAM]: [4] });

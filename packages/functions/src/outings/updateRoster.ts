@@ -1,7 +1,7 @@
 import { type EntryChange, type RosterChanges, updateRosterCallable } from "@turncard/lib/callables/outings";
 import { RequestError } from "@turncard/lib/errors/RequestError";
 import { getStartedEntryIds } from "@turncard/lib/outings/cardProgress";
-import { applyEntryChange } from "@turncard/lib/roster/entryChanges";
+import { applyEntryChange, reorderEntries } from "@turncard/lib/roster/entryChanges";
 import { createPlayerLookup, toRosterPlayers } from "@turncard/lib/roster/rosterPlayer";
 import type { Entry } from "@turncard/lib/schema/entry";
 import type { Member } from "@turncard/lib/schema/group";
@@ -79,7 +79,7 @@ async function readMemberEdits(
 async function writeRosterChanges(
   transaction: Transaction,
   outing: Outing,
-  { addedPlayers, entryChanges, removedEntryIds }: RosterChanges,
+  { addedPlayers, entryChanges, removedEntryIds, reorderedEntryIds }: RosterChanges,
   callerId: string,
 ): Promise<{ renamedMemberIds: string[] }> {
   const storedEntries = await readEntries(outing.id, transaction);
@@ -96,7 +96,7 @@ async function writeRosterChanges(
     entries.push(...(await createPlayerEntries(transaction, { outing, storedEntries, players, callerId })));
   }
   for (const { member, change } of memberEdits) writeGuestDetails(transaction, member, change);
-  writeRoster(transaction, outing, storedEntries, entries);
+  writeRoster(transaction, outing, storedEntries, reorderEntries(entries, reorderedEntryIds));
   return { renamedMemberIds: memberEdits.filter(({ change }) => change.name).map(({ member }) => member.id) };
 }
 

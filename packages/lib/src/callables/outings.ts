@@ -96,10 +96,14 @@ const entryChangeSchema = z
   .extend({ entryId: idSchema });
 export type EntryChange = z.infer<typeof entryChangeSchema>;
 
+const entryIdListSchema = z.array(idSchema).max(LIMITS.playersPerOuting).default([]);
+
 const rosterChangesSchema = z.object({
   addedPlayers: newPlayerListSchema.default([]),
   entryChanges: z.array(entryChangeSchema).max(LIMITS.playersPerOuting).default([]),
-  removedEntryIds: z.array(idSchema).max(LIMITS.playersPerOuting).default([]),
+  removedEntryIds: entryIdListSchema,
+  /** Entries that exchange their `rosterIndex` values, to be in this order. No other entry moves. */
+  reorderedEntryIds: entryIdListSchema,
 });
 export type RosterChanges = z.infer<typeof rosterChangesSchema>;
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { buildEntry, buildOuting } from "../testing/buildDocuments";
 import { PAR_FOUR_COURSE } from "../testing/buildRound";
-import { applyDetailsChange, applyEntryChange } from "./entryChanges";
+import { applyDetailsChange, applyEntryChange, reorderEntries } from "./entryChanges";
 
 const outing = buildOuting();
 const entry = buildEntry("ann", { handicapIndex: 10, playingHandicap: 10 });
@@ -66,5 +66,17 @@ describe("applyDetailsChange", () => {
 
   test("moves the starting hole onto the nine being played", () => {
     expect(applyDetailsChange(entry, { previous: outing, next: backNineOuting, hasScore: false }).startHole).toBe(10);
+  });
+});
+
+describe("reorderEntries", () => {
+  const entries = ["ann", "bob", "cy"].map((id, index) => buildEntry(id, { rosterIndex: index * 10 }));
+
+  test.each([
+    { title: "exchanges the listed entries' indexes", entryIds: ["cy", "ann"], expected: [20, 10, 0] },
+    { title: "ignores an unknown id", entryIds: ["removed", "bob", "ann"], expected: [10, 0, 20] },
+    { title: "ignores a repeated id", entryIds: ["bob", "ann", "bob"], expected: [10, 0, 20] },
+  ])("$title", ({ entryIds, expected }) => {
+    expect(reorderEntries(entries, entryIds).map(({ rosterIndex }) => rosterIndex)).toEqual(expected);
   });
 });

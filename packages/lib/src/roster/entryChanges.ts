@@ -1,6 +1,7 @@
+import { sortBy, zip } from "es-toolkit";
 import type { EntryChange } from "../callables/outings";
 import { computePlayingHandicap } from "../handicap/playingHandicap";
-import type { Entry } from "../schema/entry";
+import { type Entry, sortByRosterOrder } from "../schema/entry";
 import type { OutingDetails } from "../schema/outing";
 import { fitStartHole } from "./foursomeArrangement";
 
@@ -38,6 +39,15 @@ export function applyEntryChange(
     isInMoney,
     status: isWithdrawn ? "withdrawn" : "active",
   };
+}
+
+/** Gives the entries of `entryIds` their own `rosterIndex` values in that order. An unknown or repeated id is ignored. */
+export function reorderEntries(entries: readonly Entry[], entryIds: readonly string[]): Entry[] {
+  const listedEntries = sortByRosterOrder(entries.filter(({ id }) => entryIds.includes(id)));
+  const reorderedEntries = sortBy(listedEntries, [({ id }) => entryIds.indexOf(id)]);
+  const rosterIndexes = listedEntries.map((entry) => entry.rosterIndex);
+  const rosterIndexByEntry = new Map(zip(reorderedEntries, rosterIndexes));
+  return entries.map((entry) => ({ ...entry, rosterIndex: rosterIndexByEntry.get(entry) ?? entry.rosterIndex }));
 }
 
 function isHoleCountChanged(

@@ -93,10 +93,10 @@ describe("changing foursome", () => {
     expect(movePlayer([ann, bob], ann, 2, "all")[0]).toMatchObject({ foursome: 2, startHole: 10, team: null });
   });
 
-  test("swapped players exchange foursomes and teams", () => {
+  test("swapped players exchange foursomes, teams and turns in the tee order", () => {
     expect(swapPlayers([ann, bob], ann, bob)).toMatchObject([
-      { id: "ann", foursome: 2, startHole: 10, team: 4 },
       { id: "bob", foursome: 1, startHole: 1, team: 1 },
+      { id: "ann", foursome: 2, startHole: 10, team: 4 },
     ]);
   });
 });

@@ -82,14 +82,26 @@ export function movePlayer(
   return changePlayer(players, player.id, { foursome, startHole, team: null });
 }
 
-/** Each player takes the other's foursome and team. */
+/** Exchanges two players' indexes in `players`, whose order is the tee order. */
+export function swapTeeOrder(
+  players: readonly RosterPlayer[],
+  first: RosterPlayer,
+  second: RosterPlayer,
+): RosterPlayer[] {
+  return players.map((player) => {
+    if (player.id === first.id) return second;
+    return player.id === second.id ? first : player;
+  });
+}
+
+/** Each player takes the other's foursome, team and turn in the tee order. */
 export function swapPlayers(
   players: readonly RosterPlayer[],
   first: RosterPlayer,
   second: RosterPlayer,
 ): RosterPlayer[] {
   const getPosition = ({ foursome, startHole, team }: RosterPlayer): Position => ({ foursome, startHole, team });
-  return changePlayer(changePlayer(players, first.id, getPosition(second)), second.id, getPosition(first));
+  return swapTeeOrder(players, { ...first, ...getPosition(second) }, { ...second, ...getPosition(first) });
 }
 
 /** Adds `candidates` in order. One who is already on the roster takes the handicap, email and foursome given. */

@@ -5,12 +5,21 @@ import { computeRosterChanges, getPlayerHandicap } from "./rosterPlayer";
 
 const ann = buildRosterPlayer("ann");
 const bob = buildRosterPlayer("bob");
+const cy = buildRosterPlayer("cy");
 
 describe("computeRosterChanges", () => {
   test("names only the fields that differ", () => {
     const { entryChanges } = computeRosterChanges([ann, bob], [ann, { ...bob, isInMoney: false }]);
 
     expect(entryChanges).toEqual([{ entryId: "bob", isInMoney: false }]);
+  });
+
+  test("lists only the reordered players, in their new order", () => {
+    expect(computeRosterChanges([ann, bob, cy], [cy, bob, ann]).reorderedEntryIds).toEqual(["cy", "ann"]);
+  });
+
+  test("reorders nobody for a removal", () => {
+    expect(computeRosterChanges([ann, bob, cy], [bob, cy]).reorderedEntryIds).toEqual([]);
   });
 
   test("lists added and removed players", () => {

@@ -1,5 +1,6 @@
 import { pick } from "es-toolkit";
-import type { EntryChange, NewPlayer, RosterChanges } from "../callables/outings";
+import { z } from "zod";
+import { type EntryChange, type NewPlayer, newPlayerSchema, type RosterChanges } from "../callables/outings";
 import { computePlayingHandicap } from "../handicap/playingHandicap";
 import type { Entry } from "../schema/entry";
 import type { OutingDetails } from "../schema/outing";
@@ -15,14 +16,15 @@ export interface PlayerCandidate extends Pick<NewPlayer, "name" | "memberId" | "
 }
 
 /** A player in the roster editor: a draft before the outing exists, and an entry afterwards. */
-export interface RosterPlayer extends NewPlayer {
+export const rosterPlayerSchema = newPlayerSchema.extend({
   /** The entry id once stored. */
-  id: string;
-  userId: string | null;
-  isWithdrawn: boolean;
+  id: z.string(),
+  userId: z.string().nullable(),
+  isWithdrawn: z.boolean(),
   /** Null for a draft. */
-  storedPlayingHandicap: number | null;
-}
+  storedPlayingHandicap: z.int().nullable(),
+});
+export type RosterPlayer = z.infer<typeof rosterPlayerSchema>;
 
 export type PlayerIdentity = Pick<NewPlayer, "name" | "memberId">;
 export type PlayerHandicap = Pick<Entry, "handicapIndex" | "playingHandicap">;
@@ -108,6 +110,8 @@ export function computeRosterChanges(
 ): RosterChanges {
   const storedPlayerById = new Map(storedPlayers.map((player) => [player.id, player]));
   const playerIds = new Set(players.map((player) => player.id));
+  const storedOrder = [...storedPlayerById.keys()].filter((entryId) => playerIds.has(entryId));
+  const changedOrder = [...playerIds].filter((entryId) => storedPlayerById.has(entryId));
   return {
     addedPlayers: players.filter((player) => !storedPlayerById.has(player.id)).map(toNewPlayer),
     entryChanges: players.flatMap((player): EntryChange[] => {
@@ -117,5 +121,6 @@ export function computeRosterChanges(
       return fields.length === 0 ? [] : [{ entryId: player.id, ...values, ...(email ? { email } : {}) }];
     }),
     removedEntryIds: [...storedPlayerById.keys()].filter((entryId) => !playerIds.has(entryId)),
+    reorderedEntryIds: changedOrder.filter((entryId, index) => entryId !== storedOrder[index]),
   };
 }

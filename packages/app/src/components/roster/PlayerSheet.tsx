@@ -16,6 +16,7 @@ import { SegmentedControl } from "@/ui/SegmentedControl";
 import { SwitchRow } from "@/ui/SwitchRow";
 import { MoveOptions } from "./MoveOptions";
 import { PlayerForm } from "./PlayerForm";
+import { TeeOrderList } from "./TeeOrderList";
 
 const NO_TEAM = 0;
 
@@ -30,8 +31,9 @@ interface PlayerSheetProps {
 
 export function PlayerSheet({ roster, player, handicap, children, onClose }: PlayerSheetProps): ReactNode {
   const { players, details, onChange } = roster;
-  const [page, setPage] = useState<"menu" | "edit" | "move">("menu");
+  const [page, setPage] = useState<"menu" | "edit" | "move" | "teeOrder">("menu");
   const otherPlayers = players.filter(({ id }) => id !== player.id);
+  const foursomeIds = players.filter(({ foursome }) => foursome === player.foursome).map(({ id }) => id);
   const updatePlayer = useAction(async (changes: Partial<RosterPlayer>) =>
     onChange(changePlayer(players, player.id, changes)),
   );
@@ -77,6 +79,13 @@ export function PlayerSheet({ roster, player, handicap, children, onClose }: Pla
               onPress={() => setPage("edit")}
             />
             <ListRow title="Move or swap" subtitle={`Foursome ${player.foursome}`} onPress={() => setPage("move")} />
+            {foursomeIds.length > 1 && details.format !== "scramble" && (
+              <ListRow
+                title="Tee order"
+                subtitle={`${foursomeIds.indexOf(player.id) + 1} of ${foursomeIds.length}`}
+                onPress={() => setPage("teeOrder")}
+              />
+            )}
             {(details.game !== null || details.junk.length > 0 || !player.isInMoney) && (
               <SwitchRow
                 title="In the money"
@@ -106,6 +115,7 @@ export function PlayerSheet({ roster, player, handicap, children, onClose }: Pla
         />
       )}
       {page === "move" && <MoveOptions roster={{ ...roster, onChange: saveAndClose.run }} player={player} />}
+      {page === "teeOrder" && <TeeOrderList roster={roster} foursome={player.foursome} />}
     </FormSheet>
   );
 }
