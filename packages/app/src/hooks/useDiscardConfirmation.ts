@@ -7,9 +7,13 @@ export function isBackAction({ type }: NavigationAction): boolean {
 }
 
 /** Asks before Back leaves a form that has unsaved input. Leaving with `replace` or `popTo`, after a save, does not ask. */
-export function useDiscardConfirmation(hasUnsavedInput: boolean): void {
+export function useDiscardConfirmation(hasUnsavedInput: boolean, onDiscard?: () => void): void {
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedInput, async ({ data: { action } }) => {
-    if (!isBackAction(action) || (await confirmDiscard())) navigation.dispatch(action);
+    if (isBackAction(action)) {
+      if (!(await confirmDiscard())) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(action);
   });
 }

@@ -12,13 +12,14 @@ interface FormSteps<Step> {
 export function useFormSteps<Step extends string>(
   steps: readonly [Step, ...Step[]],
   hasInput: boolean,
+  onDiscard?: () => void,
 ): FormSteps<Step> {
   const navigation = useNavigation();
   const [step, setStep] = useState(steps[0]);
   const stepIndex = steps.indexOf(step);
   const previousStep = steps[stepIndex - 1];
 
-  useDiscardConfirmation(!previousStep && hasInput);
+  useDiscardConfirmation(!previousStep && hasInput, onDiscard);
   usePreventRemove(previousStep !== undefined, ({ data: { action } }) => {
     if (previousStep && isBackAction(action)) setStep(previousStep);
     else navigation.dispatch(action);

@@ -1,78 +1,93 @@
 import { createOutingCallable } from "@turncard/lib/callables/outings";
-import { changeOutingDate, createOutingFormValues, toOutingFormValues } from "@turncard/lib/outings/outingForm";
+import type { StoredOutingDraft } from "@turncard/lib/outings/outingDraft";
+import { changeOutingDate, toOutingFormValues } from "@turncard/lib/outings/outingForm";
 import { fitStartHole } from "@turncard/lib/roster/foursomeArrangement";
 import { repeatRoster } from "@turncard/lib/roster/repeatRoster";
+import { resolveDraftMembers } from "@turncard/lib/roster/resolveDraftMembers";
 import { createDraftPlayer, type RosterPlayer, toNewPlayer } from "@turncard/lib/roster/rosterPlayer";
 import type { Entry } from "@turncard/lib/schema/entry";
+import type { Group } from "@turncard/lib/schema/group";
 import type { Outing, OutingDetails } from "@turncard/lib/schema/outing";
-import type { Season } from "@turncard/lib/schema/season";
-import { toCalendarDate } from "@turncard/lib/text/dates";
 import { getFullName } from "@turncard/lib/text/names";
-import { randomUUID } from "expo-crypto";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { getActiveSeasonsSource } from "@/api/competitionSources";
 import { getMembersSource } from "@/api/groupSources";
 import { useCurrentUser } from "./useCurrentUser";
 import { useLiveData } from "./useLiveData";
 import { type OutingForm, useOutingForm } from "./useOutingForm";
 import { useSession } from "./useSession";
+import { useSetupDraftStore } from "./useSetupDraftStore";
 
 /** The parts of a new outing that `OutingForm` does not hold. */
-interface DraftFields extends Pick<Outing, "seasonId" | "sponsors"> {
-  groupId: string | null;
-  players: RosterPlayer[];
-}
+type DraftFields = Pick<StoredOutingDraft, "groupId" | "seasonId" | "sponsors" | "players">;
 
-export type InitialSeason = Pick<Season, "id" | "isSim">;
+export interface OutingDraftInput {
+  /** The groups that the user captains. The first is used when the draft names none of them. */
+  groups: readonly Group[];
+  /** Read on the first render only. */
+  initialDraft: StoredOutingDraft;
+  /** True when `initialDraft` holds the captain's earlier input. */
+  isResumed: boolean;
+}
 
 export interface OutingDraft extends DraftFields {
   form: OutingForm;
+  players: RosterPlayer[];
   hasInput: boolean;
   /** False for a scramble, which has no individual scores. */
   canHaveSeason: boolean;
   /** Null until the group has loaded, and once there is a roster that it would replace. */
   repeatOuting: ((outing: Outing, entries: readonly Entry[]) => void) | null;
   updateFields(changes: Partial<DraftFields>): void;
-  selectGroup(groupId: string): void;
+  deleteStoredDraft(): void;
   /** Resolves to the outing's id, which is the same for every retry. */
   createOuting(details: OutingDetails): Promise<string>;
 }
 
-/** Holds a new outing across the steps of Create Outing. It starts with the captain as its only player. */
-export function useOutingDraft(initialGroupId: string | null, initialSeason?: InitialSeason): OutingDraft {
+/** Holds a new outing across the steps of Create Outing, and stores it on the phone at each change. */
+export function useOutingDraft({ groups, initialDraft, isResumed }: OutingDraftInput): OutingDraft {
   const user = useCurrentUser();
   const { callFunction } = useSession();
-  const form = useOutingForm({
-    ...createOutingFormValues(toCalendarDate(new Date())),
-    isSim: initialSeason?.isSim ?? false,
-  });
-  const [outingId] = useState(randomUUID);
-  const [changes, setChanges] = useState<Partial<DraftFields>>({ seasonId: initialSeason?.id });
-  const captain = { id: user.id, userId: user.id, name: getFullName(user), foursome: 1, startHole: 1 };
-  const { groupId = initialGroupId, sponsors = [] } = changes;
+  const draftStore = useSetupDraftStore();
+  const form = useOutingForm(initialDraft.formValues);
+  const [fields, setFields] = useState<Omit<StoredOutingDraft, "formValues">>(initialDraft);
+  const { outingId, sponsors } = fields;
+  const groupId = (groups.find(({ id }) => id === fields.groupId) ?? groups[0])?.id ?? null;
   const members = useLiveData(groupId === null ? null : getMembersSource(groupId)).value;
   const activeSeasons = useLiveData(groupId === null ? null : getActiveSeasonsSource(groupId)).value;
 
   const [holeRange, gameConfig] = form.watch(["holeRange", "gameConfig"]);
   const canHaveSeason = gameConfig.format !== "scramble";
-  const seasonId = canHaveSeason ? (changes.seasonId ?? null) : null;
-  const ownIdentity = { isCaller: true, memberId: members?.find((member) => member.userId === user.id)?.id ?? null };
-  const players = (changes.players ?? [createDraftPlayer(captain)]).map((player) => ({
-    ...player,
-    ...(player.userId === user.id && ownIdentity),
-    startHole: fitStartHole(player.startHole, holeRange),
-  }));
+  const seasonId = canHaveSeason && groupId !== null ? fields.seasonId : null;
+  const captain = { id: user.id, userId: user.id, name: getFullName(user), foursome: 1, startHole: 1 };
+  const players = resolveDraftMembers(fields.players ?? [createDraftPlayer(captain)], members ?? [], user.id).map(
+    (player) => ({ ...player, startHole: fitStartHole(player.startHole, holeRange) }),
+  );
+  const hasInput = isResumed || form.formState.isDirty || fields.players !== null || sponsors.length > 0;
 
-  function updateFields(fields: Partial<DraftFields>): void {
-    setChanges((previousChanges) => ({ ...previousChanges, ...fields }));
+  useEffect(() => {
+    function storeDraft(): void {
+      draftStore.setState({ outing: hasInput ? { ...fields, formValues: form.getValues() } : null });
+    }
+    storeDraft();
+    return form.subscribe({ formState: { values: true }, callback: storeDraft });
+  }, [draftStore, form, fields, hasInput]);
+
+  function deleteStoredDraft(): void {
+    draftStore.setState({ outing: null });
+  }
+
+  function updateFields(changes: Partial<DraftFields>): void {
+    setFields((previousFields) => ({ ...previousFields, ...changes }));
   }
 
   function repeatOuting(outing: Outing, entries: readonly Entry[]): void {
-    const repeatedSeasonId = initialSeason?.isSim === outing.isSim ? initialSeason.id : outing.seasonId;
+    const seasons = activeSeasons?.filter((season) => season.isSim === outing.isSim) ?? [];
+    const season = seasons.find(({ id }) => id === fields.seasonId) ?? seasons.find(({ id }) => id === outing.seasonId);
     form.reset(changeOutingDate(toOutingFormValues(outing), form.getValues("date")));
     updateFields({
       players: repeatRoster(entries, members ?? []),
-      seasonId: activeSeasons?.find(({ id }) => id === repeatedSeasonId)?.id ?? null,
+      seasonId: season?.id ?? null,
       sponsors: outing.sponsors,
     });
   }
@@ -84,17 +99,15 @@ export function useOutingDraft(initialGroupId: string | null, initialSeason?: In
     sponsors,
     players,
     canHaveSeason,
-    hasInput: form.formState.isDirty || changes.players !== undefined,
-    repeatOuting: members && activeSeasons && !changes.players ? repeatOuting : null,
+    hasInput,
+    repeatOuting: members && activeSeasons && fields.players === null ? repeatOuting : null,
     updateFields,
-    selectGroup(selectedGroupId) {
-      // Member ids belong to one group, so in another the same people are found by name.
-      const namedPlayers = changes.players?.map((player) => ({ ...player, memberId: null }));
-      updateFields({ groupId: selectedGroupId, seasonId: null, players: namedPlayers });
-    },
+    deleteStoredDraft,
     async createOuting(details) {
       const request = { outingId, groupId, details, seasonId, sponsors, players: players.map(toNewPlayer) };
-      return (await callFunction(createOutingCallable, request)).outingId;
+      await callFunction(createOutingCallable, request);
+      deleteStoredDraft();
+      return outingId;
     },
   };
 }

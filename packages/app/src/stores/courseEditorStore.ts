@@ -2,7 +2,7 @@ import type { Course } from "@turncard/lib/schema/course";
 import { noop } from "es-toolkit";
 import { create } from "zustand";
 
-interface CourseEditorRequest {
+export interface CourseEditorRequest {
   /** Null for a new course. */
   course: Course | null;
   /** The initial name of a new course. */

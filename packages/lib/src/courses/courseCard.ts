@@ -1,4 +1,5 @@
 import { isEqual, isNotNil, range, sum } from "es-toolkit";
+import { z } from "zod";
 import { type Course, describeDuplicateStrokeIndex } from "../schema/course";
 import { HOLES_PER_COURSE, HOLES_PER_NINE } from "../scoring/holes";
 import { joinDetails } from "../text/phrases";
@@ -10,10 +11,11 @@ export const CARD_ROW_LABELS: Record<CardRow, string> = { pars: "par", strokeInd
 
 export type CourseHoles = Pick<Course, CardRow>;
 
+const cardRowSchema = z.array(z.int().nullable());
+
 /** A scorecard being entered. Each row has 18 items, of which the first `holeCount` are used; null is an empty cell. */
-export interface CourseCard extends Record<CardRow, (number | null)[]> {
-  holeCount: number;
-}
+export const courseCardSchema = z.object({ holeCount: z.int(), pars: cardRowSchema, strokeIndexes: cardRowSchema });
+export type CourseCard = z.infer<typeof courseCardSchema>;
 
 export interface CardCell {
   row: CardRow;

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { type Course, courseSchema } from "../schema/course";
 import { HOLES_PER_NINE } from "../scoring/holes";
-import { type CourseCard, findCardError, toCourseCard, toCourseHoles } from "./courseCard";
+import { courseCardSchema, findCardError, toCourseCard, toCourseHoles } from "./courseCard";
 
 /** A nine-hole card prints either rating; one up to this value is for nine holes. */
 const MAX_NINE_HOLE_RATING = 42.5;
@@ -11,12 +11,21 @@ const optionalNumberTextSchema = z
   .trim()
   .transform((text) => (text === "" ? null : Number(text.replace(",", "."))));
 
+/** The form as entered so far, valid or not. */
+export const courseFormValuesSchema = z.object({
+  name: z.string(),
+  rating: z.string(),
+  slope: z.string(),
+  card: courseCardSchema,
+});
+export type CourseFormValues = z.infer<typeof courseFormValuesSchema>;
+
 export const courseFormSchema = z
   .object({
     name: courseSchema.shape.name,
     rating: optionalNumberTextSchema,
     slope: optionalNumberTextSchema,
-    card: z.custom<CourseCard>().superRefine((card, context) => {
+    card: courseCardSchema.superRefine((card, context) => {
       const message = findCardError(card);
       if (message) context.addIssue({ code: "custom", message });
     }),
@@ -27,7 +36,7 @@ export const courseFormSchema = z
   })
   .pipe(courseSchema);
 
-export function toCourseFormValues(course: Course | null, defaultName = ""): z.input<typeof courseFormSchema> {
+export function toCourseFormValues(course: Course | null, defaultName = ""): CourseFormValues {
   return {
     name: course?.name ?? defaultName,
     rating: String(course?.rating ?? ""),

@@ -5,35 +5,28 @@ import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet } from "react-native-unistyles";
 import { z } from "zod";
+import { EventSummary, type EventSummaryProps } from "@/components/outingForm/EventSummary";
 import type { Action } from "@/hooks/useAction";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
-import { Badge } from "@/ui/Badge";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { ErrorBanner } from "@/ui/ErrorBanner";
 import { FormTextField } from "@/ui/FormTextField";
 import { Icon } from "@/ui/Icon";
-import { Row } from "@/ui/Row";
 import { ScreenBody } from "@/ui/ScreenBody";
-import { SimMark } from "@/ui/SimMark";
 import { Stack } from "@/ui/Stack";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 
 const joinFormSchema = z.object({ displayName: displayNameSchema });
 
-interface JoinFormProps {
-  /** The outing's or trip's name. */
-  title: string;
-  subtitle: string;
-  labels: readonly string[];
-  isSim?: boolean;
+interface JoinFormProps extends EventSummaryProps {
   join: Action<[displayName: string]>;
   children?: ReactNode;
 }
 
 /** Previews what a code opens, with the user's name filled in, so that one tap joins. */
-export function JoinForm({ title, subtitle, labels, isSim = false, join, children }: JoinFormProps): ReactNode {
+export function JoinForm({ join, children, ...summary }: JoinFormProps): ReactNode {
   const fullName = getFullName(useCurrentUser());
   const [isEditingName, setIsEditingName] = useState(false);
   const { control, handleSubmit } = useForm({
@@ -47,7 +40,7 @@ export function JoinForm({ title, subtitle, labels, isSim = false, join, childre
         <>
           <ErrorBanner message={join.errorMessage} />
           <Button
-            label={`Join ${title}`}
+            label={`Join ${summary.title}`}
             isPending={join.isPending}
             onPress={handleSubmit(({ displayName }) => join.run(displayName))}
           />
@@ -56,20 +49,7 @@ export function JoinForm({ title, subtitle, labels, isSim = false, join, childre
     >
       <Card padding={0}>
         <Stack gap={1.5} style={styles.summary}>
-          <Stack>
-            <Text variant="title" color="onHeader">
-              {title}
-            </Text>
-            <Text variant="detail" color="onHeaderMuted">
-              {subtitle}
-            </Text>
-          </Stack>
-          <Row gap={0.75} isWrapping>
-            {isSim && <SimMark />}
-            {labels.map((label) => (
-              <Badge key={label} tone="onHeader" label={label} />
-            ))}
-          </Row>
+          <EventSummary {...summary} titleVariant="title" />
         </Stack>
         {isEditingName ? (
           <Card>

@@ -22,6 +22,10 @@ export function CourseStep({ draft, groups, onNext, onRepeated }: CourseStepProp
   const { form, groupId, repeatOuting } = draft;
   const isSim = useController({ control: form.control, name: "isSim" }).field;
 
+  function changeGroup(selectedGroupId: string): void {
+    draft.updateFields({ groupId: selectedGroupId, seasonId: null });
+  }
+
   function changeIsSim(isOn: boolean): void {
     isSim.onChange(isOn);
     // A season holds either Sim or outdoor rounds.
@@ -41,7 +45,7 @@ export function CourseStep({ draft, groups, onNext, onRepeated }: CourseStepProp
 
   return (
     <ScreenBody footer={footer}>
-      {groups.length > 1 && <GroupRow groups={groups} groupId={groupId} onChange={draft.selectGroup} />}
+      {groups.length > 1 && <GroupRow groups={groups} groupId={groupId} onChange={changeGroup} />}
       {groupId !== null && repeatOuting && (
         <LastOutingCard
           groupId={groupId}

@@ -1,7 +1,6 @@
-import type { Group } from "@turncard/lib/schema/group";
 import type { ReactNode } from "react";
 import { useFormSteps } from "@/hooks/useFormSteps";
-import { type InitialSeason, useOutingDraft } from "@/hooks/useOutingDraft";
+import { type OutingDraftInput, useOutingDraft } from "@/hooks/useOutingDraft";
 import { useRootNavigation } from "@/navigators/rootStack";
 import { CourseStep } from "./CourseStep";
 import { GameStep } from "./GameStep";
@@ -10,17 +9,10 @@ import { StepIndicator } from "./StepIndicator";
 
 const STEPS = ["Course", "Game", "Players"] as const;
 
-interface CreateOutingStepsProps {
-  /** The groups that the user captains. */
-  groups: readonly Group[];
-  initialGroupId: string | null;
-  initialSeason?: InitialSeason;
-}
-
-export function CreateOutingSteps({ groups, initialGroupId, initialSeason }: CreateOutingStepsProps): ReactNode {
+export function CreateOutingSteps(props: OutingDraftInput): ReactNode {
   const navigation = useRootNavigation();
-  const draft = useOutingDraft(initialGroupId, initialSeason);
-  const { step, stepIndex, setStep } = useFormSteps(STEPS, draft.hasInput);
+  const draft = useOutingDraft(props);
+  const { step, stepIndex, setStep } = useFormSteps(STEPS, draft.hasInput, draft.deleteStoredDraft);
 
   return (
     <>
@@ -28,7 +20,7 @@ export function CreateOutingSteps({ groups, initialGroupId, initialSeason }: Cre
       {step === "Course" && (
         <CourseStep
           draft={draft}
-          groups={groups}
+          groups={props.groups}
           onNext={() => setStep("Game")}
           onRepeated={() => setStep("Players")}
         />

@@ -3,12 +3,8 @@ import { formatCalendarDate } from "@turncard/lib/text/dates";
 import { getGameConfigLabels, HOLE_RANGE_LABELS } from "@turncard/lib/text/labels";
 import { formatCount, joinDetails } from "@turncard/lib/text/phrases";
 import type { ReactNode } from "react";
-import { Badge } from "@/ui/Badge";
 import { Card } from "@/ui/Card";
-import { Row } from "@/ui/Row";
-import { SimMark } from "@/ui/SimMark";
-import { Stack } from "@/ui/Stack";
-import { Text } from "@/ui/Text";
+import { EventSummary } from "./EventSummary";
 
 interface OutingSummaryCardProps {
   details: OutingDetails;
@@ -20,25 +16,17 @@ export function OutingSummaryCard({ details, playerCount, children }: OutingSumm
   const { name, course, date, holeRange, isSim } = details;
   return (
     <Card background="header" gap={1.5}>
-      <Stack>
-        <Text variant="heading" color="onHeader" numberOfLines={2}>
-          {name}
-        </Text>
-        <Text variant="detail" color="onHeaderMuted">
-          {joinDetails(
-            course.name,
-            holeRange !== "all" && HOLE_RANGE_LABELS[holeRange],
-            formatCalendarDate(date),
-            formatCount(playerCount, "player"),
-          )}
-        </Text>
-      </Stack>
-      <Row gap={0.75} isWrapping>
-        {isSim && <SimMark />}
-        {getGameConfigLabels(details).map((label) => (
-          <Badge key={label} tone="onHeader" label={label} />
-        ))}
-      </Row>
+      <EventSummary
+        title={name}
+        subtitle={joinDetails(
+          course.name,
+          holeRange !== "all" && HOLE_RANGE_LABELS[holeRange],
+          formatCalendarDate(date),
+          formatCount(playerCount, "player"),
+        )}
+        labels={getGameConfigLabels(details)}
+        isSim={isSim}
+      />
       {children}
     </Card>
   );

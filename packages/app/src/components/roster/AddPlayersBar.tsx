@@ -11,6 +11,7 @@ import { FormSheet } from "@/components/common/FormSheet";
 import { ActionTile } from "@/components/home/ActionTile";
 import { useGroupHandicapIndexes } from "@/hooks/useGroupHandicapIndexes";
 import { useLiveData } from "@/hooks/useLiveData";
+import { useSetupDraftStore } from "@/hooks/useSetupDraftStore";
 import { Row } from "@/ui/Row";
 import { GuestForm } from "./GuestForm";
 import { MemberPicker } from "./MemberPicker";
@@ -36,10 +37,16 @@ function createCandidate(player: ListedPlayer, member: Member | undefined): Play
 export function AddPlayersBar({ groupId, isSim, players, onAdd }: AddPlayersBarProps): ReactNode {
   const allMembers = useLiveData(groupId === null ? null : getMembersSource(groupId)).value ?? [];
   const getHandicapIndex = useGroupHandicapIndexes(groupId, isSim);
+  const draftStore = useSetupDraftStore();
   const [sheet, setSheet] = useState<keyof typeof SHEET_TITLES | null>(null);
   const members = allMembers.filter(isCurrentMember);
   const findListedPlayer = createPlayerLookup(players);
   const unlistedMembers = members.filter(({ id, name }) => !findListedPlayer({ memberId: id, name }));
+
+  function closeSheet(): void {
+    if (sheet === "list") draftStore.setState({ playerListText: "" });
+    setSheet(null);
+  }
 
   function resolveName(player: ListedPlayer): PlayerCandidate {
     const nameKey = getNameKey(player.name);
@@ -54,7 +61,7 @@ export function AddPlayersBar({ groupId, isSim, players, onAdd }: AddPlayersBarP
     }
     await onAdd(candidates);
     // The guest form stays open for the next name.
-    if (sheet !== "guest") setSheet(null);
+    if (sheet !== "guest") closeSheet();
   }
 
   function addMembers(selectedMembers: readonly Member[]): Promise<void> {
@@ -72,7 +79,7 @@ export function AddPlayersBar({ groupId, isSim, players, onAdd }: AddPlayersBarP
       <ActionTile icon="account-plus-outline" label={SHEET_TITLES.guest} onPress={() => setSheet("guest")} />
       <ActionTile icon="content-paste" label={SHEET_TITLES.list} onPress={() => setSheet("list")} />
       {sheet && (
-        <FormSheet title={SHEET_TITLES[sheet]} onClose={() => setSheet(null)}>
+        <FormSheet title={SHEET_TITLES[sheet]} onClose={closeSheet}>
           {sheet === "members" && (
             <MemberPicker members={unlistedMembers} getHandicapIndex={getHandicapIndex} onAdd={addMembers} />
           )}

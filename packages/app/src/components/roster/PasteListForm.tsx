@@ -4,8 +4,10 @@ import { canBeLastNameFirst } from "@turncard/lib/roster/readPlayerLines";
 import { formatCount, joinDetails } from "@turncard/lib/text/phrases";
 import { EMPTY_VALUE } from "@turncard/lib/text/scores";
 import { type ReactNode, useMemo, useState } from "react";
+import { useStore } from "zustand";
 import { ExpandableList } from "@/components/common/ExpandableList";
 import { useAction } from "@/hooks/useAction";
+import { useSetupDraftStore } from "@/hooks/useSetupDraftStore";
 import { useSheetDiscardConfirmation } from "@/hooks/useSheetDiscardConfirmation";
 import { Button } from "@/ui/Button";
 import { ErrorBanner } from "@/ui/ErrorBanner";
@@ -36,7 +38,8 @@ function renderPlayer({ name, handicapIndex, email, foursome }: ListedPlayer): R
 
 /** Previews how a pasted list was read before anyone is added. */
 export function PasteListForm({ onAdd }: PasteListFormProps): ReactNode {
-  const [text, setText] = useState("");
+  const draftStore = useSetupDraftStore();
+  const text = useStore(draftStore, (state) => state.playerListText);
   useSheetDiscardConfirmation(text !== "");
   const [isLastNameFirst, setIsLastNameFirst] = useState(false);
   const isAmbiguous = canBeLastNameFirst(text);
@@ -45,6 +48,7 @@ export function PasteListForm({ onAdd }: PasteListFormProps): ReactNode {
     [text, isAmbiguous, isLastNameFirst],
   );
   const addPlayers = useAction(() => onAdd(players));
+  const hasNoNames = players.length === 0 && text.trim() !== "";
   const [firstError, ...otherErrors] = errorMessages;
 
   return (
@@ -52,12 +56,16 @@ export function PasteListForm({ onAdd }: PasteListFormProps): ReactNode {
       <TextField
         label="Players"
         placeholder={"Sam Whitlock 12.4\nCal Foster +1\nJo Lindqvist"}
-        hint="From a text or a spreadsheet. Handicaps, emails and foursomes are optional."
+        hint={
+          hasNoNames
+            ? "No names here yet. Put each player on their own line."
+            : "From a text or a spreadsheet. Handicaps, emails and foursomes are optional."
+        }
         errorMessage={
           otherErrors.length > 0 ? `${firstError} ${otherErrors.length} more to fix after this.` : firstError
         }
         value={text}
-        onChangeText={setText}
+        onChangeText={(playerListText) => draftStore.setState({ playerListText })}
         multiline
         numberOfLines={4}
         autoCapitalize="words"

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import type { OutingSection } from "@/components/outingForm/EditOutingForm";
-import type { InitialSeason } from "@/hooks/useOutingDraft";
+import type { OutingPreset } from "@/components/outingForm/ResumableOutingSteps";
 import { RootStack } from "@/navigators/rootStack";
 import { EditCourseScreen } from "@/screens/course/EditCourseScreen";
 import { EditRosterScreen } from "@/screens/manage/EditRosterScreen";
@@ -9,7 +9,7 @@ import { CreateOutingScreen } from "@/screens/outingForm/CreateOutingScreen";
 import { EditOutingScreen } from "@/screens/outingForm/EditOutingScreen";
 
 export type ManageRoutes = {
-  CreateOuting: { groupId?: string; season?: InitialSeason } | undefined;
+  CreateOuting: OutingPreset | undefined;
   /** Opened by `CourseField`. */
   EditCourse: undefined;
   EditOuting: { outingId: string; section: OutingSection };
