@@ -1,25 +1,14 @@
-import type { QueuedWrite } from "@turncard/lib/sync/writeQueue";
-import { useStore } from "zustand";
-import { useShallow } from "zustand/shallow";
 import { getGroupSource } from "@/api/groupSources";
 import { getEntriesSource, getOutingSource, getScoresSource } from "@/api/outingSources";
-import { scoreWrite } from "@/api/writes/scoreWrite";
 import { getOutingState, type OutingState } from "@/stores/outingState";
 import { combineLiveData, type LiveData, mapLiveData, useLiveData } from "./useLiveData";
 import { useSession } from "./useSession";
-
-function selectShownScores({ writes }: { writes: readonly QueuedWrite[] }): unknown[] {
-  return writes
-    .filter(({ kind, state }) => kind === scoreWrite.name && state !== "rejected")
-    .map(({ payload }) => payload);
-}
+import { useShownScoreWrites } from "./useShownScoreWrites";
 
 /** Subscribes to an outing. Every screen gets the same value for the same documents and queue. */
 export function useOutingState(outingId: string | null): LiveData<OutingState> {
-  const { userId, writeQueue } = useSession();
-  // Only a change in the shown scores renders. A write's change to "sent" matters once its snapshot arrives.
-  useStore(writeQueue.store, useShallow(selectShownScores));
-  const { writes } = writeQueue.store.getState();
+  const { userId } = useSession();
+  const writes = useShownScoreWrites();
   const outing = useLiveData(outingId ? getOutingSource(outingId) : null);
   const group = useLiveData(outing.value ? getGroupSource(outing.value.groupId) : null);
   const entries = useLiveData(outingId ? getEntriesSource(outingId) : null);

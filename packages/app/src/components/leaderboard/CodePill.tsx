@@ -13,9 +13,9 @@ interface CodePillProps {
   onPress(): void;
 }
 
-/** The join code in a dark header. */
+/** The join code in a dark header. A narrow screen or large text leaves only its icon, so that the title fits. */
 export function CodePill({ code, onPress }: CodePillProps): ReactNode {
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={`Invite and share. Code ${code}`}
@@ -23,7 +23,7 @@ export function CodePill({ code, onPress }: CodePillProps): ReactNode {
       onPress={() => onPress()}
       style={styles.pill}
     >
-      {width >= MIN_REGULAR_WIDTH && (
+      {width / fontScale >= MIN_REGULAR_WIDTH && (
         <Text variant="numberCaption" color="onHeader" maxFontSizeMultiplier={1.1} style={styles.code}>
           {code}
         </Text>

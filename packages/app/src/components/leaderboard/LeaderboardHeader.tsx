@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { AlertsToggle } from "@/components/alerts/AlertsToggle";
 import { MoneyBands } from "@/components/games/MoneyBands";
 import { OutingHeader } from "@/components/outing/OutingHeader";
+import { useInvitation } from "@/hooks/useInvitation";
 import { useRootNavigation } from "@/navigators/rootStack";
 import type { OutingState } from "@/stores/outingState";
 import { Band } from "./Band";
@@ -15,13 +16,16 @@ interface LeaderboardHeaderProps {
 
 export function LeaderboardHeader({ state }: LeaderboardHeaderProps): ReactNode {
   const navigation = useRootNavigation();
-  const { id: outingId, code, format, holeRange } = state.outing;
+  const { id: outingId, format, holeRange } = state.outing;
+  const invitation = useInvitation(state.outing);
   return (
     <OutingHeader
       state={state}
       trailing={
         <>
-          <CodePill code={code} onPress={() => navigation.navigate("Invite", { outingId })} />
+          {invitation && (
+            <CodePill code={invitation.code} onPress={() => navigation.navigate("Invite", { outingId })} />
+          )}
           <AlertsToggle state={state} />
         </>
       }

@@ -21,6 +21,11 @@ export function OutingHeader({ state, title, ...headerProps }: OutingHeaderProps
       <Text variant="caption" color="onHeaderMuted" numberOfLines={1} style={styles.name}>
         {title ? state.outing.name : state.outing.course.name}
       </Text>
+      {state.phase !== "live" && (
+        <Text variant="caption" color="onHeaderMuted" aria-hidden>
+          ·
+        </Text>
+      )}
       <PhaseLabel phase={state.phase} date={state.outing.date} />
     </Row>
   );
