@@ -40,8 +40,14 @@ test("counts a withdrawn player's remaining holes as pickups during play", () =>
   expect(playGame(round, { type: "matchPlay" }).status).toBe("ann leading, 1 up with 16 to play");
 });
 
-test("uses full names for players who share a first name", () => {
+test("adds an initial for players who share a first name", () => {
   const round = buildRound({ "Sam Park": [3, 4], "Sam Dunn": [4, 4], "Jo Chen": [4, 3] });
 
-  expect(playGame(round, SKINS).status).toBe("Sam Park 1, Jo 1");
+  expect(playGame(round, SKINS).status).toBe("Sam P. 1, Jo 1");
+});
+
+test("tells a foursome's player from a namesake in another foursome", () => {
+  const round = buildRound({ "Sam Park": [3], "Jo Chen": [4], "Sam Dunn": { foursome: 2 } });
+
+  expect(playGame(round, { type: "matchPlay" }).lines).toMatchObject([{ title: "Sam P. v Jo" }]);
 });

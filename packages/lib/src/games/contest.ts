@@ -2,13 +2,13 @@ import { PICKUP, type ScoreValue } from "../schema/score";
 import { getPlayOrder, HOLES_PER_COURSE, type Hole } from "../scoring/holes";
 import { getScore, groupPlayers, hasStarted, type Round, type RoundPlayer } from "../scoring/round";
 import { getGrossStrokes, getStrokesReceived } from "../scoring/strokes";
-import { createNameShortener } from "../text/shortNames";
+import { formatTeamName } from "../text/names";
 
 /** The players who bet against each other, and the holes that count for them. */
 export interface Contest {
   /** Null for the whole field. */
   foursome: number | null;
-  /** Those in the money who have a score, in roster order, with short names and forfeited holes as pickups. */
+  /** Those in the money who have a score, in roster order, with forfeited holes as pickups. */
   players: RoundPlayer[];
   /** Every hole of the outing: in play order for a foursome, in hole-number order for the field. */
   scheduledHoles: readonly Hole[];
@@ -40,13 +40,9 @@ function createContest(
   const moneyPlayers = roster.filter((player) => player.isInMoney);
   const startedPlayers = moneyPlayers.filter((player) => hasStarted(player, scheduledHoles));
   const scoredHoles = scheduledHoles.filter((hole) => startedPlayers.some((player) => getScore(player, hole) !== null));
-  const shortenName = createNameShortener(startedPlayers.map((player) => player.name));
-
-  const players = startedPlayers.map((player) => ({
-    ...player,
-    name: shortenName(player.name),
-    scores: isFinished || player.isWithdrawn ? fillWithPickups(player, scoredHoles) : player.scores,
-  }));
+  const players = startedPlayers.map((player) =>
+    isFinished || player.isWithdrawn ? { ...player, scores: fillWithPickups(player, scoredHoles) } : player,
+  );
   return {
     foursome,
     players,
@@ -119,9 +115,8 @@ export function formatNet(net: number): string {
   return net === PICKUP_NET ? PICKUP : String(net);
 }
 
-/** Returns "Maya", "Maya & Jo" or "Maya, Jo, Cal". */
 export function joinNames(players: readonly RoundPlayer[]): string {
-  return players.map((player) => player.name).join(players.length === 2 ? " & " : ", ");
+  return formatTeamName(players.map((player) => player.name));
 }
 
 export function getEntryIds(players: readonly RoundPlayer[]): string[] {

@@ -2,6 +2,7 @@ import { groupBy } from "es-toolkit";
 import type { Game, GameConfig, GameType } from "../schema/gameConfig";
 import type { WolfPick } from "../schema/wolfPick";
 import type { Round } from "../scoring/round";
+import { shortenPlayerNames } from "../text/shortNames";
 import { computeBestBall } from "./bestBall";
 import { type Contest, createFieldContest, createFoursomeContests } from "./contest";
 import type { GameRecords } from "./gameRecords";
@@ -58,10 +59,11 @@ function createGameContests(round: Round, gameType: GameType): Contest[] {
 
 /** Derives an outing's money from its scores. The phone calls it for live state and the server for the ledger. */
 export function computeMoney(
-  round: Round,
+  fullNameRound: Round,
   { game, junk }: Pick<GameConfig, "game" | "junk">,
   records: GameRecords,
 ): Money {
+  const round = { ...fullNameRound, players: shortenPlayerNames(fullNameRound.players) };
   const gameResults = new Map<number | null, GameResult>();
   const junkResults = new Map<number | null, GameResult>();
 

@@ -105,6 +105,17 @@ describe("formats", () => {
     expect(computeLeaderboard(round).gross).toMatchObject([{ name: "ann & bob", toPar: -2 }]);
   });
 
+  test.each(["bestBall", "scramble"] as const)("%s names two teams of the same first names differently", (format) => {
+    const first = { foursome: 1, team: 1 };
+    const second = { foursome: 2, team: 2 };
+    const round = buildRound(
+      { "Sam Park": first, "Jo Chen": first, "Sam Dunn": second, "Jo Cole": second },
+      { format },
+    );
+
+    expect(computeLeaderboard(round).net.map(({ name }) => name)).toEqual(["Sam D. & Jo Cole", "Sam P. & Jo Chen"]);
+  });
+
   test("best ball gives each player with no team a row", () => {
     const { gross } = computeLeaderboard(buildRound({ ann: [3], bob: [4] }, { format: "bestBall" }));
 

@@ -45,3 +45,8 @@ export function formatList(items: readonly string[]): string {
   if (items.length < 2) return items.join("");
   return `${items.slice(0, -1).join(", ")} and ${items[items.length - 1]}`;
 }
+
+/** Returns "Maya", "Maya & Jo" or "Maya, Jo, Cal". */
+export function formatTeamName(names: readonly string[]): string {
+  return names.join(names.length === 2 ? " & " : ", ");
+}

@@ -17,10 +17,16 @@ interface LineScorecardProps {
   card: LineCard;
 }
 
-/** Returns "M & J" for "Maya & Jo", which is too long for the grid's label column. */
+/** Returns "M & J" for "Maya & Jo". */
 function abbreviateTeamName(name: string): string {
   const names = name.split(" & ");
   return names.length === 1 ? name : names.map((playerName) => [...playerName][0]).join(" & ");
+}
+
+/** A team's name is too long for the grid's label column, so it is abbreviated unless both teams would read alike. */
+function getRowLabel(name: string, opponent: CardRow | undefined): string {
+  const abbreviation = abbreviateTeamName(name);
+  return opponent && abbreviation === abbreviateTeamName(opponent.name) ? name : abbreviation;
 }
 
 /** With an `opponent`, holes won are marked and counted. Without one, the values are summed. */
@@ -32,7 +38,7 @@ function createGridRow({ name, values }: CardRow, opponent: CardRow | undefined,
 
   return {
     key,
-    label: abbreviateTeamName(name),
+    label: getRowLabel(name, opponent),
     renderCell(hole) {
       const value = getHoleValue(values, hole);
       return (

@@ -5,7 +5,7 @@ import type { FoursomeProgress } from "@turncard/lib/scoring/foursomes";
 import type { RoundPlayer } from "@turncard/lib/scoring/round";
 import { GAME_LABELS } from "@turncard/lib/text/labels";
 import { formatStrokesReceived } from "@turncard/lib/text/scores";
-import { createNameShortener } from "@turncard/lib/text/shortNames";
+import { shortenPlayerNames } from "@turncard/lib/text/shortNames";
 import type { ReactNode } from "react";
 import { StrokeHoles } from "@/components/scorecard/StrokeHoles";
 import type { OutingState } from "@/stores/outingState";
@@ -29,8 +29,7 @@ interface MatchAllowance {
 }
 
 function findAllowances(players: readonly RoundPlayer[]): MatchAllowance[] {
-  const shortenName = createNameShortener(players.map((player) => player.name));
-  return getPairings(players.map((player) => ({ ...player, name: shortenName(player.name) })))
+  return getPairings(shortenPlayerNames(players))
     .flatMap(([firstSide, secondSide]) => [
       ...firstSide.map((player) => ({ player, opponents: secondSide })),
       ...secondSide.map((player) => ({ player, opponents: firstSide })),
