@@ -34,3 +34,13 @@ test("gives each player of the tied teams an equal share", () => {
     di: -300,
   });
 });
+
+test("does not count a withdrawn player's pickup on a hole that their partner has yet to play", () => {
+  const round = buildRound({
+    ann: { scores: [3], team: 1 },
+    bob: { scores: [4], team: 1, isWithdrawn: true },
+    cy: { scores: [4, 4, 4], foursome: 2 },
+  });
+
+  expect(playGame(round, BEST_BALL).status).toBe("ann & bob leading at −1");
+});

@@ -1,12 +1,21 @@
 import type { Game } from "../schema/gameConfig";
 import type { Hole } from "../scoring/holes";
-import { groupPlayers, type RoundPlayer } from "../scoring/round";
+import { getScore, groupPlayers, type RoundPlayer } from "../scoring/round";
 import { type Contest, getNet, mapHoles } from "./contest";
 import type { GameResult } from "./gameResult";
 import { awardPot, createNetSide } from "./pot";
 
+/** A withdrawn player picks up each hole that anyone in the field posts, which must not score it for their partner. */
+function isWaitingForActivePlayer(team: readonly RoundPlayer[], hole: Hole): boolean {
+  return (
+    team.every((player) => player.isWithdrawn || getScore(player, hole) === null) &&
+    team.some((player) => !player.isWithdrawn)
+  );
+}
+
 /** Unlike `findLowNet`, this counts a pickup's number. */
 function findBestNet(team: readonly RoundPlayer[], hole: Hole, contest: Contest): number | null {
+  if (isWaitingForActivePlayer(team, hole)) return null;
   let bestNet: number | null = null;
   for (const player of team) {
     const net = getNet(player, hole, contest);

@@ -173,7 +173,12 @@ export function describeMoneyLeader({ players }: Contest, items: readonly Balanc
   return `${joinNames(leaders)} up ${formatMoney(highestCents)}`;
 }
 
-/** Returns "9" or "3–9": the first and last of `holes`. */
+/** Returns "9" or "3–9": the first and last of `holes` in play order. A whole nine from the 6th is "1–9", not "6–5". */
 export function formatHoleSpan(holes: readonly Hole[]): string {
-  return holes.length === 1 ? `${holes[0]?.number}` : `${holes[0]?.number}–${holes[holes.length - 1]?.number}`;
+  const first = holes[0]?.number ?? 0;
+  const last = holes[holes.length - 1]?.number ?? 0;
+  if (first === last) return String(first);
+  if (first !== last + 1) return `${first}–${last}`;
+  const numbers = holes.map((hole) => hole.number);
+  return `${Math.min(...numbers)}–${Math.max(...numbers)}`;
 }

@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { range, sumBy } from "es-toolkit";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import type { Entry } from "../schema/entry";
@@ -17,8 +17,9 @@ import { PAR_FOUR_COURSE } from "../testing/buildRound";
 import { type GameDocuments, resolveGameRecords } from "./gameRecords";
 import { computeMoney } from "./money";
 
-const PARAMETERS = { seed: 20_270_108, numRuns: 60 };
-const MAX_PLAYER_COUNT = 11;
+const PARAMETERS = { seed: 20_270_108, numRuns: 100 };
+const MAX_FOURSOME_COUNT = 3;
+const MAX_FOURSOME_SIZE = 5;
 const COURSE = { ...PAR_FOUR_COURSE, pars: PAR_FOUR_COURSE.pars.map((_, index) => 3 + (index % 3)) };
 
 interface Documents extends GameDocuments {
@@ -27,14 +28,19 @@ interface Documents extends GameDocuments {
   scoreDocuments: ScoreDocument[];
 }
 
-function getFoursome(playerIndex: number): number {
-  return Math.floor(playerIndex / 4) + 1;
+function getEntryId(foursome: number, teeIndex: number): string {
+  return `player${foursome}-${teeIndex}`;
 }
 
 const centsArbitrary = fc.integer({ min: 1, max: 100_000 });
-const playerIndexArbitrary = fc.nat(MAX_PLAYER_COUNT - 1);
 const holeArbitrary = fc.integer({ min: 1, max: 18 });
-const versionArbitrary = fc.record({ ownerId: fc.constantFrom("first", "second"), updatedAt: fc.nat(3) });
+const recordArbitrary = fc.record({
+  ownerId: fc.constantFrom("first", "second"),
+  updatedAt: fc.nat(3),
+  hole: holeArbitrary,
+  foursome: fc.integer({ min: 1, max: MAX_FOURSOME_COUNT }),
+  teeIndex: fc.nat(MAX_FOURSOME_SIZE - 1),
+});
 
 const playerArbitrary = fc.record({
   playingHandicap: fc.integer({ min: -4, max: 40 }),
@@ -43,26 +49,28 @@ const playerArbitrary = fc.record({
   scores: fc.array(fc.constantFrom<ScoreValue>(2, 3, 4, 5, 6, 7, 11, PICKUP, null), { maxLength: 18, size: "max" }),
 });
 
+const foursomeArbitrary = fc.record({
+  players: fc
+    .constantFrom(4, 4, 4, 1, 2, 3, MAX_FOURSOME_SIZE)
+    .chain((size) => fc.array(playerArbitrary, { minLength: size, maxLength: size })),
+  hasTeams: fc.constantFrom(true, true, false),
+  startHole: holeArbitrary,
+});
+
 const junkDocumentArbitrary = fc
-  .tuple(
-    versionArbitrary,
-    playerIndexArbitrary,
-    holeArbitrary,
-    fc.constantFrom(...junkTypeSchema.options),
-    fc.boolean(),
-  )
-  .map(([version, index, hole, type, isRetracted]) => {
-    const event = { type, hole, foursome: getFoursome(index), entryId: `player${index}`, isRetracted };
-    return { ...event, ...version, id: `${version.ownerId}_${getJunkEventKey(event)}` };
+  .tuple(recordArbitrary, fc.constantFrom(...junkTypeSchema.options), fc.boolean())
+  .map(([{ teeIndex, ...fields }, type, isRetracted]) => {
+    const event = { ...fields, type, entryId: getEntryId(fields.foursome, teeIndex), isRetracted };
+    return { ...event, id: `${event.ownerId}_${getJunkEventKey(event)}` };
   });
 
 const wolfDocumentArbitrary = fc
-  .tuple(versionArbitrary, playerIndexArbitrary, holeArbitrary, fc.constantFrom("partner", "lone", "blind"))
-  .map(([version, index, hole, choice]) => {
-    const partnerEntryId = choice === "partner" ? `player${index + 1}` : null;
-    const pick = { wolfEntryId: `player${index}`, partnerEntryId, isBlind: choice === "blind" };
-    const wolfPick = { foursome: getFoursome(index), hole, pick };
-    return { ...wolfPick, ...version, id: `${version.ownerId}_${getWolfPickKey(wolfPick)}` };
+  .tuple(recordArbitrary, fc.constantFrom("partner", "lone", "blind"))
+  .map(([{ teeIndex, ...fields }, choice]) => {
+    const wolfEntryId = getEntryId(fields.foursome, teeIndex);
+    const partnerEntryId = choice === "partner" ? getEntryId(fields.foursome, teeIndex + 1) : null;
+    const wolfPick = { ...fields, pick: { wolfEntryId, partnerEntryId, isBlind: choice === "blind" } };
+    return { ...wolfPick, id: `${wolfPick.ownerId}_${getWolfPickKey(wolfPick)}` };
   });
 
 function createOutingArbitrary(type: GameType): fc.Arbitrary<Outing> {
@@ -70,6 +78,7 @@ function createOutingArbitrary(type: GameType): fc.Arbitrary<Outing> {
     .record({
       status: fc.constantFrom("open", "finished"),
       holeRange: fc.constantFrom(...holeRangeSchema.options),
+      ignoredHoles: fc.oneof(fc.constant<number[]>([]), fc.subarray(range(1, 19))),
       game: fc.record({
         type: fc.constant(type),
         stakeCents: centsArbitrary,
@@ -80,7 +89,9 @@ function createOutingArbitrary(type: GameType): fc.Arbitrary<Outing> {
         junkTypeSchema.options.map((junkType) => ({ type: junkType, valueCents })),
       ),
     })
-    .map((fields) => buildOuting({ ...fields, course: COURSE }));
+    .map((fields) =>
+      buildOuting({ ...fields, course: COURSE, format: type === "scramble" ? "scramble" : "strokePlay" }),
+    );
 }
 
 function createDocumentsArbitrary(type: GameType): fc.Arbitrary<Documents> {
@@ -88,25 +99,28 @@ function createDocumentsArbitrary(type: GameType): fc.Arbitrary<Documents> {
   return fc
     .record({
       outing: createOutingArbitrary(type),
-      players: fc.array(playerArbitrary, { maxLength: MAX_PLAYER_COUNT, size: "max" }),
-      hasTeams: fc.boolean(),
-      startHole: holeArbitrary,
+      foursomes: fc.array(foursomeArbitrary, { minLength: 1, maxLength: MAX_FOURSOME_COUNT }),
       junkDocuments: fc.uniqueArray(junkDocumentArbitrary, documentOptions),
       wolfDocuments: fc.uniqueArray(wolfDocumentArbitrary, documentOptions),
     })
-    .map(({ players, hasTeams, startHole, ...documents }) => ({
-      ...documents,
-      entries: players.map(({ scores: _scores, ...fields }, index) =>
-        buildEntry(`player${index}`, {
-          ...fields,
+    .map(({ foursomes, ...documents }) => {
+      const roster = foursomes.flatMap(({ players, hasTeams, startHole }, foursomeIndex) =>
+        players.map((player, teeIndex) => ({
+          ...player,
+          id: getEntryId(foursomeIndex + 1, teeIndex),
+          foursome: foursomeIndex + 1,
+          team: hasTeams ? 2 * foursomeIndex + 1 + (teeIndex % 2) : null,
           startHole,
-          rosterIndex: index,
-          foursome: getFoursome(index),
-          team: hasTeams ? Math.floor(index / 2) + 1 : null,
-        }),
-      ),
-      scoreDocuments: players.flatMap(({ scores }, index) => buildScoreDocuments(`player${index}`, scores)),
-    }));
+        })),
+      );
+      return {
+        ...documents,
+        entries: roster.map(({ id, scores: _scores, ...fields }, rosterIndex) =>
+          buildEntry(id, { ...fields, rosterIndex }),
+        ),
+        scoreDocuments: roster.flatMap(({ id, scores }) => buildScoreDocuments(id, scores)),
+      };
+    });
 }
 
 function createShuffleArbitrary<Item>(items: readonly Item[]): fc.Arbitrary<Item[]> {
@@ -127,6 +141,17 @@ describe.each(gameTypeSchema.options)("%s with junk", (type) => {
 
       expect(accounts.filter((account) => !Number.isInteger(account.balanceCents))).toEqual([]);
       expect(sumBy(accounts, (account) => account.balanceCents)).toBe(0);
+    });
+    fc.assert(property, PARAMETERS);
+  });
+
+  test("pays and charges nothing to a player with no score", () => {
+    const property = fc.property(documentsArbitrary, (documents) => {
+      const entries = [...documents.entries, buildEntry("absent", { rosterIndex: documents.entries.length })];
+
+      const accounts = computeAccounts({ ...documents, entries });
+
+      expect(accounts.find((account) => account.id === "absent")?.items).toEqual([]);
     });
     fc.assert(property, PARAMETERS);
   });

@@ -56,3 +56,11 @@ test("nets every bet of every match in a round robin", () => {
 
   expect(playGame(round, NASSAU).balances).toEqual({ ann: 11_000, bob: 0, cy: -11_000 });
 });
+
+test("marks a whole nine with its lowest and highest holes after a shotgun start", () => {
+  const player = { scores: repeatScore(4, 18), startHole: 6 };
+
+  const { lines } = playGame(buildRound({ ann: player, bob: player }), NASSAU);
+
+  expect(lines.map(({ marker }) => marker)).toEqual(["1–9", "10–18", "1–18"]);
+});

@@ -33,3 +33,18 @@ test("moves the first nine's stake to the second when nobody holds it", () => {
 
   expect(playGame(round, RABBIT).balances).toEqual({ ann: 200, bob: -200 });
 });
+
+test("keeps the second nine provisional while the first has a missing score", () => {
+  const round = buildRound({ ann: [...repeatScore(4, 17), 3], bob: [null, ...repeatScore(4, 17)] });
+
+  expect(playGame(round, RABBIT).status).toBe("ann has the rabbit · Second nine");
+});
+
+test("counts each nine from a shotgun start", () => {
+  const round = buildRound({
+    ann: { scores: repeatScore(3, 18), startHole: 6 },
+    bob: { scores: repeatScore(4, 18), startHole: 6 },
+  });
+
+  expect(playGame(round, RABBIT).lines.map(({ marker }) => marker)).toEqual(["6", "6–14", "15", "15–5"]);
+});
