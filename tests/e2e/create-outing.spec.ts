@@ -10,7 +10,7 @@ import { createAccount } from "../../dev/fixtures/accounts";
 import { HERON_POINT } from "../../dev/fixtures/courses";
 import { createTestOuting, type OutingFixture } from "../../dev/fixtures/outings";
 import { callAs } from "../../dev/fixtures/server";
-import { findBoardRows, findButton, findLabel, findText, tapButton } from "./support/actions";
+import { findBoardRows, findButton, findLabel, findText, restartApp, tapButton } from "./support/actions";
 import {
   closeSheet,
   findRosterRow,
@@ -147,6 +147,18 @@ test("Same as last time repeats the course, game and foursomes on a new date", a
   ]);
 });
 
+test("Same as last time asks before it replaces a chosen course", async ({ openPhone }) => {
+  const phone = await openPhone({ user: await createReturningCaptain() });
+  await tapButton(phone, "New outing");
+  await findLabel(phone, "Outing name").fill("Spring Open");
+  await selectOption(phone, HERON_POINT.name);
+
+  await tapButton(phone, "Same as last time");
+  await tapButton(phone, "Cancel");
+
+  await expect(findLabel(phone, "Outing name")).toHaveValue("Spring Open");
+});
+
 test("a captain of two groups picks one", async ({ openPhone }) => {
   const captain = await createAccount("Maya Ortiz");
   const groupId = randomUUID();
@@ -177,4 +189,42 @@ test("Back goes through the steps and asks before discarding the players", async
   await skipToPlayers(phone);
 
   await expect(findRosterRow(phone, "Sam Whitlock")).toBeVisible();
+});
+
+test("a draft is created after a restart, and is then no longer offered", async ({ openPhone }) => {
+  const captain = await createReturningCaptain();
+  const phone = await openPhone({ user: captain });
+  await openPlayersStep(phone);
+  await pastePlayers(phone, "Sam Whitlock 12");
+
+  await restartApp(phone);
+  await tapButton(phone, "New outing");
+  await tapButton(phone, "Continue setting up");
+  await skipToPlayers(phone);
+  const outing = await submitOuting(phone, captain);
+  await restartApp(phone);
+  await tapButton(phone, "New outing");
+
+  expect(await readEntries(outing.id)).toMatchObject([
+    { userId: captain.id },
+    { displayName: "Sam Whitlock", handicapIndex: 12 },
+  ]);
+  await expect(findLabel(phone, "Outing name")).toBeVisible();
+});
+
+test("a course and an outing that were discarded on Back are not resumed", async ({ openPhone }) => {
+  const phone = await openPhone({ user: await createAccount("Maya Ortiz") });
+  await tapButton(phone, "New outing");
+  await findLabel(phone, "Outing name").fill("Spring Open");
+  await tapButton(phone, "Add a course");
+  await findLabel(phone, "Course name").fill("Mill Creek");
+
+  await tapButton(phone, "Back");
+  await tapButton(phone, "Discard");
+  await tapButton(phone, "Back");
+  await tapButton(phone, "Discard");
+  await tapButton(phone, "New outing");
+  await tapButton(phone, "Add a course");
+
+  await expect(findLabel(phone, "Course name")).toBeEmpty();
 });

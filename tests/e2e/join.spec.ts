@@ -10,6 +10,7 @@ import {
   setAirplaneMode,
   tapButton,
 } from "./support/actions";
+import { openManageTab } from "./support/outingActions";
 import { completeSignUp } from "./support/signUp";
 import { expect, test } from "./support/test";
 
@@ -85,13 +86,35 @@ test("an unknown code says so", async ({ openPhone }) => {
   await expect(findText(phone, "No outing with that code.")).toBeVisible();
 });
 
+test("Enter another code focuses an empty field", async ({ openPhone }) => {
+  const phone = await openPhone({ user: await createAccount("Lena Park"), path: "/join/K7RM40" });
+
+  await tapButton(phone, "Enter another code");
+
+  await expect(findLabel(phone, "Join code")).toBeEmpty();
+  await expect(findLabel(phone, "Join code")).toBeFocused();
+});
+
+test("a captain replaces the code after confirming", async ({ openPhone }) => {
+  const captain = await createAccount("Maya Ortiz");
+  const { code } = await createTestOuting({ captain });
+  const phone = await openPhone({ user: captain });
+  await openManageTab(phone);
+  await tapButton(phone, /^Invite and share/);
+
+  await tapButton(phone, "Get a new code");
+  await tapButton(phone, "Replace code");
+
+  await expect(findText(phone, /^[A-Z2-9]{6}$/)).not.toHaveText(code);
+});
+
 test("a code typed offline is looked up on reconnection", async ({ openPhone }) => {
   const code = await createJoinCode();
   const phone = await openPhone({ user: await createAccount("Lena Park") });
   await findButton(phone, "Join with code").waitFor();
   await setAirplaneMode(phone, true);
   await typeJoinCode(phone, code);
-  await expect(findText(phone, "You're offline. Check your signal and try again.")).toBeVisible();
+  await expect(findText(phone, "You're offline")).toBeVisible();
 
   await setAirplaneMode(phone, false);
 

@@ -2,7 +2,7 @@ import { createAccount } from "../../dev/fixtures/accounts";
 import { HERON_POINT } from "../../dev/fixtures/courses";
 import { generatePlayers } from "../../dev/fixtures/generatePlayers";
 import { seedSaturdaySkins } from "../../dev/seed/seedSaturdaySkins";
-import { findButton, findLabel, findText, tapButton } from "../e2e/support/actions";
+import { findButton, findLabel, findText, restartApp, tapButton } from "../e2e/support/actions";
 import {
   closeSheet,
   findRosterRow,
@@ -60,6 +60,11 @@ test("a first outing", async ({ openPhone }) => {
   await closeSheet(phone);
   await tapButton(phone, "Foursome 1 starts on hole 1");
   await captureScreen(phone, "create-start-hole");
+
+  await restartApp(phone);
+  await tapButton(phone, "New outing");
+  await expect(findButton(phone, "Continue setting up")).toBeVisible();
+  await captureScreen(phone, "create-resume");
 });
 
 test("a later outing, with 144 players", async ({ openPhone }) => {

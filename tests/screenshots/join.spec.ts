@@ -1,4 +1,7 @@
+import { removeGroupUserCallable } from "@turncard/lib/callables/groups";
 import { createAccount } from "../../dev/fixtures/accounts";
+import { joinCaptainGroup } from "../../dev/fixtures/groups";
+import { callAs } from "../../dev/fixtures/server";
 import { seedSaturdaySkins } from "../../dev/seed/seedSaturdaySkins";
 import { findLabel, findText, setAirplaneMode, tapButton } from "../e2e/support/actions";
 import { expect, test } from "../e2e/support/test";
@@ -29,4 +32,13 @@ test("join by picking a foursome", async ({ openPhone }) => {
   const phone = await openPhone({ user, path: `/join/${outing.code}` });
   await expect(findText(phone, "Pick your foursome")).toBeVisible();
   await captureScreen(phone, "join-pick-foursome");
+});
+
+test("join after being removed from the group", async ({ openPhone }) => {
+  const [maya, sam] = [await createAccount("Maya Ortiz"), await createAccount("Sam Whitlock")];
+  const { groupId, code } = await joinCaptainGroup(maya, sam);
+  await callAs(maya, removeGroupUserCallable, { groupId, userId: sam.id });
+  const phone = await openPhone({ user: sam, path: `/join/${code}` });
+  await expect(findText(phone, /^A captain removed you/)).toBeVisible();
+  await captureScreen(phone, "join-removed");
 });

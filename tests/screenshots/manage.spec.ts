@@ -16,6 +16,13 @@ test("a captain's day", async ({ openPhone }) => {
   await findButton(phone, "Delete outing").scrollIntoViewIfNeeded();
   await captureScreen(phone, "manage-links");
 
+  await tapButton(phone, /^Invite and share/);
+  await captureScreen(phone, "invite-captain");
+  await tapButton(phone, "Get a new code");
+  await captureScreen(phone, "invite-replace-code");
+  await tapButton(phone, "Cancel");
+  await tapButton(phone, "Back");
+
   await tapButton(phone, "Details");
   await captureScreen(phone, "manage-edit-details");
   await tapButton(phone, "Back");
@@ -26,6 +33,12 @@ test("a captain's day", async ({ openPhone }) => {
   await captureScreen(phone, "manage-player-menu");
   await tapButton(phone, /^Name, handicap and strokes/);
   await captureScreen(phone, "manage-player-edit");
+  await closeSheet(phone);
+  await findRosterRow(phone, "Sam Whitlock").click();
+  await tapButton(phone, /^Tee order/);
+  await tapButton(phone, "Move Sam Whitlock up");
+  await expect(findButton(phone, "Move Sam Whitlock up")).toBeDisabled();
+  await captureScreen(phone, "manage-tee-order");
   await closeSheet(phone);
   await tapButton(phone, "Back");
 

@@ -24,3 +24,18 @@ test("selects the best option when the chosen one is no longer offered", () => {
 
   expect(getSelectedOption(options, "foursome-1").title).toBe("Foursome 2");
 });
+
+test.each([
+  {
+    title: "names the starting hole when foursomes differ in it",
+    openFoursomes: [FULL_FOURSOME, SHORT_FOURSOME],
+    expected: "Eli Strand and Gus Moreau · Starting on hole 10",
+  },
+  {
+    title: "omits a starting hole that all foursomes share",
+    openFoursomes: [SHORT_FOURSOME],
+    expected: "Eli Strand and Gus Moreau",
+  },
+])("$title", ({ openFoursomes, expected }) => {
+  expect(getSpotOptions({ guestSpots: [], openFoursomes })[0]?.subtitle).toBe(expected);
+});

@@ -1,5 +1,6 @@
 import { partition } from "es-toolkit";
 import type { FoursomePreview, GuestSpot, OutingPreview, SpotChoice } from "../callables/join";
+import { isShotgunStart } from "../roster/foursomeArrangement";
 import { STANDARD_FOURSOME_SIZE } from "../scoring/foursomes";
 import { formatList, getFirstName } from "../text/names";
 import { joinDetails } from "../text/phrases";
@@ -36,13 +37,13 @@ function isShortFoursome({ playerNames }: FoursomePreview): boolean {
   return playerNames.length < STANDARD_FOURSOME_SIZE;
 }
 
-function createFoursomeOption(preview: FoursomePreview): SpotOption {
+function createFoursomeOption(preview: FoursomePreview, isShotgun: boolean): SpotOption {
   const { foursome, startHole, playerNames } = preview;
   return {
     key: `foursome-${foursome}`,
     spot: { kind: "foursome", foursome },
     title: `Foursome ${foursome}${isShortFoursome(preview) ? "" : ", as a fifth"}`,
-    subtitle: joinDetails(formatList(playerNames), `Starting on hole ${startHole}`),
+    subtitle: joinDetails(formatList(playerNames), isShotgun && `Starting on hole ${startHole}`),
   };
 }
 
@@ -51,12 +52,13 @@ export function getSpotOptions({
   guestSpots,
   openFoursomes,
 }: Pick<OutingPreview, "guestSpots" | "openFoursomes">): SpotOption[] {
+  const isShotgun = isShotgunStart(openFoursomes);
   const [shortFoursomes, fullFoursomes] = partition(openFoursomes, isShortFoursome);
   return [
     ...guestSpots.map(createGuestOption),
-    ...shortFoursomes.map(createFoursomeOption),
+    ...shortFoursomes.map((preview) => createFoursomeOption(preview, isShotgun)),
     NEW_FOURSOME_OPTION,
-    ...fullFoursomes.map(createFoursomeOption),
+    ...fullFoursomes.map((preview) => createFoursomeOption(preview, isShotgun)),
   ];
 }
 

@@ -34,7 +34,7 @@ export function fitStartHole(startHole: number, holeRange: HoleRange): number {
   return holeRange === "all" ? startHole : getFirstHoleNumber(holeRange) + ((startHole - 1) % HOLES_PER_NINE);
 }
 
-export function isShotgunStart(players: readonly RosterPlayer[]): boolean {
+export function isShotgunStart(players: readonly Pick<RosterPlayer, "startHole">[]): boolean {
   return players.some((player) => player.startHole !== players[0]?.startHole);
 }
 

@@ -84,7 +84,7 @@ export function CourseField({ groupId, value, suggestedName, onChange }: CourseF
       <ListRow
         icon="plus"
         title="Add a course"
-        subtitle="Copy the pars and stroke indexes from the card, once."
+        subtitle="Enter its scorecard once"
         aria-label="Add a course"
         onPress={() => openEditor(null)}
       />

@@ -7,12 +7,13 @@ import { CodeLookup } from "./CodeLookup";
 
 async function renderRefusal(errorCode: ErrorCode, code = "K7RM4X"): Promise<void> {
   const callFunction = jest.fn().mockRejectedValue(new RequestError(errorCode, "refused"));
-  await renderWithSession(<CodeLookup code={code} onClear={noop} />, { callFunction });
+  await renderWithSession(<CodeLookup code={code} onUnknownCode={noop} onClear={noop} />, { callFunction });
 }
 
 test.each<[ErrorCode, RegExp]>([
   ["unknownCode", /^No outing with that code\.$/],
   ["joinClosed", /is finished/],
+  ["removedFromGroup", /add you as a player with your email/],
   ["outingFull", /288 players/],
   ["wrongCodeLimit", /20 wrong codes/],
 ])("explains the refusal %s", async (errorCode, expectedText) => {
@@ -24,11 +25,11 @@ test.each<[ErrorCode, RegExp]>([
 test("points out a character that codes never use", async () => {
   await renderRefusal("unknownCode", "K7RM40");
 
-  expect(screen.getByText(/Codes never use 0, O, 1 or I/)).toBeOnTheScreen();
+  expect(screen.getByText(/Codes never use a zero/)).toBeOnTheScreen();
 });
 
 test("offers a retry when the server is unreachable", async () => {
   await renderRefusal("unreachable");
 
-  expect(screen.getByLabelText("Try again")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Retry")).toBeOnTheScreen();
 });

@@ -1,52 +1,38 @@
 import { previewCodeCallable } from "@turncard/lib/callables/join";
-import { ERROR_MESSAGES, isTransientError } from "@turncard/lib/errors/errorMessages";
-import { hasOmittedCharacter } from "@turncard/lib/join/joinCode";
-import type { ReactNode } from "react";
+import { isTransientError } from "@turncard/lib/errors/errorMessages";
+import { type ReactNode, useEffect } from "react";
+import { LoadFailure } from "@/components/common/LoadFailure";
 import { TripJoinForm } from "@/components/trips/TripJoinForm";
 import { useFunctionResult } from "@/hooks/useFunctionResult";
 import { Button } from "@/ui/Button";
-import { ErrorBanner } from "@/ui/ErrorBanner";
 import { ScreenBody } from "@/ui/ScreenBody";
 import { Skeleton } from "@/ui/Skeleton";
-import { Text } from "@/ui/Text";
+import { CodeRefusal } from "./CodeRefusal";
 import { OutingJoinForm } from "./OutingJoinForm";
 
 interface CodeLookupProps {
   code: string;
+  onUnknownCode(code: string): void;
   onClear(): void;
 }
 
 /** Looks up a complete code and shows its join form, or why it cannot be joined. */
-export function CodeLookup({ code, onClear }: CodeLookupProps): ReactNode {
-  const { value: preview, errorCode, retry } = useFunctionResult(previewCodeCallable, { code });
+export function CodeLookup({ code, onUnknownCode, onClear }: CodeLookupProps): ReactNode {
+  const lookup = useFunctionResult(previewCodeCallable, { code });
+  const { value: preview, errorCode, retry } = lookup;
 
-  if (preview?.kind === "outing") return <OutingJoinForm code={code} preview={preview} onPreviewStale={retry} />;
-  if (preview) return <TripJoinForm code={code} preview={preview} />;
-  if (!errorCode) {
+  useEffect(() => {
+    if (errorCode === "unknownCode") onUnknownCode(code);
+  }, [code, errorCode, onUnknownCode]);
+
+  if (errorCode && !isTransientError(errorCode)) {
     return (
-      <ScreenBody>
-        <Skeleton rowCount={3} />
+      <ScreenBody footer={<Button label="Enter another code" onPress={onClear} />}>
+        <CodeRefusal code={code} errorCode={errorCode} />
       </ScreenBody>
     );
   }
-  return (
-    <ScreenBody
-      footer={
-        isTransientError(errorCode) ? (
-          <Button label="Try again" onPress={retry} />
-        ) : (
-          <Button variant="secondary" label="Enter another code" onPress={onClear} />
-        )
-      }
-    >
-      <ErrorBanner message={ERROR_MESSAGES[errorCode]} />
-      {errorCode === "unknownCode" && (
-        <Text variant="detail" color="muted" align="center">
-          {hasOmittedCharacter(code)
-            ? "Codes never use 0, O, 1 or I. Take another look at that character."
-            : "Check it against your captain's message."}
-        </Text>
-      )}
-    </ScreenBody>
-  );
+  if (preview?.kind === "outing") return <OutingJoinForm code={code} preview={preview} onPreviewStale={retry} />;
+  if (preview) return <TripJoinForm code={code} preview={preview} />;
+  return <ScreenBody>{errorCode ? <LoadFailure data={lookup} /> : <Skeleton rowCount={3} />}</ScreenBody>;
 }

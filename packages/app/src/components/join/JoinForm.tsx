@@ -60,6 +60,7 @@ export function JoinForm({ join, children, ...summary }: JoinFormProps): ReactNo
               hint="This is how you'll appear on the leaderboard."
               autoFocus
               autoCapitalize="words"
+              autoCorrect={false}
               returnKeyType="done"
             />
           </Card>

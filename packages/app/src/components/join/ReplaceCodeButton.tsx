@@ -22,7 +22,8 @@ export function ReplaceCodeButton({ scope }: ReplaceCodeButtonProps): ReactNode 
   async function confirmReplacement(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: "Replace the join code?",
-      message: "The old code, link and QR code stop working. Everyone who has already joined stays in.",
+      message:
+        "The old code, link and QR code stop working. Everyone who has joined stays in, until you remove them from the group.",
       confirmLabel: "Replace code",
       isDestructive: true,
     });

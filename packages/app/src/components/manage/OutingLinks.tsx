@@ -3,6 +3,7 @@ import { HOLE_RANGE_LABELS } from "@turncard/lib/text/labels";
 import { formatCount, joinDetails } from "@turncard/lib/text/phrases";
 import type { ReactNode } from "react";
 import { ListSection } from "@/components/common/ListSection";
+import { useInvitation } from "@/hooks/useInvitation";
 import { useRootNavigation } from "@/navigators/rootStack";
 import type { OutingState } from "@/stores/outingState";
 import { ListRow } from "@/ui/ListRow";
@@ -14,6 +15,7 @@ interface OutingLinksProps {
 export function OutingLinks({ state: { outing, group, isCaptain } }: OutingLinksProps): ReactNode {
   const navigation = useRootNavigation();
   const { id: outingId, groupId, tripId, sponsors } = outing;
+  const invitation = useInvitation(outing);
   const isOpen = outing.status === "open";
   return (
     <ListSection title="Outing">
@@ -30,7 +32,7 @@ export function OutingLinks({ state: { outing, group, isCaptain } }: OutingLinks
       <ListRow
         icon="share-variant-outline"
         title={isOpen ? "Invite and share" : "Share results"}
-        subtitle={joinDetails(isOpen && `Code ${outing.code}`, "Web leaderboard and TV")}
+        subtitle={joinDetails(isOpen && invitation && `Code ${invitation.code}`, "Web leaderboard and TV")}
         onPress={() => navigation.navigate("Invite", { outingId })}
       />
       {(isCaptain || sponsors.length > 0) && (

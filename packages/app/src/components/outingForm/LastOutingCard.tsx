@@ -6,6 +6,7 @@ import type { ReactNode } from "react";
 import { getEntriesSource, getGroupOutingsSource } from "@/api/outingSources";
 import { useLiveData } from "@/hooks/useLiveData";
 import { Button } from "@/ui/Button";
+import { Section } from "@/ui/Section";
 import { OutingSummaryCard } from "./OutingSummaryCard";
 
 /** Enough to include an outing from before the longest trip. */
@@ -26,15 +27,17 @@ export function LastOutingCard({ groupId, onRepeat }: LastOutingCardProps): Reac
   const { value: entries, isOffline } = useLiveData(outing ? getEntriesSource(outing.id) : null);
   if (!outing || (isOffline && !entries)) return null;
   return (
-    <OutingSummaryCard details={outing} playerCount={outing.playerCount}>
-      <Button
-        label="Same as last time"
-        icon="repeat"
-        variant="accent"
-        isCompact
-        isPending={!entries}
-        onPress={() => entries && onRepeat(outing, entries)}
-      />
-    </OutingSummaryCard>
+    <Section title="Your last outing">
+      <OutingSummaryCard details={outing} playerCount={outing.playerCount}>
+        <Button
+          label="Same as last time"
+          icon="repeat"
+          variant="accent"
+          isCompact
+          isPending={!entries}
+          onPress={() => entries && onRepeat(outing, entries)}
+        />
+      </OutingSummaryCard>
+    </Section>
   );
 }

@@ -22,6 +22,7 @@ interface PlayerFormProps {
 
 export function PlayerForm({ player, otherPlayers, handicapIndex, isPending, onSave }: PlayerFormProps): ReactNode {
   const { name, email, playingHandicapOverride } = player;
+  const isStoredGuest = player.userId === null && player.storedPlayingHandicap !== null;
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(playerFormSchema),
     defaultValues: {
@@ -41,7 +42,12 @@ export function PlayerForm({ player, otherPlayers, handicapIndex, isPending, onS
 
   return (
     <>
-      <FormTextField {...NAME_INPUT_PROPS} control={control} name="name" />
+      <FormTextField
+        {...NAME_INPUT_PROPS}
+        control={control}
+        name="name"
+        hint={isStoredGuest ? "Renames this guest in the whole group. For a substitute, add a new player." : undefined}
+      />
       <FieldColumns>
         <FormTextField {...HANDICAP_INPUT_PROPS} control={control} name="handicapIndex" />
         <FormTextField

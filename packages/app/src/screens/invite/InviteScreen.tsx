@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { LiveScreen } from "@/components/common/LiveScreen";
-import { InviteCard } from "@/components/join/InviteCard";
-import { ReplaceCodeButton } from "@/components/join/ReplaceCodeButton";
+import { OutingInvitation } from "@/components/join/OutingInvitation";
 import { PublicLinks } from "@/components/sharing/PublicLinks";
 import { useOutingState } from "@/hooks/useOutingState";
 import type { RootScreenProps } from "@/navigators/rootStack";
@@ -26,10 +25,7 @@ export function InviteScreen({ route, navigation }: RootScreenProps<"Invite">): 
           }
         >
           {state.outing.status === "open" && (
-            <>
-              <InviteCard eventName={state.outing.name} code={state.outing.code} />
-              {state.isCaptain && !isNew && <ReplaceCodeButton scope={{ kind: "outing", id: outingId }} />}
-            </>
+            <OutingInvitation outing={state.outing} canReplaceCode={state.isCaptain && !isNew} />
           )}
           <PublicLinks state={state} />
         </ScreenBody>

@@ -1,20 +1,19 @@
-import Clipboard from "@react-native-clipboard/clipboard";
 import { extractJoinCode, JOIN_CODE_LENGTH } from "@turncard/lib/join/joinCode";
 import { type ReactNode, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { CodeLookup } from "@/components/join/CodeLookup";
+import { CodeSources } from "@/components/join/CodeSources";
 import type { RootScreenProps } from "@/navigators/rootStack";
-import { Button } from "@/ui/Button";
 import { CodeInput } from "@/ui/CodeInput";
 import { Screen } from "@/ui/Screen";
-import { ScreenBody } from "@/ui/ScreenBody";
 import { ScreenHeader } from "@/ui/ScreenHeader";
-import { Text } from "@/ui/Text";
 
 export function JoinScreen({ route }: RootScreenProps<"Join">): ReactNode {
-  const linkedCode = route.params?.code;
-  const [code, setCode] = useState(linkedCode ?? "");
+  const [code, setCode] = useState(route.params?.code ?? "");
+  const [unknownCode, setUnknownCode] = useState<string | null>(null);
+  // The input's key. A new one mounts the input again, which opens the keyboard.
+  const [clearCount, setClearCount] = useState(0);
 
   function handleText(text: string): void {
     const enteredCode = extractJoinCode(text);
@@ -22,36 +21,33 @@ export function JoinScreen({ route }: RootScreenProps<"Join">): ReactNode {
     if (enteredCode.length === JOIN_CODE_LENGTH) Keyboard.dismiss();
   }
 
+  function clearCode(): void {
+    setCode("");
+    setClearCount(clearCount + 1);
+  }
+
   return (
     <Screen>
       <ScreenHeader title="Join with code" />
       <View style={styles.code}>
         <CodeInput
+          key={clearCount}
           label="Join code"
           length={JOIN_CODE_LENGTH}
           characterPattern={/[A-Z0-9]/}
           value={code}
+          hasError={code === unknownCode}
           onChangeText={handleText}
-          autoFocus={!linkedCode}
+          autoFocus={code === ""}
           autoCapitalize="characters"
           autoComplete="off"
           keyboardType="ascii-capable"
         />
       </View>
       {code.length === JOIN_CODE_LENGTH ? (
-        <CodeLookup key={code} code={code} onClear={() => setCode("")} />
+        <CodeLookup key={code} code={code} onUnknownCode={setUnknownCode} onClear={clearCode} />
       ) : (
-        <ScreenBody>
-          <Text variant="detail" color="muted" align="center">
-            Type the six characters from your captain. One code gets you into an outing or a whole trip.
-          </Text>
-          <Button
-            variant="plain"
-            icon="content-paste"
-            label="Paste a code or link"
-            onPress={async () => handleText(await Clipboard.getString())}
-          />
-        </ScreenBody>
+        <CodeSources onPaste={handleText} />
       )}
     </Screen>
   );
