@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { readEntries } from "@turncard/functions/outings/outingDocuments";
+import { findSharedBoard } from "@turncard/functions/board/findSharedBoard";
+import { readDocument } from "@turncard/functions/database/documents";
+import { getPersonalHandicapReference } from "@turncard/functions/handicaps/handicapDocuments";
+import { readEntries, readOuting } from "@turncard/functions/outings/outingDocuments";
 import { findLedger } from "@turncard/functions/settlement/ledgerDocuments";
 import { readTrip } from "@turncard/functions/trips/tripDocuments";
 import { previewCodeCallable } from "@turncard/lib/callables/join";
@@ -25,7 +28,7 @@ import { createAccount } from "../../dev/fixtures/accounts";
 import { HERON_POINT } from "../../dev/fixtures/courses";
 import { reopenTestOuting } from "../../dev/fixtures/finishOuting";
 import { playTestOuting } from "../../dev/fixtures/groups";
-import { readEntryByName } from "../../dev/fixtures/outings";
+import { createTestOuting, readEntryByName } from "../../dev/fixtures/outings";
 import { callAs } from "../../dev/fixtures/server";
 import { createTestTrip, joinTestTrip, openTestDay, playTestDay, readTripPlayerNames } from "../../dev/fixtures/trips";
 
@@ -120,7 +123,6 @@ describe("openTripDay", () => {
   test.each([
     ["without a course", { course: undefined }],
     ["without a date", { date: undefined }],
-    ["on a simulator", { isSim: true }],
   ])("refuses a day %s", async (_, details) => {
     await expect(openTestDay(trip, 1, { details })).rejects.toMatchObject({ code: "invalidRequest" });
   });
@@ -153,6 +155,82 @@ describe("openTripDay", () => {
     const outing = await openTestDay(trip, 2, { details: { course: { ...HERON_POINT, rating: 74, slope: 113 } } });
 
     expect(await readEntryByName(outing, "Cal Foster")).toMatchObject({ handicapIndex: 20, playingHandicap: 22 });
+  });
+});
+
+describe("a Sim day", () => {
+  const SIM = { details: { isSim: true } };
+
+  test("is marked on the trip", async () => {
+    await openTestDay(trip, 1, SIM);
+
+    expect((await readTrip(trip.id)).days).toMatchObject([{ isSim: true }, { isSim: false }]);
+  });
+
+  test("uses the Sim index frozen on day 1, ignoring day 1's score", async () => {
+    await playTestOuting({ captain: maya }, { "Cal Foster": 92 });
+    await playTestOuting({ captain: maya, ...SIM }, { "Cal Foster": 80 });
+    await playTestDay(trip, 1, { "Cal Foster": 72 }, SIM);
+
+    const outing = await openTestDay(trip, 2, SIM);
+
+    expect((await readEntryByName(outing, "Cal Foster")).handicapIndex).toBe(8);
+  });
+
+  test("uses the outdoor index of a player with no Sim index, and does not make it a Sim seed", async () => {
+    await playTestOuting({ captain: maya }, { "Cal Foster": 92 });
+
+    const simDay = await openTestDay(trip, 1, SIM);
+    const laterOuting = await createTestOuting({ captain: maya, players: ["Cal Foster"], ...SIM });
+
+    expect((await readEntryByName(simDay, "Cal Foster")).handicapIndex).toBe(20);
+    expect((await readEntryByName(laterOuting, "Cal Foster")).handicapIndex).toBeNull();
+  });
+
+  test("does not carry a Sim index into an outdoor day", async () => {
+    await playTestOuting({ captain: maya, ...SIM }, { "Cal Foster": 80 });
+    await openTestDay(trip, 1, SIM);
+
+    const outing = await openTestDay(trip, 2);
+
+    expect((await readEntryByName(outing, "Cal Foster")).handicapIndex).toBeNull();
+  });
+});
+
+describe("an opened day's name", () => {
+  test("follows its new number on the public board", async () => {
+    const { shareToken } = await openTestDay(trip, 1);
+
+    await callAs(maya, moveTripDayCallable, { tripId: trip.id, dayId: "day2", targetIndex: 0 });
+
+    expect((await findSharedBoard(shareToken))?.outing.name).toBe("Day 2 · Sandhills Trip");
+  });
+
+  test("follows the removal of an earlier day", async () => {
+    const { id } = await openTestDay(trip, 2);
+
+    await callAs(maya, removeTripDayCallable, { tripId: trip.id, dayId: "day1" });
+
+    expect((await readOuting(id)).name).toBe("Day 1 · Sandhills Trip");
+  });
+
+  test("follows the trip's new name in a player's handicap history", async () => {
+    await playTestDay(trip, 1, { "Maya Ortiz": 80 });
+
+    await callAs(maya, renameTripCallable, { tripId: trip.id, name: "Bandon" });
+
+    const { cards } = await readDocument(
+      getPersonalHandicapReference({ groupId: trip.groupId, isSim: false }, maya.id),
+    );
+    expect(cards).toMatchObject([{ outingName: "Day 1 · Bandon" }]);
+  });
+
+  test("stays when a captain chose it", async () => {
+    const { id } = await openTestDay(trip, 1, { details: { name: "The Opener" } });
+
+    await callAs(maya, moveTripDayCallable, { tripId: trip.id, dayId: "day2", targetIndex: 0 });
+
+    expect((await readOuting(id)).name).toBe("The Opener");
   });
 });
 

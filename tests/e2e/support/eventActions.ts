@@ -1,6 +1,9 @@
 import type { Page } from "@playwright/test";
-import { openCollection, readDocuments } from "@turncard/functions/database/documents";
-import { OUTING_COLLECTION, type Outing } from "@turncard/lib/schema/outing";
+import { readDocument } from "@turncard/functions/database/documents";
+import { getJoinCodeReference } from "@turncard/functions/join/joinCodes";
+import { readOuting } from "@turncard/functions/outings/outingDocuments";
+import { readTrip } from "@turncard/functions/trips/tripDocuments";
+import type { Outing } from "@turncard/lib/schema/outing";
 import { createUniqueEmail } from "../../../dev/fixtures/accounts";
 import { findButton, findLabel, findText, tapButton, tapTab } from "./actions";
 import { waitForSheetToClose } from "./outingActions";
@@ -42,10 +45,12 @@ export async function readJoinCode(phone: Page): Promise<string> {
 /** Returns the outing whose leaderboard is open, for the fixtures that score other foursomes. */
 export async function readOpenOuting(phone: Page): Promise<Outing> {
   await findButton(phone, /^Format: /).waitFor();
-  const code = await readJoinCode(phone);
-  const [outing] = await readDocuments(openCollection(OUTING_COLLECTION).where("code", "==", code));
-  if (!outing) throw new Error(`no outing has code ${code}`);
-  return outing;
+  const { kind, targetId } = await readDocument(getJoinCodeReference(await readJoinCode(phone)));
+  if (kind === "outing") return readOuting(targetId);
+
+  const outingId = (await readTrip(targetId)).days.find((day) => day.status === "open")?.outingId;
+  if (!outingId) throw new Error(`trip ${targetId} has no open day`);
+  return readOuting(outingId);
 }
 
 /** Joins an outing or a trip from Home. */

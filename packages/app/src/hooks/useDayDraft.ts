@@ -1,5 +1,9 @@
-import { arrangeTripPlayers, createDayFormValues, type DayDraftInput } from "@turncard/lib/competitions/dayDraft";
-import { freezeHandicapIndexes } from "@turncard/lib/competitions/tripRoster";
+import {
+  arrangeTripPlayers,
+  createDayFormValues,
+  type DayDraftInput,
+  switchRosterHandicaps,
+} from "@turncard/lib/competitions/dayDraft";
 import { fitStartHole } from "@turncard/lib/roster/foursomeArrangement";
 import { getPlayerHandicap, type RosterPlayer } from "@turncard/lib/roster/rosterPlayer";
 import { areTeamsRequired, proposeMissingTeams } from "@turncard/lib/roster/rosterTeams";
@@ -7,16 +11,18 @@ import type { OutingDetails } from "@turncard/lib/schema/outing";
 import type { Trip, TripPlayer } from "@turncard/lib/schema/trip";
 import { toCalendarDate } from "@turncard/lib/text/dates";
 import { useState } from "react";
+import { useFrozenTripPlayers } from "./useFrozenTripPlayers";
 import { useGroupHandicapIndexes } from "./useGroupHandicapIndexes";
 import { type OutingForm, useOutingForm } from "./useOutingForm";
 
 export interface DayDraft {
   form: OutingForm;
-  /** Everyone on the trip, with the index that they would play off. */
+  /** Everyone on the trip, with the indexes that they would play off. */
   tripPlayers: TripPlayer[];
   players: RosterPlayer[];
   hasInput: boolean;
   setPlayers(players: RosterPlayer[]): void;
+  setIsSim(isSim: boolean): void;
   /** Proposes teams when the game in `details` cannot be played without them. */
   fillRequiredTeams(details: OutingDetails): void;
 }
@@ -24,14 +30,19 @@ export interface DayDraft {
 /** Holds a day across the steps of Open day. Everyone on the trip plays until the captain changes that. */
 export function useDayDraft(input: DayDraftInput & { trip: Trip }): DayDraft {
   const form = useOutingForm(createDayFormValues(input, toCalendarDate(new Date())));
-  const getGroupIndex = useGroupHandicapIndexes(input.trip.groupId, false);
+  const [holeRange, isSim] = form.watch(["holeRange", "isSim"]);
+  const getGroupIndex = useGroupHandicapIndexes(input.trip.groupId, isSim);
   const [editedPlayers, setPlayers] = useState<RosterPlayer[] | null>(null);
-  const tripPlayers = freezeHandicapIndexes(input.trip.players, getGroupIndex);
-  const holeRange = form.watch("holeRange");
-  const players = (editedPlayers ?? arrangeTripPlayers(tripPlayers)).map((player) => ({
+  const tripPlayers = useFrozenTripPlayers(input.trip);
+  const players = (editedPlayers ?? arrangeTripPlayers(tripPlayers, isSim)).map((player) => ({
     ...player,
     startHole: fitStartHole(player.startHole, holeRange),
   }));
+
+  function setIsSim(isSimDay: boolean): void {
+    form.setValue("isSim", isSimDay, { shouldDirty: true });
+    if (editedPlayers) setPlayers(switchRosterHandicaps(editedPlayers, tripPlayers, isSimDay));
+  }
 
   function fillRequiredTeams(details: OutingDetails): void {
     const getPlayingHandicap = (player: RosterPlayer): number =>
@@ -46,6 +57,7 @@ export function useDayDraft(input: DayDraftInput & { trip: Trip }): DayDraft {
     players,
     hasInput: form.formState.isDirty || editedPlayers !== null,
     setPlayers,
+    setIsSim,
     fillRequiredTeams,
   };
 }

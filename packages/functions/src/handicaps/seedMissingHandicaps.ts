@@ -5,7 +5,9 @@ import { recomputeHandicaps } from "./recomputeHandicaps";
 
 /** Makes the index typed for an entry the seed of a member who has no handicap. Call it after the roster commits. */
 export async function seedMissingHandicaps(outingId: string): Promise<void> {
-  const [{ groupId, isSim }, entries] = await Promise.all([readOuting(outingId), readEntries(outingId)]);
+  const [{ groupId, isSim, tripId }, entries] = await Promise.all([readOuting(outingId), readEntries(outingId)]);
+  // A trip's Sim day can use outdoor indexes, which must not become Sim seeds.
+  if (isSim && tripId !== null) return;
   const typedIndexByMemberId = new Map(
     entries.filter((entry) => entry.handicapIndex !== null).map((entry) => [entry.memberId, entry.handicapIndex]),
   );

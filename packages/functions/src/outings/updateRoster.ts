@@ -14,7 +14,7 @@ import { findDocuments } from "../database/documents";
 import { getMemberReference } from "../groups/groupDocuments";
 import { refreshMemberDependents } from "../groups/memberEntries";
 import { seedMissingHandicaps } from "../handicaps/seedMissingHandicaps";
-import { applyFrozenIndex } from "../trips/openTripDay";
+import { applyFrozenIndex } from "../trips/frozenHandicaps";
 import { readTrip } from "../trips/tripDocuments";
 import { createPlayerEntries } from "./createPlayerEntries";
 import { writeGuestDetails } from "./guestDetails";
@@ -92,7 +92,7 @@ async function writeRosterChanges(
   const unlistedPlayers = addedPlayers.filter((player) => !findListedPlayer(player));
   if (unlistedPlayers.length > 0) {
     const tripPlayers = outing.tripId === null ? [] : (await readTrip(outing.tripId, transaction)).players;
-    const players = unlistedPlayers.map((player) => applyFrozenIndex(player, tripPlayers));
+    const players = unlistedPlayers.map((player) => applyFrozenIndex(player, tripPlayers, outing.isSim));
     entries.push(...(await createPlayerEntries(transaction, { outing, storedEntries, players, callerId })));
   }
   for (const { member, change } of memberEdits) writeGuestDetails(transaction, member, change);

@@ -3,6 +3,7 @@ import {
   removeTripPlayerCallable,
   setTripHandicapCallable,
 } from "@turncard/lib/callables/trips";
+import { overrideHandicap } from "@turncard/lib/competitions/tripHandicaps";
 import { createTripPlayer } from "@turncard/lib/competitions/tripRoster";
 import { RequestError } from "@turncard/lib/errors/RequestError";
 import { uniqBy } from "es-toolkit";
@@ -22,10 +23,10 @@ export const addTripPlayers = implementCallable(addTripPlayersCallable, ({ tripI
       return createTripPlayer(member, handicapIndex);
     });
     const typedIndexByMemberId = new Map(addedPlayers.map((player) => [player.entryMemberId, player.handicapIndex]));
-    const listedPlayers = trip.players.map((player) => ({
-      ...player,
-      handicapIndex: typedIndexByMemberId.get(player.entryMemberId) ?? player.handicapIndex,
-    }));
+    const listedPlayers = trip.players.map((player) => {
+      const typedIndex = typedIndexByMemberId.get(player.entryMemberId) ?? null;
+      return typedIndex === null ? player : overrideHandicap(player, typedIndex);
+    });
     const tripPlayers = uniqBy([...listedPlayers, ...addedPlayers], (player) => player.entryMemberId);
     requireTripCapacity(tripPlayers.length);
     writeTripPlayers(transaction, trip, tripPlayers);
@@ -42,7 +43,7 @@ export const setTripHandicap = implementCallable(
         throw new RequestError("notFound", `member ${memberId} is not on trip ${tripId}`);
       }
       const players = trip.players.map((player) =>
-        player.memberId === memberId ? { ...player, handicapIndex, isHandicapFrozen: false } : player,
+        player.memberId === memberId ? overrideHandicap(player, handicapIndex) : player,
       );
       writeTripPlayers(transaction, trip, players);
       return null;

@@ -9,7 +9,8 @@ import { findDocument } from "../database/documents";
 import { findOrCreateDefaultGroup } from "../groups/insertGroup";
 import { findUserMember } from "../groups/members";
 import { generateJoinCode, getJoinCodeReference } from "../join/joinCodes";
-import { editTripAsCaptain, getTripReference, runTripTransaction } from "./tripDocuments";
+import { getTripReference, runTripTransaction } from "./tripDocuments";
+import { updateTripAndDayNames } from "./updateTripAndDayNames";
 
 /** Creates a trip with no days, whose only player is the caller. */
 export const createTrip = implementCallable(createTripCallable, async ({ tripId, ...request }, { userId }) => {
@@ -40,10 +41,7 @@ export const createTrip = implementCallable(createTripCallable, async ({ tripId,
 });
 
 export const renameTrip = implementCallable(renameTripCallable, ({ tripId, name }, { userId }) =>
-  editTripAsCaptain(tripId, userId, (transaction) => {
-    transaction.update(getTripReference(tripId), { name });
-    return null;
-  }),
+  updateTripAndDayNames(tripId, userId, () => ({ name })),
 );
 
 /** Refused while a day is opened, so that one tap cannot delete several rounds. A retry resumes the cleanup. */

@@ -1,14 +1,14 @@
 import { randomUUID } from "node:crypto";
 import type { NewPlayer } from "@turncard/lib/callables/outings";
 import { openTripDayCallable } from "@turncard/lib/callables/trips";
-import { freezeHandicapIndexes } from "@turncard/lib/competitions/tripRoster";
+import { freezeHandicap, getMissingIndexUpdate } from "@turncard/lib/competitions/tripHandicaps";
 import type { Trip, TripDay, TripPlayer } from "@turncard/lib/schema/trip";
 import type { Transaction } from "firebase-admin/firestore";
 import { refreshBoard } from "../board/refreshBoard";
 import { implementCallable } from "../callables/implementCallable";
-import { readHandicapIndexes } from "../handicaps/readHandicapIndexes";
 import { seedMissingHandicaps } from "../handicaps/seedMissingHandicaps";
 import { insertOuting } from "../outings/insertOuting";
+import { applyFrozenIndex, readGroupIndexLookup } from "./frozenHandicaps";
 import { refreshTrip } from "./refreshTrip";
 import { editTripAsCaptain, getTripDay, getTripReference } from "./tripDocuments";
 
@@ -17,20 +17,14 @@ async function readFrozenPlayers(
   transaction: Transaction,
   trip: Trip,
   dayPlayers: readonly NewPlayer[],
+  isSim: boolean,
 ): Promise<TripPlayer[]> {
   const memberIds = trip.players.map((player) => player.entryMemberId);
-  const indexByMemberId = await readHandicapIndexes(transaction, { groupId: trip.groupId, isSim: false }, memberIds);
-  const typedIndexByMemberId = new Map(dayPlayers.map(({ memberId, handicapIndex }) => [memberId, handicapIndex]));
-  const ratedPlayers = trip.players.map((player) => ({
-    ...player,
-    handicapIndex: player.handicapIndex ?? typedIndexByMemberId.get(player.entryMemberId) ?? null,
-  }));
-  return freezeHandicapIndexes(ratedPlayers, (memberId) => indexByMemberId.get(memberId) ?? null);
-}
-
-export function applyFrozenIndex(player: NewPlayer, tripPlayers: readonly TripPlayer[]): NewPlayer {
-  const frozenIndex = tripPlayers.find(({ entryMemberId }) => entryMemberId === player.memberId)?.handicapIndex;
-  return { ...player, handicapIndex: player.handicapIndex ?? frozenIndex ?? null };
+  const getGroupIndex = await readGroupIndexLookup(transaction, trip.groupId, memberIds);
+  return trip.players.map((player) => {
+    const handicapIndex = dayPlayers.find(({ memberId }) => memberId === player.entryMemberId)?.handicapIndex ?? null;
+    return { ...freezeHandicap(player, getGroupIndex), ...getMissingIndexUpdate(player, { isSim, handicapIndex }) };
+  });
 }
 
 /** Creates the day's outing. Idempotent: a day that is already opened returns its outing. */
@@ -40,7 +34,7 @@ export const openTripDay = implementCallable(openTripDayCallable, async (request
     const day = getTripDay(trip, dayId);
     if (day.outingId !== null) return day.outingId;
 
-    const tripPlayers = await readFrozenPlayers(transaction, trip, players);
+    const tripPlayers = await readFrozenPlayers(transaction, trip, players, details.isSim);
     const outing = await insertOuting(transaction, {
       id: randomUUID(),
       groupId: trip.groupId,
@@ -49,7 +43,7 @@ export const openTripDay = implementCallable(openTripDayCallable, async (request
       sponsors: [],
       createdBy: userId,
       details,
-      players: players.map((player) => applyFrozenIndex(player, tripPlayers)),
+      players: players.map((player) => applyFrozenIndex(player, tripPlayers, details.isSim)),
     });
     const openedDay: TripDay = { ...day, status: "open", outingId: outing.id };
     transaction.update(getTripReference(tripId), {

@@ -17,8 +17,8 @@ import {
 /** A day whose outing was deleted is penciled again. */
 function reconcileDay(day: TripDay, rosters: readonly DayRoster[]): TripDay {
   const outing = rosters.find((roster) => roster.outing.id === day.outingId)?.outing;
-  if (!outing) return { ...day, status: "penciled", outingId: null };
-  return { ...day, status: outing.status, courseName: outing.course.name, date: outing.date };
+  if (!outing) return { ...day, status: "penciled", isSim: false, outingId: null };
+  return { ...day, status: outing.status, courseName: outing.course.name, date: outing.date, isSim: outing.isSim };
 }
 
 /** Derives the trip's days, roster and ledger from its outings and the group's members. Idempotent. */
@@ -37,7 +37,9 @@ export function refreshTrip(tripId: string): Promise<void> {
     await writeTripLedger(transaction, { tripId, groupId: group.id, days: ledgerDays });
     transaction.update(getTripReference(tripId), { days });
 
-    const entries = rosters.flatMap((roster) => roster.entries);
+    const entries = rosters.flatMap((roster) =>
+      roster.entries.map((entry) => ({ ...entry, isSim: roster.outing.isSim })),
+    );
     writeTripPlayers(
       transaction,
       { ...trip, participantUserIds: intersection(trip.participantUserIds, group.userIds) },

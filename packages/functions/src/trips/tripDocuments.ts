@@ -49,12 +49,16 @@ export function getTripDay(trip: Trip, dayId: string): TripDay {
   return day;
 }
 
+export function listDayOutingIds({ days }: Trip): string[] {
+  return compact(days.map((day) => day.outingId));
+}
+
 /** Returns the outing and the entries of every opened day, less any whose outing has just been deleted. */
-export async function readDayRosters(transaction: Transaction, { id, days }: Trip): Promise<DayRoster[]> {
+export async function readDayRosters(transaction: Transaction, trip: Trip): Promise<DayRoster[]> {
   const rosters: DayRoster[] = [];
-  for (const outingId of compact(days.map((day) => day.outingId))) {
+  for (const outingId of listDayOutingIds(trip)) {
     const outing = await findDocument(getOutingReference(outingId), transaction);
-    if (outing?.tripId === id) rosters.push({ outing, entries: await readEntries(outingId, transaction) });
+    if (outing?.tripId === trip.id) rosters.push({ outing, entries: await readEntries(outingId, transaction) });
   }
   return rosters;
 }

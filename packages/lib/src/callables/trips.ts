@@ -77,8 +77,7 @@ export const removeTripDayCallable = defineCallable({
 export const openTripDayCallable = defineCallable({
   name: "openTripDay",
   requestSchema: tripDayKeySchema.extend({
-    /** A trip freezes outdoor indexes, so a day cannot be a Sim round. */
-    details: outingDetailsSchema.refine(({ isSim }) => !isSim, "isSim must be false for a trip day"),
+    details: outingDetailsSchema,
     /** The trip's players who are not listed sit the day out. A listed player who is not on the trip joins it. */
     players: newPlayerListSchema,
   }),

@@ -1,9 +1,15 @@
 import { describe, expect, test } from "vitest";
 import type { OutingFormValues } from "../outings/outingForm";
-import { buildTripDay } from "../testing/buildCompetitions";
+import { buildTripDay, buildTripPlayer } from "../testing/buildCompetitions";
 import { buildOuting } from "../testing/buildDocuments";
 import { PAR_FOUR_COURSE } from "../testing/buildRound";
-import { createDayFormValues, type DayDraftInput, findPreviousDay } from "./dayDraft";
+import {
+  arrangeTripPlayers,
+  createDayFormValues,
+  type DayDraftInput,
+  findPreviousDay,
+  switchRosterHandicaps,
+} from "./dayDraft";
 
 function createValues(
   { day = buildTripDay("day"), previousOuting }: Partial<DayDraftInput>,
@@ -50,5 +56,20 @@ describe("findPreviousDay", () => {
 
   test("returns a later opened day when none is earlier", () => {
     expect(findPreviousDay(days, "day1")?.id).toBe("day2");
+  });
+});
+
+describe("switchRosterHandicaps", () => {
+  const tripPlayers = [buildTripPlayer("ann", { handicapIndex: 12, simHandicapIndex: 5 })];
+  const outdoorRoster = arrangeTripPlayers(tripPlayers, false);
+
+  test("replaces an outdoor index with the Sim one", () => {
+    expect(switchRosterHandicaps(outdoorRoster, tripPlayers, true)).toMatchObject([{ handicapIndex: 5 }]);
+  });
+
+  test("keeps an index that the captain typed for the day", () => {
+    const players = outdoorRoster.map((player) => ({ ...player, handicapIndex: 9 }));
+
+    expect(switchRosterHandicaps(players, tripPlayers, true)).toMatchObject([{ handicapIndex: 9 }]);
   });
 });

@@ -7,6 +7,7 @@ import { STANDARD_FOURSOME_SIZE } from "../scoring/foursomes";
 import { getFirstHoleNumber } from "../scoring/holes";
 import { getNameKey } from "../text/names";
 import { linkMember, type MemberById, resolveLinks, resolveMember } from "./linkedMembers";
+import { type DayHandicap, getMissingIndexUpdate } from "./tripHandicaps";
 
 export function createTripPlayer(member: Member, handicapIndex: number | null = null): TripPlayer {
   return {
@@ -15,48 +16,38 @@ export function createTripPlayer(member: Member, handicapIndex: number | null = 
     replacedGuestId: null,
     hasCustomName: false,
     handicapIndex,
+    simHandicapIndex: null,
     isHandicapFrozen: false,
   };
+}
+
+/** A captain can supply a missing index in a day's roster, and it then holds for the later days. */
+function fillMissingIndex(player: TripPlayer, entry: DayHandicap): TripPlayer {
+  return { ...player, ...getMissingIndexUpdate(player, entry) };
 }
 
 /** Returns `players` with their members' current accounts and names, then anyone else who has one of the days' `entries`. */
 export function reconcileTripPlayers(
   players: readonly TripPlayer[],
-  entries: readonly Pick<Entry, "memberId" | "handicapIndex">[],
+  entries: readonly (Pick<Entry, "memberId"> & DayHandicap)[],
   memberById: MemberById,
 ): TripPlayer[] {
   const listedPlayers = resolveLinks(players, memberById).map(({ link: player, member }) => {
     // A chosen name goes with its account, so that deleting the account removes it.
     const hasCustomName = player.hasCustomName && player.userId === member.userId;
     const name = hasCustomName ? player.name : member.name;
-    // A captain can supply a missing index in a day's roster, and it then holds for the later days.
-    const ratedEntry = entries.find((entry) => entry.memberId === member.id && entry.handicapIndex !== null);
-    const enteredIndex = player.isHandicapFrozen ? ratedEntry?.handicapIndex : null;
-    const handicapIndex = player.handicapIndex ?? enteredIndex ?? null;
-    return { ...player, entryMemberId: member.id, userId: member.userId, hasCustomName, name, handicapIndex };
+    const linkedPlayer = { ...player, entryMemberId: member.id, userId: member.userId, hasCustomName, name };
+    if (!player.isHandicapFrozen) return linkedPlayer;
+    return entries.filter((entry) => entry.memberId === member.id).reduce(fillMissingIndex, linkedPlayer);
   });
   const replacedGuestIds = new Set(players.map((player) => player.replacedGuestId));
-  const enteredPlayers = entries.flatMap(({ memberId, handicapIndex }) => {
-    const member = resolveMember(memberById, memberId);
+  const enteredPlayers = entries.flatMap((entry) => {
+    const member = resolveMember(memberById, entry.memberId);
     if (!member || replacedGuestIds.has(member.id)) return [];
-    return { ...createTripPlayer(member, handicapIndex), isHandicapFrozen: true };
+    // A Sim day's entry has no outdoor index, so the next day that opens freezes that one.
+    return { ...fillMissingIndex(createTripPlayer(member), entry), isHandicapFrozen: !entry.isSim };
   });
   return uniqBy([...listedPlayers, ...enteredPlayers], (player) => player.entryMemberId);
-}
-
-/**
- * Returns `players` with the indexes for a day that opens now. A player frozen without an index stays at scratch once
- * the trip's own rounds earn them one; until then the index stays null, which keeps it from becoming a seed.
- */
-export function freezeHandicapIndexes(
-  players: readonly TripPlayer[],
-  getGroupIndex: (memberId: string) => number | null,
-): TripPlayer[] {
-  return players.map((player) => {
-    const groupIndex = getGroupIndex(player.entryMemberId);
-    const defaultIndex = player.isHandicapFrozen && groupIndex !== null ? 0 : groupIndex;
-    return { ...player, handicapIndex: player.handicapIndex ?? defaultIndex, isHandicapFrozen: true };
-  });
 }
 
 export function findGuestPlayers(players: readonly TripPlayer[], nameKey: string): TripPlayer[] {

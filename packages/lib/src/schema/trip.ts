@@ -10,7 +10,8 @@ export const tripDaySchema = z.object({
   courseName: z.string().nullable(),
   date: calendarDateSchema.nullable(),
   status: z.enum(["penciled", "open", "finished"]),
-  /** Null while penciled. Once set, `courseName`, `date` and `status` are copies of the outing's. */
+  isSim: z.boolean().default(false),
+  /** Null while penciled. Once set, `courseName`, `date`, `status` and `isSim` are copies of the outing's. */
   outingId: idSchema.nullable(),
 });
 export type TripDay = z.infer<typeof tripDaySchema>;
@@ -22,8 +23,10 @@ const tripPlayerSchema = linkedMemberSchema.extend({
   replacedGuestId: idSchema.nullable(),
   /** True when the player chose `name` on joining, so that it does not follow the member's name. */
   hasCustomName: z.boolean(),
-  /** The index for every day: entered by a captain, or frozen from the group handicap when a day opens. */
+  /** Entered by a captain, or frozen from the outdoor group handicap when a day opens. */
   handicapIndex: z.number().nullable(),
+  /** Frozen from the Sim group handicap. When set, it replaces `handicapIndex` on Sim days. */
+  simHandicapIndex: z.number().nullable().default(null),
   /** True once a day has opened with the player on the trip, even if they had no index to freeze. */
   isHandicapFrozen: z.boolean(),
 });

@@ -24,7 +24,7 @@ export function buildTripPlayer(id: string, overrides: Partial<TripPlayer> = {})
 }
 
 export function buildTripDay(id: string, overrides: Partial<TripDay> = {}): TripDay {
-  return { id, courseName: null, date: null, status: "penciled", outingId: null, ...overrides };
+  return { id, courseName: null, date: null, status: "penciled", isSim: false, outingId: null, ...overrides };
 }
 
 /** Returns a complete 18 holes off scratch. */

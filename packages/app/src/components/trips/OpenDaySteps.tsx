@@ -11,6 +11,7 @@ import { useFormSteps } from "@/hooks/useFormSteps";
 import { Button } from "@/ui/Button";
 import { ErrorBanner } from "@/ui/ErrorBanner";
 import { ScreenBody } from "@/ui/ScreenBody";
+import { SwitchRow } from "@/ui/SwitchRow";
 import { DayGameChoice } from "./DayGameChoice";
 import { DayPlayersStep } from "./DayPlayersStep";
 
@@ -51,7 +52,15 @@ export function OpenDaySteps(props: OpenDayStepsProps): ReactNode {
       <StepIndicator steps={STEPS} stepIndex={stepIndex} />
       {step === "Course" && (
         <ScreenBody footer={renderFooter(errors.course?.message, "Next: the game", submitCourse)}>
-          <OutingDetailsFields form={form} groupId={trip.groupId} suggestedCourseName={day.courseName ?? undefined} />
+          <OutingDetailsFields form={form} groupId={trip.groupId} suggestedCourseName={day.courseName ?? undefined}>
+            <SwitchRow
+              icon="monitor"
+              title="Simulator round"
+              subtitle="Counts toward the trip and Sim handicaps"
+              isOn={form.watch("isSim")}
+              onChange={draft.setIsSim}
+            />
+          </OutingDetailsFields>
         </ScreenBody>
       )}
       {step === "Game" && (

@@ -24,7 +24,7 @@ export function SitOutPicker({ tripPlayers, roster: { players, details, onChange
     onChange(
       isSittingOut
         ? players.filter((player) => player.memberId !== tripPlayer.entryMemberId)
-        : addCandidates(players, [toPlayerCandidate(tripPlayer)], details),
+        : addCandidates(players, [toPlayerCandidate(tripPlayer, details.isSim)], details),
     );
   }
 

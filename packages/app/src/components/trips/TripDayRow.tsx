@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Badge } from "@/ui/Badge";
 import { ListRow } from "@/ui/ListRow";
 import { Row } from "@/ui/Row";
+import { SimMark } from "@/ui/SimMark";
 import { Stack } from "@/ui/Stack";
 import { DayTile } from "./DayTile";
 
@@ -34,8 +35,15 @@ export function TripDayRow({ day, dayNumber, controls, onPress }: TripDayRowProp
           title={title}
           titleColor={day.courseName ? "text" : "muted"}
           subtitle={subtitle}
-          aria-label={`Day ${dayNumber}, ${title}, ${subtitle}, ${badge.label}`}
-          trailing={!controls && <Badge {...badge} />}
+          aria-label={`Day ${dayNumber}, ${title}, ${subtitle}, ${day.isSim ? "simulator, " : ""}${badge.label}`}
+          trailing={
+            !controls && (
+              <Stack gap={0.5} style={styles.badges}>
+                {day.isSim && <SimMark />}
+                <Badge {...badge} />
+              </Stack>
+            )
+          }
           hasChevron={!controls && onPress !== undefined}
           onPress={onPress}
         />
@@ -49,4 +57,7 @@ export function TripDayRow({ day, dayNumber, controls, onPress }: TripDayRowProp
   );
 }
 
-const styles = StyleSheet.create((theme) => ({ controls: { paddingRight: theme.getSpacing(1.5) } }));
+const styles = StyleSheet.create((theme) => ({
+  badges: { alignItems: "center" },
+  controls: { paddingRight: theme.getSpacing(1.5) },
+}));

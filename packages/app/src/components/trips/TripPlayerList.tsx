@@ -1,5 +1,4 @@
 import { addTripPlayersCallable } from "@turncard/lib/callables/trips";
-import { freezeHandicapIndexes } from "@turncard/lib/competitions/tripRoster";
 import { formatHandicapIndex } from "@turncard/lib/handicap/handicapText";
 import type { TripPlayer } from "@turncard/lib/schema/trip";
 import { getInitials } from "@turncard/lib/text/names";
@@ -7,7 +6,7 @@ import { formatCount, joinDetails } from "@turncard/lib/text/phrases";
 import { type ReactNode, useState } from "react";
 import { ListSection } from "@/components/common/ListSection";
 import { AddPlayersBar } from "@/components/roster/AddPlayersBar";
-import { useGroupHandicapIndexes } from "@/hooks/useGroupHandicapIndexes";
+import { useFrozenTripPlayers } from "@/hooks/useFrozenTripPlayers";
 import { useSession } from "@/hooks/useSession";
 import type { TripState } from "@/hooks/useTripState";
 import { IconCircle } from "@/ui/IconCircle";
@@ -22,11 +21,11 @@ interface TripPlayerListProps {
 
 export function TripPlayerList({ state: { trip, isCaptain } }: TripPlayerListProps): ReactNode {
   const { userId, callFunction } = useSession();
-  const getGroupIndex = useGroupHandicapIndexes(trip.groupId, false);
+  const frozenPlayers = useFrozenTripPlayers(trip);
   const [selectedPlayer, setSelectedPlayer] = useState<TripPlayer | null>(null);
 
   function renderPlayer(player: TripPlayer): ReactNode {
-    const { handicapIndex } = player;
+    const { handicapIndex, simHandicapIndex } = player;
     return (
       <ListRow
         key={player.memberId}
@@ -35,7 +34,8 @@ export function TripPlayerList({ state: { trip, isCaptain } }: TripPlayerListPro
         subtitle={joinDetails(
           player.userId === userId && "You",
           player.userId === null && "Guest",
-          handicapIndex === null && "No handicap yet",
+          simHandicapIndex !== null && `Sim ${formatHandicapIndex(simHandicapIndex)}`,
+          handicapIndex === null && simHandicapIndex === null && "No handicap yet",
         )}
         trailing={handicapIndex !== null && <Text variant="number">{formatHandicapIndex(handicapIndex)}</Text>}
         onPress={isCaptain ? () => setSelectedPlayer(player) : undefined}
@@ -53,9 +53,7 @@ export function TripPlayerList({ state: { trip, isCaptain } }: TripPlayerListPro
           onAdd={(players) => callFunction(addTripPlayersCallable, { tripId: trip.id, players })}
         />
       )}
-      <ListSection title={formatCount(trip.players.length, "player")}>
-        {freezeHandicapIndexes(trip.players, getGroupIndex).map(renderPlayer)}
-      </ListSection>
+      <ListSection title={formatCount(trip.players.length, "player")}>{frozenPlayers.map(renderPlayer)}</ListSection>
       <Text variant="caption" color="muted" align="center">
         Handicaps freeze when the first day opens, and convert to strokes for each course.
       </Text>

@@ -21,8 +21,8 @@ export function TripRoundsScreen({ route }: RootScreenProps<"TripRounds">): Reac
   const board = useTripBoard(trip);
   const player = trip?.players.find(({ entryMemberId }) => entryMemberId === memberId);
 
-  function renderDay({ dayNumber, outingId, courseName, isFinished, players }: ScoredDay): ReactNode {
-    const title = `Day ${dayNumber}`;
+  function renderDay({ dayNumber, outingId, courseName, isSim, isFinished, players }: ScoredDay): ReactNode {
+    const title = joinDetails(`Day ${dayNumber}`, isSim && "SIM");
     const round = players.find((candidate) => [memberId, player?.replacedGuestId].includes(candidate.memberId));
     if (!round) {
       return (
