@@ -39,6 +39,8 @@ const rowInterpretationSchema = z.object({
 const rowReadingSchema = z.object({
   /** The likelier notation. Switching a row's notation selects the other key of `interpretations`. */
   notation: notationSchema,
+  /** True for a row that is probably not a player's, such as putts. Only the user assigns it to a player. */
+  isSpare: z.boolean().default(false),
   interpretations: z.object({ strokes: rowInterpretationSchema, toPar: rowInterpretationSchema }),
   /** The written name and the first nine that has scores. It is taller than wide when holes run down the card. */
   box: photoBoxSchema,
@@ -56,8 +58,8 @@ export const cardReadingSchema = z.object({
   /** The clockwise rotation that shows any crop of the photo upright. */
   rotationDegrees: z.literal([0, 90, 180, 270]),
   /**
-   * The `playerCount` likeliest rows in the card's order, then other candidates, most likely first. There may be fewer
-   * rows than players, and none on a blank card.
+   * Up to `playerCount` players' rows in the card's order, then the spare rows, most likely first. A blank card has
+   * none.
    */
   rows: z.array(rowReadingSchema),
 });

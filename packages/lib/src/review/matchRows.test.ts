@@ -1,17 +1,24 @@
-import { mapValues } from "es-toolkit";
+import { mapValues, omit } from "es-toolkit";
 import { describe, expect, test } from "vitest";
 import { buildCardReading } from "../testing/buildCardReading";
 import { buildRound } from "../testing/buildRound";
+import { type CardReading, cardReadingSchema } from "./cardReading";
 import { matchRows } from "./matchRows";
 import { assignCandidate, createRowDraft, type RowDrafts } from "./rowDrafts";
 
-function getCandidateIndexes(drafts: RowDrafts): Record<string, number | null> {
+type CandidateIndexes = Record<string, number | null>;
+
+function getCandidateIndexes(drafts: RowDrafts): CandidateIndexes {
   return mapValues(drafts, ({ candidateIndex }) => candidateIndex);
 }
 
-function matchCard(cardRows: number[][], postedScoresByName: Record<string, number[]>): Record<string, number | null> {
+function matchReading(reading: CardReading, postedScoresByName: Record<string, number[]>): CandidateIndexes {
   const scorecardRows = buildRound(postedScoresByName).players.map((player) => ({ player, entryIds: [] }));
-  return getCandidateIndexes(matchRows(buildCardReading(cardRows.map((cells) => ({ cells }))), scorecardRows));
+  return getCandidateIndexes(matchRows(reading, scorecardRows));
+}
+
+function matchCard(cardRows: number[][], postedScoresByName: Record<string, number[]>): CandidateIndexes {
+  return matchReading(buildCardReading(cardRows.map((cells) => ({ cells }))), postedScoresByName);
 }
 
 describe("matchRows", () => {
@@ -21,6 +28,19 @@ describe("matchRows", () => {
 
   test("leaves a player without a row when the card has too few", () => {
     expect(matchCard([[4]], { ann: [], bob: [] })).toEqual({ ann: 0, bob: null });
+  });
+
+  test("gives a spare row to nobody", () => {
+    const reading = buildCardReading([{ cells: [4] }, { cells: [2], isSpare: true }]);
+
+    expect(matchReading(reading, { ann: [], bob: [] })).toEqual({ ann: 0, bob: null });
+  });
+
+  test("matches a reading from 1.0.0, which has no isSpare", () => {
+    const { rows, ...layout } = buildCardReading([{ cells: [4] }]);
+    const reading = cardReadingSchema.parse({ ...layout, rows: rows.map((row) => omit(row, ["isSpare"])) });
+
+    expect(matchReading(reading, { ann: [] })).toEqual({ ann: 0 });
   });
 
   test("gives a player the row that repeats their posted scores", () => {

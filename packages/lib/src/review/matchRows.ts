@@ -20,7 +20,7 @@ function countEqualScores(candidate: RowReading, player: RoundPlayer): number {
 
 /**
  * Proposes a candidate row for each player. Names are not read: a row that repeats a player's posted scores is theirs,
- * and the others, in roster order, get the remaining rows, which the reader lists in card order before any spares.
+ * and the others, in roster order, get the remaining rows in card order, except spare ones.
  */
 export function matchRows(reading: CardReading, scorecardRows: readonly ScorecardRow[]): RowDrafts {
   const players = scorecardRows.map(({ player }) => player);
@@ -39,7 +39,7 @@ export function matchRows(reading: CardReading, scorecardRows: readonly Scorecar
     unmatchedCandidates.delete(candidate);
   }
 
-  const remainingCandidates = [...unmatchedCandidates];
+  const remainingCandidates = [...unmatchedCandidates].filter(({ row }) => !row.isSpare);
   [...unmatchedPlayers].forEach((player, index) => {
     drafts[player.entryId] = createRowDraft(remainingCandidates[index]?.index ?? null);
   });

@@ -14,6 +14,7 @@ export interface RowFixture extends Partial<Omit<RowInterpretation, "cells">> {
   cells: readonly CellFixture[];
   /** The gross strokes when the row is switched to to-par notation. */
   toParCells?: readonly CellFixture[];
+  isSpare?: boolean;
 }
 
 function buildInterpretation({
@@ -30,7 +31,7 @@ function buildInterpretation({
 }
 
 function buildRow(fixture: RowFixture, rowIndex: number): RowReading {
-  const { toParCells = [] } = fixture;
+  const { toParCells = [], isSpare = false } = fixture;
   const buildBox = (columnIndex: number, columnCount = 1): PhotoBox => ({
     x: columnIndex * COLUMN_WIDTH,
     y: (rowIndex + 1) * ROW_HEIGHT,
@@ -40,6 +41,7 @@ function buildRow(fixture: RowFixture, rowIndex: number): RowReading {
   const outColumnIndex = NAME_COLUMN_COUNT + HOLES_PER_COURSE;
   return {
     notation: "strokes",
+    isSpare,
     interpretations: { strokes: buildInterpretation(fixture), toPar: buildInterpretation({ cells: toParCells }) },
     box: buildBox(0, NAME_COLUMN_COUNT + 9),
     cellBoxes: range(HOLES_PER_COURSE).map((holeIndex) => buildBox(NAME_COLUMN_COUNT + holeIndex)),

@@ -46,6 +46,12 @@ export function getValueProbability({ hundreds, tens, ones }: CellPrediction, va
   return (hundreds[hundredsDigit] ?? 0) * (tens[tensDigit] ?? 0) * (ones[value % 10] ?? 0);
 }
 
+/** Returns the number that the cell's likeliest digits spell. */
+export function getLikeliestValue({ hundreds, tens, ones }: CellPrediction): number {
+  const digits = [hundreds, tens, ones].map((probabilities) => probabilities.indexOf(Math.max(...probabilities)));
+  return Number(digits.filter((digit) => digit !== ABSENT_DIGIT).join(""));
+}
+
 /** Neat handwriting passes for print and blurred print for handwriting, so both kinds count. */
 export function getNumberProbability({ kind }: CellPrediction): number {
   return kind.written + kind.printed;

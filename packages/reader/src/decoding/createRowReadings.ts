@@ -23,18 +23,18 @@ function getBoundingBox(quad: Quad, { imageSize }: RowReadingContext): PhotoBox 
 }
 
 function createRowReading(row: WrittenRow, rankedRow: RankedRow, context: RowReadingContext): RowReading {
-  const { pars } = context;
   const [front, back] = row.nines;
   // The other notation is shown only once the user has chosen it, so it is then certain.
   const interpretAs = (notation: Notation) =>
-    interpretRow(getObservations(row, pars), notation, notation === rankedRow.notation ? rankedRow.probability : 1);
+    interpretRow(getObservations(row, context), notation, notation === rankedRow.notation ? rankedRow.probability : 1);
   const results = { strokes: interpretAs("strokes"), toPar: interpretAs("toPar") };
   const getOptionalBox = (quad: Quad | undefined) => (quad ? getBoundingBox(quad, context) : null);
   return {
     notation: rankedRow.notation,
+    isSpare: rankedRow.isSpare,
     interpretations: { strokes: results.strokes.interpretation, toPar: results.toPar.interpretation },
     box: getBoundingBox(row.namedQuad, context),
-    cellBoxes: pars.map((_, holeIndex) =>
+    cellBoxes: context.pars.map((_, holeIndex) =>
       getOptionalBox(row.nines[Math.floor(holeIndex / HOLES_PER_NINE)]?.holeQuads[holeIndex % HOLES_PER_NINE]),
     ),
     outBox: getOptionalBox(front?.sumQuads[0]),
@@ -44,7 +44,7 @@ function createRowReading(row: WrittenRow, rankedRow: RankedRow, context: RowRea
 }
 
 export function createRowReadings(rows: WrittenRow[], context: RowReadingContext): RowReading[] {
-  const observations = rows.map((row) => getObservations(row, context.pars));
+  const observations = rows.map((row) => getObservations(row, context));
   return rankRows(observations, context, context.playerCount).flatMap((rankedRow) => {
     const row = rows[rankedRow.rowIndex];
     return row ? [createRowReading(row, rankedRow, context)] : [];

@@ -1,13 +1,14 @@
 import { HOLES_PER_NINE } from "@turncard/lib/scoring/holes";
 import { range, zip } from "es-toolkit";
 import type { CellPrediction } from "../cells/cellPrediction";
-import { getNineCount, sliceNine } from "../course";
+import { type Course, getNineCount, sliceNine } from "../course";
 import type { WrittenRow } from "../layout/readWrittenRows";
 
 export interface HoleObservation {
   prediction: CellPrediction;
   holeNumber: number;
   par: number;
+  strokeIndex: number;
 }
 
 /** Both arrays are empty when the nine is not in the photo. */
@@ -17,17 +18,19 @@ export interface NineObservation {
   sums: CellPrediction[];
 }
 
-/** Returns one item per nine of `pars`. */
-export function getObservations({ nines }: WrittenRow, pars: readonly number[]): NineObservation[] {
-  return range(getNineCount({ pars })).map((nineIndex) => {
+/** Returns one item per nine of `course`. */
+export function getObservations({ nines }: WrittenRow, course: Course): NineObservation[] {
+  return range(getNineCount(course)).map((nineIndex) => {
     const nine = nines[nineIndex];
     if (!nine) {
       return { holes: [], sums: [] };
     }
-    const holes = zip(nine.holes, sliceNine(pars, nineIndex)).map(([prediction, par], position) => ({
+    const columns = zip(nine.holes, sliceNine(course.pars, nineIndex), sliceNine(course.strokeIndexes, nineIndex));
+    const holes = columns.map(([prediction, par, strokeIndex], position) => ({
       prediction,
       holeNumber: nineIndex * HOLES_PER_NINE + position + 1,
       par,
+      strokeIndex,
     }));
     return { holes, sums: nine.sums };
   });

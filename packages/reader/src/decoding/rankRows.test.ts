@@ -28,10 +28,17 @@ test("ranks strokes with gaps above a full row of points", () => {
   expect(rankTexts(["1 0 0 2 1 0 2 1 0", "5 - 6 4 5 7 4 5 6"], 1)[0]?.rowIndex).toBe(1);
 });
 
-test("puts a stray mark after the players when the card has fewer rows than players", () => {
+test("makes a stray mark a spare row even when the card has fewer rows than players", () => {
   const rows = rankTexts([". . 5 . . . . . .", "4 6 4 4 6 5 7 4 5"], 2);
 
-  expect(rows.map(({ rowIndex }) => rowIndex)).toEqual([1, 0]);
+  expect(rows).toMatchObject([
+    { rowIndex: 1, isSpare: false },
+    { rowIndex: 0, isSpare: true },
+  ]);
+});
+
+test("omits a printed row", () => {
+  expect(rankTexts(["1 2 3 4 5 6 7 8 9", "4 6 4 4 6 5 7 4 5"], 2)).toMatchObject([{ rowIndex: 1 }]);
 });
 
 test("is unsure of a row when a spare row resembles scores as much", () => {

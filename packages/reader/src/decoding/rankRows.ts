@@ -4,6 +4,7 @@ import { range } from "es-toolkit";
 import type { Course } from "../course";
 import { classifyRow, type RowClassification } from "./classifyRow";
 import { findMode } from "./distribution";
+import { isPrintedRow } from "./isPrintedRow";
 import type { NineObservation } from "./observations";
 import { getScoreLikelihoods, NO_SCORE } from "./scoreModel";
 
@@ -12,6 +13,7 @@ export interface RankedRow extends Pick<RowClassification, "notation"> {
   rowIndex: number;
   /** The probability that the row holds scores in `notation`. No score of the row is surer than this. */
   probability: number;
+  isSpare: boolean;
 }
 
 interface Candidate extends RowClassification {
@@ -77,10 +79,10 @@ function getSelectionProbability(player: WeightedCandidate, rival: WeightedCandi
   return rival ? Math.max(player.scoreRowProbability, getOdds(player) / (getOdds(player) + getOdds(rival))) : 1;
 }
 
-/** Returns the `playerCount` likeliest score rows in the card's order, then the other rows, most likely first. */
+/** Returns up to `playerCount` likely score rows in the card's order, then the spare rows, most likely first. */
 export function rankRows(rows: NineObservation[][], course: Course, playerCount: number): RankedRow[] {
   const candidates = rows
-    .map(createCandidate)
+    .flatMap((nines, rowIndex) => (isPrintedRow(nines) ? [] : [createCandidate(nines, rowIndex)]))
     .filter(
       ({ legibleCellCount, strokesByHoleNumber }) =>
         legibleCellCount > MIN_LEGIBLE_CELL_COUNT && strokesByHoleNumber.size > 0,
@@ -99,12 +101,14 @@ export function rankRows(rows: NineObservation[][], course: Course, playerCount:
       rowIndex: player.rowIndex,
       notation: player.notation,
       probability: player.notationProbability * getSelectionProbability(player, spares[0]),
+      isSpare: false,
     })),
     // A spare row is used only once the user has said that it holds a player's scores.
     ...spares.map(({ rowIndex, notation, notationProbability }) => ({
       rowIndex,
       notation,
       probability: notationProbability,
+      isSpare: true,
     })),
   ];
 }

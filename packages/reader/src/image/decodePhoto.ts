@@ -1,9 +1,8 @@
+import { LIMITS } from "@turncard/lib/limits";
 import sharp from "sharp";
 import { CardReadError } from "../cardReadError";
 import type { GrayImage } from "./grayImage";
 
-export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
-const MAX_PHOTO_PIXELS = 50_000_000;
 const WORKING_SIZE = 2000;
 
 export interface DecodedPhoto {
@@ -23,17 +22,17 @@ async function readDisplayedSize(photo: Buffer): Promise<{ width: number; height
 }
 
 export async function decodePhoto(photo: Buffer): Promise<DecodedPhoto> {
-  if (photo.byteLength > MAX_PHOTO_BYTES) {
+  if (photo.byteLength > LIMITS.uploadBytes) {
     throw new CardReadError(
       "too-large",
-      `photo must be at most ${MAX_PHOTO_BYTES} bytes, received ${photo.byteLength}`,
+      `photo must be at most ${LIMITS.uploadBytes} bytes, received ${photo.byteLength}`,
     );
   }
   const { width, height } = await readDisplayedSize(photo).catch(throwCorruptError);
-  if (width * height > MAX_PHOTO_PIXELS) {
+  if (width * height > LIMITS.uploadPixels) {
     throw new CardReadError(
       "too-large",
-      `photo must be at most ${MAX_PHOTO_PIXELS} pixels, received ${width}x${height}`,
+      `photo must be at most ${LIMITS.uploadPixels} pixels, received ${width}x${height}`,
     );
   }
   const { data, info } = await sharp(photo, { failOn: "error" })

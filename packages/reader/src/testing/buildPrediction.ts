@@ -6,6 +6,7 @@ type Kind = keyof CellPrediction["kind"];
 
 const KIND_BY_MARK: Record<string, Kind> = { ".": "empty", "-": "dash", x: "cross", "^": "triangle" };
 const NO_KIND = { empty: 0, written: 0, printed: 0, text: 0, dash: 0, cross: 0, triangle: 0 };
+const STROKE_INDEXES = [7, 13, 17, 1, 5, 9, 15, 11, 3];
 
 function buildDigit(character: string | undefined): number[] {
   return range(ABSENT_DIGIT + 1).map((digit) => Number(digit === Number(character ?? ABSENT_DIGIT)));
@@ -34,9 +35,12 @@ export function buildPrediction(text: string, numberKind: Kind = "written"): Cel
 /** Builds a nine of par 4s from the space-separated texts of its hole cells and its sum cells. */
 export function buildNine(holeTexts: string, sumTexts = "."): NineObservation {
   return {
-    holes: holeTexts
-      .split(" ")
-      .map((text, index) => ({ prediction: buildPrediction(text), holeNumber: index + 1, par: 4 })),
+    holes: holeTexts.split(" ").map((text, index) => ({
+      prediction: buildPrediction(text),
+      holeNumber: index + 1,
+      par: 4,
+      strokeIndex: STROKE_INDEXES[index] ?? 0,
+    })),
     sums: sumTexts.split(" ").map((text) => buildPrediction(text)),
   };
 }
