@@ -10,15 +10,22 @@ import { WatchApp } from "./WatchApp";
 
 jest.useFakeTimers();
 
-/** Shows `snapshot` and returns the scores that the watch sends. The phone never acknowledges them. */
-async function renderWatch(snapshot: WatchSnapshot | null): Promise<WatchScore[]> {
+interface PhoneStub {
+  /** The scores that the watch has sent. The phone never acknowledges them. */
+  sentScores: WatchScore[];
+  sendSnapshot(snapshot: WatchSnapshot | null): Promise<void>;
+}
+
+async function renderWatch(initialSnapshot: WatchSnapshot | null): Promise<PhoneStub> {
   const { phone, watch } = createTransportPair((deliver) => deliver());
   const sentScores: WatchScore[] = [];
   subscribeToMessages(phone, (message) => message.kind === "scores" && sentScores.push(...message.scores));
   await AsyncStorage.clear();
   await renderAsync(<WatchApp transport={watch} Pager={PagerView} diameter={192} />);
-  await act(async () => sendMessage(phone, { kind: "snapshot", serverTime: Date.now(), snapshot }));
-  return sentScores;
+  const sendSnapshot: PhoneStub["sendSnapshot"] = (snapshot) =>
+    act(async () => sendMessage(phone, { kind: "snapshot", serverTime: Date.now(), snapshot }));
+  await sendSnapshot(initialSnapshot);
+  return { sentScores, sendSnapshot };
 }
 
 function pressButton(label: string): Promise<void> {
@@ -26,7 +33,7 @@ function pressButton(label: string): Promise<void> {
 }
 
 test("sends the adjusted score for the first unscored hole", async () => {
-  const sentScores = await renderWatch(buildWatchSnapshot([5, 5]));
+  const { sentScores } = await renderWatch(buildWatchSnapshot([5, 5]));
 
   await pressButton("One less");
   await pressButton("Save");
@@ -45,7 +52,7 @@ test("starts the next hole at par after Save", async () => {
 });
 
 test("corrects a hole that is tapped on the card", async () => {
-  const sentScores = await renderWatch(buildWatchSnapshot([7, 5]));
+  const { sentScores } = await renderWatch(buildWatchSnapshot([7, 5]));
 
   await pressButton("Hole 1: 7");
   await pressButton("One less");
@@ -61,6 +68,17 @@ test("counts held scores while the phone does not reply", async () => {
   await act(() => jest.advanceTimersByTimeAsync(REPLY_TIMEOUT_MS));
 
   expect(screen.getByText("Phone out of reach · 1 held")).toBeOnTheScreen();
+});
+
+test("shows a hole's second rejection after the first was dismissed", async () => {
+  const rejectedSnapshot = buildWatchSnapshot([], { rejection: { hole: 7, code: "outingFinished" } });
+  const { sendSnapshot } = await renderWatch(rejectedSnapshot);
+  await pressButton("OK");
+  await sendSnapshot(buildWatchSnapshot());
+
+  await sendSnapshot(rejectedSnapshot);
+
+  expect(screen.getByText("Hole 7 didn't post")).toBeOnTheScreen();
 });
 
 test("marks all four pages of a simulator round", async () => {

@@ -38,6 +38,7 @@ export function WatchContent({ endpoint, Pager }: WatchContentProps): ReactNode 
   }
 
   const { rejection } = snapshot;
+  if (!rejection && dismissedHoleNumber !== null) setDismissedHoleNumber(null);
   if (rejection && rejection.hole !== dismissedHoleNumber) {
     return (
       <Notice

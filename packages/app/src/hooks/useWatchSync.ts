@@ -13,7 +13,7 @@ import { useQueuedWrites } from "./useQueuedWrites";
 import { useServices } from "./useServices";
 import { useSession } from "./useSession";
 
-/** Follows Home's current outing, or one that finished today. Undefined while it loads, and null when there is none. */
+/** Follows the user's current outing, or one that finished today. Undefined while it loads, and null when there is none. */
 function useWatchSnapshot(): WatchSnapshot | null | undefined {
   const { userId } = useSession();
   const today = toCalendarDate(new Date());

@@ -31,6 +31,12 @@ test("lists three leaders and a user who is further down", () => {
   expect(snapshot?.standings.map(({ name }) => name)).toEqual(["ann", "bob", "cal", "sam"]);
 });
 
+test("distinguishes two players with one first name", () => {
+  const snapshot = createSnapshotForSam(buildRound({ "Ann Lee": [2], "Ann Park": [3], sam: [4] }));
+
+  expect(snapshot?.standings.map(({ name }) => name)).toEqual(["Ann L.", "Ann P.", "sam"]);
+});
+
 test("scores the whole team in a scramble", () => {
   expect(createSnapshotForSam(buildRound({ ann: [], sam: [] }, { format: "scramble" }))?.entryIds).toEqual([
     "ann",

@@ -6,8 +6,8 @@ import type { Leaderboard, Standing } from "../scoring/standings";
 import type { ScoresByEntryId } from "../sync/resolveScores";
 import type { ScoreChange } from "../sync/scoreChanges";
 import type { QueuedWrite } from "../sync/writeQueue";
-import { getFirstName } from "../text/names";
 import { EMPTY_VALUE } from "../text/scores";
+import { createNameShortener } from "../text/shortNames";
 import { formatStandingScore } from "../text/standings";
 import type { WatchSnapshot } from "./protocol";
 
@@ -27,12 +27,13 @@ export interface SnapshotInputs {
 function selectStandings(standings: readonly Standing[], ownEntryId: string): WatchSnapshot["standings"] {
   const ownIndex = standings.findIndex(({ entryIds }) => entryIds.includes(ownEntryId));
   const leaderCount = ownIndex < STANDING_COUNT ? STANDING_COUNT : STANDING_COUNT - 1;
+  const shortenName = createNameShortener(standings.map(({ name }) => name));
   return standings
     .filter((_, index) => index < leaderCount || index === ownIndex)
     .map((standing) => ({
       id: standing.id,
       position: standing.position ?? EMPTY_VALUE,
-      name: standing.entryIds.length > 1 ? standing.name : getFirstName(standing.name),
+      name: standing.entryIds.length > 1 ? standing.name : shortenName(standing.name),
       scoreText: formatStandingScore(standing),
       isUnderPar: standing.points === null && (standing.toPar ?? 0) < 0,
       isOwn: standing === standings[ownIndex],
