@@ -15,6 +15,7 @@ import {
   openCurrentOuting,
   setAirplaneMode,
   tapButton,
+  tapTab,
 } from "../e2e/support/actions";
 import { acceptRows, choosePhoto, scanCard, setPhoneFault } from "../e2e/support/scanning";
 import { test } from "../e2e/support/test";
@@ -103,7 +104,11 @@ test("scan failures", async ({ openPhone }) => {
   await tapButton(phone, "Back to leaderboard");
   await captureScreen(phone, "scan-reminder");
 
-  await tapButton(phone, /^Your card/);
+  await tapTab(phone, "Manage");
+  await findButton(phone, /^Foursome 1's card/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, "scan-unconfirmed");
+
+  await tapButton(phone, /^Foursome 1's card/);
   await setAirplaneMode(phone, false);
   await findButton(phone, "Retry").waitFor();
   await captureScreen(phone, "scan-failed");

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import type { PhotoBox } from "./cardReading";
-import { getCellCrop, getRowCrop } from "./photoCrops";
+import { getCellCrop, getPhotoCrop, getRowCrop } from "./photoCrops";
 
 const LAYOUT = { photoWidth: 1000, photoHeight: 1000, rotationDegrees: 0 } as const;
 const WHOLE_PHOTO = { x: 0, y: 0, width: 1, height: 1 };
@@ -33,4 +33,10 @@ test("swaps a cell's sides in a sideways photo", () => {
   const { outline } = getCellCrop(buildCellBox(0.1, 0.1), { ...LAYOUT, rotationDegrees: 90 });
 
   expect(outline).toEqual({ width: 40, height: 50 });
+});
+
+test("rotates a whole sideways photo upright", () => {
+  const crop = getPhotoCrop({ photoWidth: 600, photoHeight: 800, rotationDegrees: 270 });
+
+  expect(crop).toEqual({ centerX: 300, centerY: 400, width: 800, height: 600, rotationDegrees: 270 });
 });

@@ -35,13 +35,23 @@ function containsCenter(outer: CenteredBox, { centerX, centerY }: CenteredBox): 
   return Math.abs(centerX - outer.centerX) <= outer.width / 2 && Math.abs(centerY - outer.centerY) <= outer.height / 2;
 }
 
-/** Returns an upright square around one cell. */
-export function getCellCrop(box: PhotoBox, layout: PhotoLayout): Crop {
+function getUprightCrop(box: PhotoBox, layout: PhotoLayout): Crop {
   const { width, height, ...center } = toCenteredBox(box, layout);
   const { rotationDegrees } = layout;
+  const size = rotationDegrees % 180 === 0 ? { width, height } : { width: height, height: width };
+  return { ...center, ...size, rotationDegrees };
+}
+
+/** Returns the whole photo, upright. */
+export function getPhotoCrop(layout: PhotoLayout): Crop {
+  return getUprightCrop({ x: 0, y: 0, width: 1, height: 1 }, layout);
+}
+
+/** Returns an upright square around one cell. */
+export function getCellCrop(box: PhotoBox, layout: PhotoLayout): Crop {
+  const { width, height, ...crop } = getUprightCrop(box, layout);
   const side = Math.max(width, height) * CELL_CROP_SCALE;
-  const outline = rotationDegrees % 180 === 0 ? { width, height } : { width: height, height: width };
-  return { ...center, width: side, height: side, rotationDegrees, outline };
+  return { ...crop, width: side, height: side, outline: { width, height } };
 }
 
 /**

@@ -41,6 +41,15 @@ function answerFirstQuestion(ann: ReviewFixture, score: ScoreValue): RowReview[]
   return buildReview({ ann: { ...ann, draft: answerQuestion(getFirstQuestion(ann), score) } });
 }
 
+test("a question distinguishes two players with one first name", () => {
+  const rows = buildReview({
+    "Sam Park": { cells: [{ strokes: 5, confidence: 0.6 }] },
+    "Sam Whitlock": { cells: [4] },
+  });
+
+  expect(getQuestionTitles(rows)).toEqual(["Sam P., hole 1"]);
+});
+
 describe("confidence", () => {
   test("a cell under 0.85 is a review cell and one at 0.85 is not", () => {
     const cells = buildCells({ 2: { strokes: 5, confidence: 0.84 }, 3: { strokes: 5, confidence: 0.85 } });

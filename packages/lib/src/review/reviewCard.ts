@@ -2,6 +2,7 @@ import { sortBy } from "es-toolkit";
 import type { ScoreValue } from "../schema/score";
 import type { Hole } from "../scoring/holes";
 import type { ScorecardRow } from "../scoring/scorecardRows";
+import { createNameShortener } from "../text/shortNames";
 import type { CardReading, Notation, RowReading } from "./cardReading";
 import {
   type AssignedRow,
@@ -15,6 +16,8 @@ import { findSumMismatches, getNineSums, type SumMismatch, sumStrokes } from "./
 
 /** A scorecard row with the candidate row assigned to it. */
 export interface RowReview extends ScorecardRow, AssignedRow {
+  /** The player's short name, or "Team" in a scramble. */
+  label: string;
   candidate: RowReading;
   notation: Notation;
   /** In hole-number order. */
@@ -59,10 +62,12 @@ export function reviewCard({ reading, drafts, scorecardRows, playOrder }: Review
   });
   const holes = sortBy(playOrder, ["number"]);
   const playedHoles = getPlayedHoles(assignedRows, playOrder);
+  const shortenName = createNameShortener(scorecardRows.map(({ player }) => player.name));
 
   return assignedRows.map((row) => {
     const cells = clearBalancedDoubts(createReviewCells(row, holes, playedHoles), row);
-    return { ...row, cells, mismatches: findSumMismatches(cells, row.interpretation, row.draft.settledSums) };
+    const label = row.entryIds.length > 1 ? "Team" : shortenName(row.player.name);
+    return { ...row, label, cells, mismatches: findSumMismatches(cells, row.interpretation, row.draft.settledSums) };
   });
 }
 

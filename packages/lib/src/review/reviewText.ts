@@ -1,7 +1,6 @@
 import { compact, upperFirst } from "es-toolkit";
 import { PICKUP, type ScoreValue } from "../schema/score";
 import { HOLES_PER_NINE } from "../scoring/holes";
-import { getFirstName } from "../text/names";
 import { formatCount, joinDetails } from "../text/phrases";
 import type { RowInterpretation } from "./cardReading";
 import { getOpenQuestions, getPostedDifferences, type ReviewQuestion, type RowReview } from "./reviewCard";
@@ -29,12 +28,8 @@ function describeScore(score: NonNullable<ScoreValue>): string {
   return `${score === 8 || score === 11 ? "an" : "a"} ${score}`;
 }
 
-export function getRowLabel({ player, entryIds }: RowReview): string {
-  return entryIds.length > 1 ? "Team" : getFirstName(player.name);
-}
-
 export function describeMismatch(row: RowReview, { name, holeSum, writtenSum }: SumMismatch): string {
-  return `${getRowLabel(row)}'s ${SUM_LABELS[name]} adds up to ${holeSum}, but the card says ${writtenSum}.`;
+  return `${row.label}'s ${SUM_LABELS[name]} adds up to ${holeSum}, but the card says ${writtenSum}.`;
 }
 
 function describeCell({ reading: { strokes }, postedScore, doubt }: ReviewCell): string {
@@ -52,7 +47,7 @@ function describeSums({ holeSum, writtenSum }: SumMismatch): string {
 
 /** Returns "Cal, hole 5" or "Cal, front nine". */
 export function getQuestionTitle({ row, cell, mismatch }: ReviewQuestion): string {
-  return `${getRowLabel(row)}, ${cell ? `hole ${cell.hole.number}` : SUM_LABELS[mismatch.name]}`;
+  return `${row.label}, ${cell ? `hole ${cell.hole.number}` : SUM_LABELS[mismatch.name]}`;
 }
 
 export function describeQuestion({ cell, mismatch }: ReviewQuestion): string {

@@ -1,5 +1,6 @@
 import type { FoursomeProgress } from "@turncard/lib/scoring/foursomes";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native-unistyles";
 import { FoursomePicker } from "@/components/scoring/FoursomePicker";
 import { useAction } from "@/hooks/useAction";
 import { useCardCapture } from "@/hooks/useCardCapture";
@@ -93,7 +94,7 @@ export function CaptureForm({ state, foursome: { foursome }, onSelectFoursome }:
           onSelect={onSelectFoursome}
         />
       )}
-      <Card background="header" gap={0.5}>
+      <Card background="header" gap={0.5} style={styles.hero}>
         <FramingIllustration />
         <Text variant="heading" color="onHeader" align="center">
           Fill the frame
@@ -108,12 +109,10 @@ export function CaptureForm({ state, foursome: { foursome }, onSelectFoursome }:
           title="Lay it flat in good light"
           subtitle="Keep your shadow off the scores."
         />
-        <ListRow
-          icon="table-large"
-          title="Include the names and pars"
-          subtitle="They show which row and hole is which."
-        />
+        <ListRow icon="table-large" title="Show names and pars" subtitle="They mark each row and hole." />
       </ListGroup>
     </ScreenBody>
   );
 }
+
+const styles = StyleSheet.create({ hero: { flexGrow: 1, justifyContent: "center" } });

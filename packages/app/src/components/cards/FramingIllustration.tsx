@@ -15,6 +15,8 @@ const FRAME_CORNERS =
   "M22 46V28a10 10 0 0 1 10-10h18M270 18h18a10 10 0 0 1 10 10v18M298 144v18a10 10 0 0 1-10 10h-18M50 172H32a10 10 0 0 1-10-10v-18";
 const NAME_SCRIBBLE = "c3-11 5-9 5-1s5-7 7-2 4 2 6-2 3 5 6 2 4-1 7-1";
 const SCORE_ROWS = ["453545354", "543564365", "564565365", "562555465"];
+/** Out of the layout flow, so that the canvas takes its height from the free space on the screen. */
+const DRAWING_STYLE = { position: "absolute" } as const;
 
 function getColumnCenter(columnIndex: number): number {
   return FIRST_COLUMN_X + (columnIndex + 0.5) * COLUMN_WIDTH;
@@ -30,7 +32,7 @@ export function FramingIllustration(): ReactNode {
   const digitProps = { fontFamily: typography.number.fontFamily, textAnchor: "middle" } as const;
   return (
     <View aria-hidden style={styles.canvas}>
-      <Svg width="100%" height="100%" viewBox="0 0 320 190">
+      <Svg width="100%" height="100%" viewBox="0 0 320 190" style={DRAWING_STYLE}>
         <Path d={FRAME_CORNERS} fill="none" stroke={colors.accent} strokeWidth={4} strokeLinecap="round" />
         <G transform="rotate(-2 160 95)">
           <Rect {...CARD} rx={6} fill={colors.paper} />
@@ -80,4 +82,6 @@ export function FramingIllustration(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ canvas: { width: "100%", aspectRatio: 320 / 190 } });
+const styles = StyleSheet.create((theme) => ({
+  canvas: { flexGrow: 1, height: theme.getSpacing(12), maxHeight: theme.getSpacing(28) },
+}));

@@ -1,7 +1,6 @@
 import type { ColorName } from "@turncard/lib/design/tokens";
 import { getCellQuestion, isReviewCell, type ReviewQuestion, type RowReview } from "@turncard/lib/review/reviewCard";
 import { isReplacingPostedScore, type ReviewCell } from "@turncard/lib/review/reviewCells";
-import { getRowLabel } from "@turncard/lib/review/reviewText";
 import { sumStrokes } from "@turncard/lib/review/sumMismatches";
 import { PICKUP } from "@turncard/lib/schema/score";
 import { getNine, type Hole } from "@turncard/lib/scoring/holes";
@@ -80,7 +79,7 @@ export function ReviewGrid({ rows, holes, onSelect }: ReviewGridProps): ReactNod
   const gridRows = rows.map(
     (row): GridRow => ({
       key: row.player.entryId,
-      label: getRowLabel(row),
+      label: row.label,
       renderCell: (hole) => renderCell(row, hole),
       renderTotal: (nineHoles) => renderTotal(row, nineHoles),
     }),

@@ -1,6 +1,6 @@
 import type { Notation, RowReading } from "@turncard/lib/review/cardReading";
 import type { RowReview } from "@turncard/lib/review/reviewCard";
-import { formatFirstScores, getRowLabel } from "@turncard/lib/review/reviewText";
+import { formatFirstScores } from "@turncard/lib/review/reviewText";
 import type { RoundPlayer } from "@turncard/lib/scoring/round";
 import { joinDetails } from "@turncard/lib/text/phrases";
 import type { ReactNode } from "react";
@@ -50,7 +50,7 @@ export function RowSheet({
     const isSelected = candidate === ownRow?.candidate;
     const description = joinDetails(
       formatFirstScores(assignedRow?.interpretation ?? candidate.interpretations[candidate.notation]),
-      assignedRow && !isSelected && `Swap with ${getRowLabel(assignedRow)}`,
+      assignedRow && !isSelected && `Swap with ${assignedRow.label}`,
     );
     return (
       <Touchable

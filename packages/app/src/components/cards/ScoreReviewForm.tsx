@@ -1,3 +1,4 @@
+import { getPhotoCrop } from "@turncard/lib/review/photoCrops";
 import {
   answerQuestion,
   getMismatchQuestion,
@@ -13,15 +14,18 @@ import type { ScoreValue } from "@turncard/lib/schema/score";
 import type { Hole } from "@turncard/lib/scoring/holes";
 import { formatCount } from "@turncard/lib/text/phrases";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import type { Action } from "@/hooks/useAction";
 import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { ErrorBanner } from "@/ui/ErrorBanner";
+import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Row";
 import { ScreenBody } from "@/ui/ScreenBody";
 import { Text } from "@/ui/Text";
-import type { ReviewPhoto } from "./PhotoCrop";
+import { Touchable } from "@/ui/Touchable";
+import { PhotoCrop, type ReviewPhoto } from "./PhotoCrop";
 import { PostedDifferences } from "./PostedDifferences";
 import { QuestionSheet } from "./QuestionSheet";
 import { ReviewGrid } from "./ReviewGrid";
@@ -99,27 +103,20 @@ export function ScoreReviewForm({
         )),
       )}
       <ReviewGrid rows={rows} holes={holes} onSelect={setSelection} />
-      <Text variant="caption" color="muted" align="center">
-        Tap any score to change it.
-      </Text>
       <Row>
-        <Button
-          variant="plain"
-          isCompact
-          icon="image-outline"
-          label="See photo"
-          onPress={onOpenPhoto}
-          style={styles.button}
-        />
-        <Button
-          variant="plain"
-          isCompact
-          icon="swap-vertical"
-          label="Change rows"
-          onPress={onChangeRows}
-          style={styles.button}
-        />
+        <Text variant="caption" color="muted" style={styles.hint}>
+          Tap any score to change it.
+        </Text>
+        <Button variant="plain" isCompact icon="swap-vertical" label="Change rows" onPress={onChangeRows} />
       </Row>
+      {photo.uri !== undefined && (
+        <Touchable aria-label="See photo" onPress={onOpenPhoto}>
+          <PhotoCrop photo={photo} crop={getPhotoCrop(photo.layout)} accessibilityLabel="The card in the photo" />
+          <View style={styles.zoomBadge}>
+            <Icon name="magnify-plus-outline" color="onHeader" />
+          </View>
+        </Touchable>
+      )}
       {shownQuestion && (
         <QuestionSheet
           question={shownQuestion}
@@ -132,4 +129,15 @@ export function ScoreReviewForm({
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create((theme) => ({
+  button: { flexGrow: 1, flexShrink: 1 },
+  hint: { flex: 1, paddingLeft: theme.getSpacing(1) },
+  zoomBadge: {
+    position: "absolute",
+    top: theme.getSpacing(1),
+    right: theme.getSpacing(1),
+    padding: theme.getSpacing(0.75),
+    borderRadius: theme.radius.full,
+    backgroundColor: theme.colors.header,
+  },
+}));
