@@ -5,6 +5,7 @@ import { implementCallable } from "../callables/implementCallable";
 import { findDocument } from "../database/documents";
 import { findOrCreateDefaultGroup } from "../groups/insertGroup";
 import { seedMissingHandicaps } from "../handicaps/seedMissingHandicaps";
+import { retainLogos } from "../media/mediaDocuments";
 import { requireAttachableSeason } from "../seasons/requireAttachableSeason";
 import { requireStoredLogos } from "../sponsors/requireStoredLogos";
 import { insertOuting } from "./insertOuting";
@@ -22,7 +23,15 @@ export const createOuting = implementCallable(createOutingCallable, async ({ out
 
     const { seasonId, details } = request;
     if (seasonId !== null) await requireAttachableSeason(transaction, { groupId, seasonId, details });
-    return insertOuting(transaction, { ...request, id: outingId, groupId, tripId: null, createdBy: userId });
+    const newOuting = await insertOuting(transaction, {
+      ...request,
+      id: outingId,
+      groupId,
+      tripId: null,
+      createdBy: userId,
+    });
+    retainLogos(transaction, request.sponsors);
+    return newOuting;
   });
 
   await Promise.all([refreshBoard(outingId), seedMissingHandicaps(outingId)]);
