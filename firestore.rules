@@ -111,17 +111,6 @@ service cloud.firestore {
         allow get: if isUser(userId);
         allow create, update: if isUser(userId) && isOwnWrite() && isValidSettings(request.resource.data);
       }
-
-      match /pushTokens/{tokenId} {
-        function isValidPushToken(pushToken) {
-          return hasExactKeys(pushToken, ['ownerId', 'token', 'platform'])
-            && isText(pushToken.token, 4096)
-            && pushToken.platform in ['ios', 'android'];
-        }
-
-        allow read, delete: if isUser(userId);
-        allow create, update: if isUser(userId) && isOwnWrite() && isValidPushToken(request.resource.data);
-      }
     }
 
     // Groups

@@ -3,25 +3,39 @@ import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { json } from "node:stream/consumers";
 import { createRelayPushSender } from "@turncard/functions/alerts/createRelayPushSender";
-import { type DeviceToken, getPushTokenPath } from "@turncard/lib/schema/alerts";
+import { readDeviceTokens } from "@turncard/functions/alerts/readDeviceTokens";
+import { savePushTokenCallable } from "@turncard/lib/callables/alerts";
+import type { DeviceToken } from "@turncard/lib/schema/alerts";
 import { range } from "es-toolkit";
-import { getFirestore } from "firebase-admin/firestore";
 import { expect, onTestFinished, test } from "vitest";
 import { LOOPBACK_HOST } from "../../dev/backend/addresses";
 import { createAccount } from "../../dev/fixtures/accounts";
+import { callAs } from "../../dev/fixtures/server";
 
 interface Relay {
   requests: { method?: string; path?: string; authorization?: string; body: unknown }[];
   sendAlert(userIds: string[]): Promise<void>;
 }
 
+interface RelayOptions {
+  statusCode?: number;
+  credentials?: string;
+  /** The failed deliveries that the relay reports. */
+  errorByToken?: Record<string, string>;
+}
+
 /** Starts a local HTTP server, and a production sender that is addressed to it. */
-async function startRelay({ statusCode = 200, credentials = "" } = {}): Promise<Relay> {
+async function startRelay({
+  statusCode = 200,
+  credentials = "",
+  errorByToken = {},
+}: RelayOptions = {}): Promise<Relay> {
   const requests: Relay["requests"] = [];
+  const logs = Object.entries(errorByToken).map(([token, error]) => ({ type: "failed-push", token, error }));
   const server = createServer(async (request, response) => {
     const { method, url: path, headers } = request;
     requests.push({ method, path, authorization: headers.authorization, body: await json(request) });
-    response.writeHead(statusCode).end("{}");
+    response.writeHead(statusCode).end(JSON.stringify({ success: "ok", logs }));
   }).listen(0, LOOPBACK_HOST);
   await once(server, "listening");
   onTestFinished(() => void server.close());
@@ -35,11 +49,9 @@ async function startRelay({ statusCode = 200, credentials = "" } = {}): Promise<
 }
 
 async function createUserWithPhone(deviceToken: DeviceToken): Promise<string> {
-  const { id } = await createAccount("Sam Whitlock");
-  await getFirestore()
-    .doc(getPushTokenPath(id, deviceToken.token))
-    .set({ ownerId: id, ...deviceToken });
-  return id;
+  const user = await createAccount("Sam Whitlock");
+  await callAs(user, savePushTokenCallable, deviceToken);
+  return user.id;
 }
 
 test("posts an iOS notification with the bundle id as its topic", async () => {
@@ -106,4 +118,28 @@ test("rejects when the relay responds with an error", async () => {
   const delivery = sendAlert([await createUserWithPhone({ token: "apns", platform: "ios" })]);
 
   await expect(delivery).rejects.toThrow("push relay responded with status 503");
+});
+
+test.each([
+  ["ios", "Unregistered"],
+  ["android", "Requested entity was not found."],
+] as const)("deletes only the %s token that fails with %j", async (platform, error) => {
+  const { sendAlert } = await startRelay({ errorByToken: { uninstalled: error } });
+  const userIds = [
+    await createUserWithPhone({ token: "uninstalled", platform }),
+    await createUserWithPhone({ token: "installed", platform }),
+  ];
+
+  await sendAlert(userIds);
+
+  expect(await readDeviceTokens(userIds)).toMatchObject([{ token: "installed" }]);
+});
+
+test("rejects and keeps the token when its failure can be the relay's", async () => {
+  const { sendAlert } = await startRelay({ errorByToken: { apns: "BadDeviceToken" } });
+  const userIds = [await createUserWithPhone({ token: "apns", platform: "ios" })];
+
+  await expect(sendAlert(userIds)).rejects.toThrow("push relay reported failureCount 1: BadDeviceToken");
+
+  expect(await readDeviceTokens(userIds)).toMatchObject([{ token: "apns" }]);
 });

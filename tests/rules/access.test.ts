@@ -20,6 +20,7 @@ const READERS_BY_SERVER_PATH: Record<string, Role[]> = {
   "users/owner/handicaps/outdoor": ["owner"],
   "users/owner/knownGuests/id": [],
   "users/owner/removals/id": [],
+  "users/owner/pushTokens/id": [],
   "groups/group": MEMBERS,
   "groups/group/members/id": MEMBERS,
   "groups/group/courses/id": MEMBERS,
@@ -51,7 +52,6 @@ const READERS_BY_SERVER_PATH: Record<string, Role[]> = {
 
 const READERS_BY_CLIENT_PATH: Record<string, Role[]> = {
   "users/owner/settings/preferences": ["owner"],
-  "users/owner/pushTokens/id": ["owner"],
   "outings/open/scores/id": MEMBERS,
   "outings/open/junkEvents/id": MEMBERS,
   "outings/open/wolfPicks/id": MEMBERS,

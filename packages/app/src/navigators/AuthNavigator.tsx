@@ -1,6 +1,7 @@
 import { createNativeStackNavigator, type NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { SignUp } from "@turncard/lib/callables/auth";
 import type { ReactNode } from "react";
+import { usePushUnregistration } from "@/hooks/usePushRegistration";
 import { SignUpScreen } from "@/screens/auth/SignUpScreen";
 import { VerifyCodeScreen } from "@/screens/auth/VerifyCodeScreen";
 
@@ -14,6 +15,7 @@ export type AuthScreenProps<Name extends keyof AuthRoutes> = NativeStackScreenPr
 const AuthStack = createNativeStackNavigator<AuthRoutes>();
 
 export function AuthNavigator(): ReactNode {
+  usePushUnregistration();
   return (
     <AuthStack.Navigator screenOptions={{ headerShown: false }}>
       <AuthStack.Screen name="SignUp" component={SignUpScreen} />

@@ -11,7 +11,7 @@ export interface PushGateway {
   /** Opens the system settings where a denied permission can be granted. */
   openSettings(): Promise<void>;
   register(): Promise<DeviceToken>;
-  /** Invalidates the token that `register` returned. */
+  /** Invalidates the token that `register` returned, and removes the alerts that were delivered to it. */
   unregister(): Promise<void>;
   /** Reports each token that the system issues. Returns the unsubscribe function. */
   onTokenChange(listener: (deviceToken: DeviceToken) => void): () => void;

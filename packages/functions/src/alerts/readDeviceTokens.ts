@@ -1,13 +1,11 @@
-import { type DeviceToken, deviceTokenSchema } from "@turncard/lib/schema/alerts";
-import { chunk, uniqBy } from "es-toolkit";
-import { getFirestore } from "firebase-admin/firestore";
+import type { DeviceToken } from "@turncard/lib/schema/alerts";
+import { chunk, flatMapAsync, uniqBy } from "es-toolkit";
 import { MAX_QUERY_VALUE_COUNT, readDocuments } from "../database/documents";
+import { queryAllPushTokens } from "./pushTokenDocuments";
 
 export async function readDeviceTokens(userIds: readonly string[]): Promise<DeviceToken[]> {
-  const documents = await Promise.all(
-    chunk(userIds, MAX_QUERY_VALUE_COUNT).map((ownerIds) =>
-      readDocuments(getFirestore().collectionGroup("pushTokens").where("ownerId", "in", ownerIds)),
-    ),
+  const pushTokens = await flatMapAsync(chunk(userIds, MAX_QUERY_VALUE_COUNT), (ownerIds) =>
+    readDocuments(queryAllPushTokens().where("ownerId", "in", ownerIds)),
   );
-  return uniqBy(deviceTokenSchema.array().parse(documents.flat()), ({ token }) => token);
+  return uniqBy(pushTokens, ({ token }) => token);
 }

@@ -1,6 +1,7 @@
 import { RequestError } from "@turncard/lib/errors/RequestError";
 import { z } from "zod";
 import { ACCOUNT_CALLABLES } from "../account/accountCallables";
+import { ALERT_CALLABLES } from "../alerts/alertCallables";
 import { CARD_CALLABLES } from "../cards/cardCallables";
 import { CLAIM_CALLABLES } from "../claims/claimCallables";
 import { getServerTime } from "../clock/getServerTime";
@@ -27,6 +28,7 @@ export const CALLABLES = [
   ...SETTLEMENT_CALLABLES,
   ...CARD_CALLABLES,
   ...MESSAGE_CALLABLES,
+  ...ALERT_CALLABLES,
   ...SPONSOR_CALLABLES,
   ...GROUP_CALLABLES,
   ...HANDICAP_CALLABLES,

@@ -17,10 +17,11 @@ export function getAlertPreferenceCollection(outingId: string): CollectionDefini
   return { path: `outings/${outingId}/alertPreferences`, schema: alertPreferenceSchema };
 }
 
-/** An APNs or FCM token. The stored document also has `ownerId`. */
-export const deviceTokenSchema = z.object({ token: z.string(), platform: z.enum(["ios", "android"]) });
-export type DeviceToken = z.infer<typeof deviceTokenSchema>;
+const MAX_TOKEN_LENGTH = 4096;
 
-export function getPushTokenPath(userId: string, token: string): string {
-  return `users/${userId}/pushTokens/${encodeURIComponent(token)}`;
-}
+/** An APNs or FCM token. */
+export const deviceTokenSchema = z.object({
+  token: z.string().min(1).max(MAX_TOKEN_LENGTH),
+  platform: z.enum(["ios", "android"]),
+});
+export type DeviceToken = z.infer<typeof deviceTokenSchema>;

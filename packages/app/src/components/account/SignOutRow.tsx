@@ -6,9 +6,11 @@ import type { ReactNode } from "react";
 import { signOutUser } from "@/api/auth";
 import { scoreWrite } from "@/api/writes/scoreWrite";
 import { useAction } from "@/hooks/useAction";
+import { useFailureHandler } from "@/hooks/useFailureHandler";
+import { deletePushToken } from "@/hooks/usePushRegistration";
 import { useUnsentWrites } from "@/hooks/useQueuedWrites";
-import { useRemovePushToken } from "@/hooks/useRemovePushToken";
 import { useServices } from "@/hooks/useServices";
+import { useSession } from "@/hooks/useSession";
 import { confirmAction } from "@/ui/Dialog";
 import { ListRow } from "@/ui/ListRow";
 import { Spinner } from "@/ui/Spinner";
@@ -43,10 +45,12 @@ function confirmSignOut(unsentWrites: readonly QueuedWrite[]): Promise<boolean> 
 export function SignOutRow(): ReactNode {
   const { firebase } = useServices();
   const unsentWrites = useUnsentWrites();
-  const removePushToken = useRemovePushToken();
+  const session = useSession();
+  const handleFailure = useFailureHandler();
   const signOut = useAction(async () => {
     if (!(await confirmSignOut(unsentWrites))) return;
-    await removePushToken();
+    // Sign-out must work offline. `usePushUnregistration` then invalidates the token on the phone.
+    await deletePushToken(session).catch(handleFailure);
     await signOutUser(firebase);
   }, showToast);
 

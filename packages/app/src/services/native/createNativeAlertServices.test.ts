@@ -6,11 +6,13 @@ jest.mock("expo-notifications", () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   addPushTokenListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const library = Notifications as unknown as Record<keyof typeof Notifications, jest.Mock>;
@@ -37,6 +39,14 @@ test("registers with the native device token", async () => {
   library.getDevicePushTokenAsync.mockResolvedValue({ type: "ios", data: "apns" });
 
   expect(await pushGateway.register()).toEqual({ platform: "ios", token: "apns" });
+});
+
+test("removes delivered alerts even when the token cannot be invalidated", async () => {
+  library.unregisterForNotificationsAsync.mockRejectedValue(new Error("SERVICE_NOT_AVAILABLE"));
+
+  await expect(pushGateway.unregister()).rejects.toThrow("SERVICE_NOT_AVAILABLE");
+
+  expect(library.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
 test("reports a replaced token", () => {

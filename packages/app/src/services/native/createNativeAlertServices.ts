@@ -6,6 +6,7 @@ import {
   addPushTokenListener,
   clearLastNotificationResponse,
   type DevicePushToken,
+  dismissAllNotificationsAsync,
   getDevicePushTokenAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
@@ -42,7 +43,10 @@ const nativePushGateway: PushGateway = {
     });
     return toDeviceToken(await getDevicePushTokenAsync());
   },
-  unregister: unregisterForNotificationsAsync,
+  async unregister() {
+    clearLastNotificationResponse();
+    await Promise.all([dismissAllNotificationsAsync(), unregisterForNotificationsAsync()]);
+  },
   onTokenChange(listener) {
     const subscription = addPushTokenListener((token) => listener(toDeviceToken(token)));
     return () => subscription.remove();
