@@ -24,6 +24,8 @@ import { createSharedOuting, readMessages, type SharedOuting, writeMessage } fro
 import { readPushes } from "../../dev/fixtures/pushes";
 import { callAs } from "../../dev/fixtures/server";
 
+const FAILING_PUSH_SENDER = { send: () => Promise.reject(new Error("relay is unavailable")) };
+
 /** Sam has written the thread's one message, which `request` names. */
 async function createThread(): Promise<SharedOuting & { request: { scope: EventScope; messageId: string } }> {
   const sharedOuting = await createSharedOuting();
@@ -143,6 +145,29 @@ describe("reports", () => {
     expect(await readReportedTexts(scope)).toEqual(["Lunch at 1:30"]);
   });
 
+  test("alerts the captains once however often a message is reported", async () => {
+    const { outing, maya, sam, request } = await createThread();
+
+    await Promise.all(range(2).map(() => callAs(sam, reportMessageCallable, request)));
+
+    expect(await readPushes(maya)).toMatchObject([
+      {
+        userIds: [maya.id],
+        title: "A message was reported",
+        body: "Saturday Skins · Review what Sam Whitlock wrote.",
+        target: { kind: "thread", eventKind: "outing", eventId: outing.id },
+      },
+    ]);
+  });
+
+  test("keeps the report when its push fails", async () => {
+    const { sam, scope, request } = await createThread();
+
+    await callAs(sam, reportMessageCallable, request, { pushSender: FAILING_PUSH_SENDER });
+
+    expect(await readReportedTexts(scope)).toEqual(["Lunch at 1:30"]);
+  });
+
   test.each([deleteMessageCallable, dismissReportCallable])("a captain's $name closes the report", async (callable) => {
     const { maya, sam, scope, request } = await createThread();
     await callAs(sam, reportMessageCallable, request);
@@ -200,9 +225,13 @@ describe("announceBeerCart", () => {
 
   test("records the call when its push fails", async () => {
     const { outing, sam } = await createSharedOuting();
-    const pushSender = { send: () => Promise.reject(new Error("relay is unavailable")) };
 
-    await callAs(sam, announceBeerCartCallable, { outingId: outing.id, messageId: "cart" }, { pushSender });
+    await callAs(
+      sam,
+      announceBeerCartCallable,
+      { outingId: outing.id, messageId: "cart" },
+      { pushSender: FAILING_PUSH_SENDER },
+    );
 
     expect((await readOuting(outing.id)).lastBeerCart?.id).toBe("cart");
   });

@@ -1,8 +1,11 @@
 import { deleteMessageCallable, dismissReportCallable, reportMessageCallable } from "@turncard/lib/callables/messages";
 import { RequestError } from "@turncard/lib/errors/RequestError";
+import type { AlertTarget } from "@turncard/lib/schema/alerts";
 import { getEventPath } from "@turncard/lib/schema/eventScope";
+import { joinDetails } from "@turncard/lib/text/phrases";
 import { readEventAsParticipant } from "../access/readEvent";
 import { requireCaptain } from "../access/roles";
+import { logDroppedAlert } from "../alerts/pushSender";
 import { implementCallable } from "../callables/implementCallable";
 import { findDocument, readDocument } from "../database/documents";
 import { runTransaction } from "../database/transactions";
@@ -31,12 +34,22 @@ export const deleteMessage = implementCallable(deleteMessageCallable, async ({ s
   return null;
 });
 
-export const reportMessage = implementCallable(reportMessageCallable, async ({ scope, messageId }, { userId }) => {
-  await readEventAsParticipant(scope, userId);
-  await runTransaction(getEventPath(scope), async (transaction) => {
+/** Alerts the captains once for each open report. The alert names no reporter and keeps the text off lock screens. */
+export const reportMessage = implementCallable(reportMessageCallable, async ({ scope, messageId }, context) => {
+  const { event, group } = await readEventAsParticipant(scope, context.userId);
+  const newReport = await runTransaction(getEventPath(scope), async (transaction) => {
+    if (await findDocument(getReportReference(scope, messageId), transaction)) return null;
     const message = await readDocument(getMessageReference(scope, messageId), transaction);
-    transaction.set(getReportReference(scope, messageId), message);
+    transaction.create(getReportReference(scope, messageId), message);
+    return message;
   });
+  if (!newReport) return null;
+
+  const body = joinDetails(event.name, `Review what ${newReport.authorName} wrote.`);
+  const target: AlertTarget = { kind: "thread", eventKind: scope.kind, eventId: scope.id };
+  await context.services.pushSender
+    .send(group.captainIds, "A message was reported", body, target)
+    .catch(logDroppedAlert);
   return null;
 });
 

@@ -1,10 +1,12 @@
 import { z } from "zod";
 import type { CollectionDefinition } from "./collection";
+import { eventScopeSchema } from "./eventScope";
 import { idSchema } from "./primitives";
 
 /** The screen that a tapped alert opens. Every value is a string, as Android's push data requires. */
 export const alertTargetSchema = z.discriminatedUnion("kind", [
   z.object({ kind: z.literal("outing"), outingId: idSchema }),
+  z.object({ kind: z.literal("thread"), eventKind: eventScopeSchema.shape.kind, eventId: idSchema }),
   z.object({ kind: z.literal("ladder"), groupId: idSchema, ladderId: idSchema }),
 ]);
 export type AlertTarget = z.infer<typeof alertTargetSchema>;

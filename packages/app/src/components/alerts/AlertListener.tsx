@@ -14,8 +14,16 @@ export function AlertListener(): ReactNode {
   usePushRegistration();
 
   const openTarget = useEffectEvent((target: AlertTarget) => {
-    if (target.kind === "outing") openOuting(target.outingId);
-    else navigation.navigate("Ladder", { groupId: target.groupId, ladderId: target.ladderId });
+    switch (target.kind) {
+      case "outing":
+        return openOuting(target.outingId);
+      case "ladder":
+        return navigation.navigate("Ladder", { groupId: target.groupId, ladderId: target.ladderId });
+      case "thread":
+        return target.eventKind === "outing"
+          ? openOuting(target.eventId, { screen: "Messages" })
+          : navigation.navigate("Trip", { tripId: target.eventId, screen: "Messages" }, { pop: true });
+    }
   });
   useEffect(() => pushGateway.onReceive((target) => openTarget(target)), [pushGateway]);
 

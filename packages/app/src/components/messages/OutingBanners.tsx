@@ -1,4 +1,5 @@
 import { setNoticeCallable } from "@turncard/lib/callables/messages";
+import type { EventScope } from "@turncard/lib/schema/eventScope";
 import type { ReactNode } from "react";
 import { BlockedAlertsBanner } from "@/components/alerts/BlockedAlertsBanner";
 import { useAction } from "@/hooks/useAction";
@@ -8,6 +9,7 @@ import type { OutingState } from "@/stores/outingState";
 import { Button } from "@/ui/Button";
 import { showToast } from "@/ui/Toast";
 import { NoticeBanner } from "./NoticeBanner";
+import { ReportedMessagesBanner } from "./ReportedMessagesBanner";
 
 interface OutingBannersProps {
   state: OutingState;
@@ -17,10 +19,8 @@ interface OutingBannersProps {
 export function OutingBanners({ state: { outing, isCaptain } }: OutingBannersProps): ReactNode {
   const openOuting = useOpenOuting();
   const { callFunction } = useSession();
-  const clearNotice = useAction(
-    () => callFunction(setNoticeCallable, { scope: { kind: "outing", id: outing.id }, messageId: null }),
-    showToast,
-  );
+  const scope: EventScope = { kind: "outing", id: outing.id };
+  const clearNotice = useAction(() => callFunction(setNoticeCallable, { scope, messageId: null }), showToast);
   return (
     <>
       <NoticeBanner notice={outing.notice} onPress={() => openOuting(outing.id, { screen: "Messages" })}>
@@ -33,6 +33,7 @@ export function OutingBanners({ state: { outing, isCaptain } }: OutingBannersPro
           />
         )}
       </NoticeBanner>
+      {isCaptain && <ReportedMessagesBanner scope={scope} />}
       <BlockedAlertsBanner outing={outing} />
     </>
   );
