@@ -1,7 +1,7 @@
 import { readGroup } from "@turncard/functions/access/roles";
 import { findLedger } from "@turncard/functions/settlement/ledgerDocuments";
 import { deleteAccountCallable, renameAccountCallable } from "@turncard/lib/callables/account";
-import { claimGuestCallable, listClaimOffersCallable } from "@turncard/lib/callables/claims";
+import { claimGuestCallable, dismissClaimOfferCallable, listClaimOffersCallable } from "@turncard/lib/callables/claims";
 import { removeGroupUserCallable } from "@turncard/lib/callables/groups";
 import { flatMapAsync } from "es-toolkit";
 import { getAuth } from "firebase-admin/auth";
@@ -75,6 +75,18 @@ describe("deleteAccount", () => {
   test("erases the name in a group that the user left earlier", async () => {
     const { lena, outing, key } = await playClaimedRound();
     await callAs(lena, removeGroupUserCallable, key);
+
+    await callAs(lena, deleteAccountCallable, null);
+
+    expect(await readEntryByName(outing, "Former player")).toMatchObject({ userId: null });
+  });
+
+  test("erases the name of a former member whose offer the user dismissed", async () => {
+    const { maya, lena, outing, key } = await playGuestRound({ hasEmail: true });
+    await callAs(lena, claimGuestCallable, key);
+    await callAs(lena, removeGroupUserCallable, key);
+    await joinCaptainGroup(maya, lena);
+    await callAs(lena, dismissClaimOfferCallable, key);
 
     await callAs(lena, deleteAccountCallable, null);
 

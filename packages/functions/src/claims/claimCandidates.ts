@@ -45,7 +45,7 @@ export async function readClaimant(user: User): Promise<Claimant> {
     accessibleGroupIds,
     verifiedGuests: [...guestEmails, ...knownGuests.filter(({ relation }) => relation === "formerMember")],
     hiddenGuestIds: knownGuests
-      .filter(({ relation, groupId }) => relation === "namesake" || !accessibleGroupIds.includes(groupId))
+      .filter(({ relation, groupId }) => relation !== "formerMember" || !accessibleGroupIds.includes(groupId))
       .map(({ id }) => id),
   };
 }

@@ -12,8 +12,8 @@ interface CodeClaim {
 }
 
 /**
- * Claims a guest for a user who entered one of the group's codes. The caller has matched the user's sign-up name.
- * A refusal is ignored, because joining never depends on the claim.
+ * Claims a guest's earlier rounds, or asks a captain to approve that, for a user who entered one of the group's codes.
+ * The caller has matched the user's sign-up name. A refusal is ignored, because joining never depends on the claim.
  */
 export async function claimGuestWithCode({ user, groupId, memberId }: CodeClaim): Promise<void> {
   const [claimant, guest] = await Promise.all([

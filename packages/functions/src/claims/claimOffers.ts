@@ -70,10 +70,15 @@ export const getClaimSummary = implementCallable(getClaimSummaryCallable, async 
 export const dismissClaimOffer = implementCallable(dismissClaimOfferCallable, async (request, { userId }) => {
   const { id, groupId } = await readDocument(getMemberReference(request.groupId, request.guestId));
   const claimReference = getClaimReference({ ...request, userId });
+  const knownGuestReference = openKnownGuests(userId).doc(id);
   await runGroupTransaction(groupId, async (transaction) => {
     const claim = await findDocument(claimReference, transaction);
+    const knownGuest = await findDocument(knownGuestReference, transaction);
+    const isFormerMember = knownGuest !== undefined && knownGuest.relation !== "namesake";
+    const relation = isFormerMember ? "dismissedFormerMember" : "namesake";
+
     if (claim?.status === "pending") transaction.delete(claimReference);
-    transaction.set(openKnownGuests(userId).doc(id), { id, groupId, relation: "namesake" });
+    transaction.set(knownGuestReference, { id, groupId, relation });
   });
   await markClaimsUpdated(userId);
   return null;

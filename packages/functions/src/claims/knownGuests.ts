@@ -7,8 +7,11 @@ import { openCollection, readDocuments } from "../database/documents";
 const knownGuestSchema = z.object({
   id: idSchema,
   groupId: idSchema,
-  /** "namesake": the user dismissed the offer. "formerMember": it was the user's member until they left the group. */
-  relation: z.enum(["namesake", "formerMember"]),
+  /**
+   * "namesake": the user dismissed the offer. "formerMember": it was the user's member until they left the group.
+   * "dismissedFormerMember": both, so it is not offered but still loses its name when the account is deleted.
+   */
+  relation: z.enum(["namesake", "formerMember", "dismissedFormerMember"]),
 });
 export type KnownGuest = z.infer<typeof knownGuestSchema>;
 
@@ -17,5 +20,5 @@ export function openKnownGuests(userId: string): CollectionReference<KnownGuest>
 }
 
 export function readFormerMembers(userId: string): Promise<KnownGuest[]> {
-  return readDocuments(openKnownGuests(userId).where("relation", "==", "formerMember"));
+  return readDocuments(openKnownGuests(userId).where("relation", "in", ["formerMember", "dismissedFormerMember"]));
 }
