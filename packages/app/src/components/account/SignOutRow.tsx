@@ -59,6 +59,7 @@ export function SignOutRow(): ReactNode {
       title="Sign out"
       subtitle={unsentWrites.length > 0 ? `${describeWrites(unsentWrites)} still on this phone` : undefined}
       trailing={signOut.isPending && <Spinner />}
+      hasChevron={false}
       onPress={signOut.run}
     />
   );

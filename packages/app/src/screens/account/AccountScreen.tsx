@@ -3,9 +3,9 @@ import { type AccountForm, accountFormSchema } from "@turncard/lib/account/accou
 import { renameAccountCallable } from "@turncard/lib/callables/account";
 import { getFullName, getInitials } from "@turncard/lib/text/names";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
+import { FormProvider, useForm } from "react-hook-form";
+import { PersonNameFields } from "@/components/account/PersonNameFields";
 import { SignOutRow } from "@/components/account/SignOutRow";
-import { FieldColumns } from "@/components/common/FieldColumns";
 import { OfflineBanner } from "@/components/common/OfflineBanner";
 import { VenmoUsernameField } from "@/components/settlement/VenmoUsernameField";
 import { useAction } from "@/hooks/useAction";
@@ -17,7 +17,6 @@ import type { RootScreenProps } from "@/navigators/rootStack";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { ErrorBanner } from "@/ui/ErrorBanner";
-import { FormTextField } from "@/ui/FormTextField";
 import { playSuccessHaptic } from "@/ui/haptics";
 import { IconCircle } from "@/ui/IconCircle";
 import { ListGroup } from "@/ui/ListGroup";
@@ -35,12 +34,12 @@ export function AccountScreen({ navigation }: RootScreenProps<"Account">): React
   const { callFunction } = useSession();
   const { settings, updateSettings } = useSettings();
   const storedVenmoUsername = settings.value?.venmoUsername ?? null;
-  const { control, handleSubmit, reset, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(accountFormSchema),
     values: { firstName: user.firstName, lastName: user.lastName, venmoUsername: storedVenmoUsername ?? "" },
     resetOptions: { keepDirtyValues: true },
   });
-  const hasChanges = Object.keys(formState.dirtyFields).length > 0;
+  const hasChanges = Object.keys(form.formState.dirtyFields).length > 0;
   useDiscardConfirmation(hasChanges);
 
   const saveAccount = useAction(async ({ firstName, lastName, venmoUsername }: AccountForm) => {
@@ -48,7 +47,7 @@ export function AccountScreen({ navigation }: RootScreenProps<"Account">): React
       await callFunction(renameAccountCallable, { firstName, lastName });
     }
     if (venmoUsername !== storedVenmoUsername) await updateSettings({ venmoUsername });
-    reset({ firstName, lastName, venmoUsername: venmoUsername ?? "" }, { keepDirtyValues: false });
+    form.reset({ firstName, lastName, venmoUsername: venmoUsername ?? "" }, { keepDirtyValues: false });
     playSuccessHaptic();
     showToast("Saved");
   });
@@ -65,7 +64,7 @@ export function AccountScreen({ navigation }: RootScreenProps<"Account">): React
               label="Save"
               isDisabled={!hasChanges}
               isPending={saveAccount.isPending}
-              onPress={handleSubmit((form) => saveAccount.run(form))}
+              onPress={form.handleSubmit((account) => saveAccount.run(account))}
             />
           </>
         }
@@ -83,24 +82,11 @@ export function AccountScreen({ navigation }: RootScreenProps<"Account">): React
             </Stack>
           </Row>
         </Card>
-        <FieldColumns>
-          <FormTextField
-            control={control}
-            name="firstName"
-            label="First name"
-            autoCapitalize="words"
-            autoComplete="given-name"
-          />
-          <FormTextField
-            control={control}
-            name="lastName"
-            label="Last name"
-            autoCapitalize="words"
-            autoComplete="family-name"
-          />
-        </FieldColumns>
+        <FormProvider {...form}>
+          <PersonNameFields nextFieldName="venmoUsername" />
+        </FormProvider>
         <VenmoUsernameField
-          control={control}
+          control={form.control}
           name="venmoUsername"
           hint="Optional. It lets players pay you in one tap."
         />

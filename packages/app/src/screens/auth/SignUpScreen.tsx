@@ -1,10 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { requestCodeCallable, type SignUp, signUpSchema } from "@turncard/lib/callables/auth";
 import { type ReactNode, useEffect } from "react";
-import { useForm } from "react-hook-form";
+import { FormProvider, useForm } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { callFunction } from "@/api/callFunction";
+import { PersonNameFields } from "@/components/account/PersonNameFields";
 import { WelcomeHero } from "@/components/auth/WelcomeHero";
 import { useAction } from "@/hooks/useAction";
 import { useServices } from "@/hooks/useServices";
@@ -21,7 +22,7 @@ import { Text } from "@/ui/Text";
 export function SignUpScreen({ navigation }: AuthScreenProps<"SignUp">): ReactNode {
   const { firebase } = useServices();
   const { pendingSignUp, pendingJoinCode } = useAuthStore();
-  const { control, handleSubmit, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(signUpSchema),
     defaultValues: pendingSignUp ?? { firstName: "", lastName: "", email: "" },
   });
@@ -31,7 +32,7 @@ export function SignUpScreen({ navigation }: AuthScreenProps<"SignUp">): ReactNo
     await callFunction(firebase, requestCodeCallable, signUp);
     useAuthStore.setState({ pendingSignUp: signUp });
   });
-  const submitForm = handleSubmit((signUp) => requestCode.run(signUp));
+  const submitForm = form.handleSubmit((signUp) => requestCode.run(signUp));
 
   // Also runs after a restart, when the user returns from their mail app.
   useEffect(() => {
@@ -59,31 +60,14 @@ export function SignUpScreen({ navigation }: AuthScreenProps<"SignUp">): ReactNo
           <Banner
             tone="brand"
             icon="ticket-confirmation-outline"
-            message={`We'll take you to outing ${pendingJoinCode} next.`}
+            message={`Next, you'll join with code ${pendingJoinCode}.`}
           />
         )}
+        <FormProvider {...form}>
+          <PersonNameFields nextFieldName="email" />
+        </FormProvider>
         <FormTextField
-          control={control}
-          name="firstName"
-          label="First name"
-          autoCapitalize="words"
-          autoComplete="given-name"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus("lastName")}
-        />
-        <FormTextField
-          control={control}
-          name="lastName"
-          label="Last name"
-          autoCapitalize="words"
-          autoComplete="family-name"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus("email")}
-        />
-        <FormTextField
-          control={control}
+          control={form.control}
           name="email"
           label="Email"
           hint="No password. We email you a six-digit code."
