@@ -12,7 +12,8 @@ interface PersonalHandicapProps {
 }
 
 export function PersonalHandicap({ records }: PersonalHandicapProps): ReactNode {
-  const [isSim, setIsSim] = useState(records.length > 0 && records.every((record) => record.isSim));
+  const playedRecords = records.filter(({ cards }) => cards.length > 0);
+  const [isSim, setIsSim] = useState(playedRecords.length > 0 && playedRecords.every((record) => record.isSim));
   const history = computeHandicapHistory(
     records.filter((record) => record.isSim === isSim).flatMap(({ cards }) => cards),
   );
