@@ -16,5 +16,5 @@ export function describeClaimSummary(summary: ClaimSummary | undefined): string 
   if (summary?.pendingRoundCount) {
     return `${formatCount(summary.pendingRoundCount, "round is", "rounds are")} waiting for a captain`;
   }
-  return "Played as a guest? Find those rounds";
+  return "Played as a guest before?";
 }

@@ -15,6 +15,18 @@ test("an unfinished outing stays current after midnight", () => {
   expect(groupHomeOutings([TOMORROW_OUTING, YESTERDAY_OUTING], TODAY).current?.id).toBe("yesterday");
 });
 
-test("a future outing is listed but not current", () => {
-  expect(groupHomeOutings([TOMORROW_OUTING], TODAY)).toMatchObject({ current: undefined, open: [{ id: "tomorrow" }] });
+test("a future outing is featured but not current", () => {
+  const homeOutings = groupHomeOutings([TOMORROW_OUTING], TODAY);
+
+  expect(homeOutings).toMatchObject({ current: undefined, featured: { id: "tomorrow" }, open: [] });
+});
+
+test("today's finished outing is featured before a future one", () => {
+  const homeOutings = groupHomeOutings([TOMORROW_OUTING, { ...TODAY_OUTING, status: "finished" }], TODAY);
+
+  expect(homeOutings).toMatchObject({ featured: { id: "today" }, open: [{ id: "tomorrow" }] });
+});
+
+test("yesterday's finished outing is not featured", () => {
+  expect(groupHomeOutings([{ ...YESTERDAY_OUTING, status: "finished" }], TODAY).featured).toBeUndefined();
 });

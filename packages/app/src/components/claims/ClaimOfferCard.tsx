@@ -87,7 +87,7 @@ export function ClaimOfferCard({ offer, onChange }: ClaimOfferCardProps): ReactN
       <Stack gap={0.5}>
         {(state === "immediate" || state === "needsApproval") && (
           <Button
-            variant={isHero ? "accent" : "primary"}
+            variant={isHero ? "accent" : "secondary"}
             label={isHero ? `Claim ${roundsLabel}` : "Ask the captain"}
             isPending={claimRounds.isPending}
             onPress={claimRounds.run}

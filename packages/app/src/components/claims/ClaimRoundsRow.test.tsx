@@ -17,5 +17,5 @@ test("shows no error when the counts cannot be loaded", async () => {
 
   await renderWithSession(<ClaimRoundsRow />, { callFunction });
 
-  expect(screen.getByText("Played as a guest? Find those rounds")).toBeOnTheScreen();
+  expect(screen.getByText("Played as a guest before?")).toBeOnTheScreen();
 });

@@ -8,15 +8,14 @@ import { HomeClaims } from "@/components/claims/HomeClaims";
 import { LiveScreen } from "@/components/common/LiveScreen";
 import { HomeCompetitions } from "@/components/competitions/HomeCompetitions";
 import { ActionTile } from "@/components/home/ActionTile";
-import { CurrentOutingCard } from "@/components/home/CurrentOutingCard";
+import { FeaturedOutingCard } from "@/components/home/FeaturedOutingCard";
+import { NoOutingCard } from "@/components/home/NoOutingCard";
 import { OutingListSection } from "@/components/outing/OutingListSection";
 import { NewTripTile } from "@/components/trips/NewTripTile";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useCurrentUser } from "@/hooks/useCurrentUser";
 import { useLiveData } from "@/hooks/useLiveData";
 import { useRootNavigation } from "@/navigators/rootStack";
-import { Card } from "@/ui/Card";
-import { EmptyState } from "@/ui/EmptyState";
 import { IconCircle } from "@/ui/IconCircle";
 import { Row } from "@/ui/Row";
 import { ScreenBody } from "@/ui/ScreenBody";
@@ -37,18 +36,14 @@ export function HomeScreen(): ReactNode {
   const userOutings = useLiveData(getUserOutingsSource(user.id));
 
   function renderBody(outings: Outing[]): ReactNode {
-    const { current, open, finished } = groupHomeOutings(outings, toCalendarDate(now));
+    const today = toCalendarDate(now);
+    const { featured, open, finished } = groupHomeOutings(outings, today);
     return (
       <ScreenBody>
-        {current && <CurrentOutingCard outing={current} />}
-        {outings.length === 0 && (
-          <Card>
-            <EmptyState
-              icon="golf"
-              title="Join or create your first outing."
-              message="Got a code from your captain? That's all you need."
-            />
-          </Card>
+        {featured ? (
+          <FeaturedOutingCard outing={featured} isUpcoming={featured.date > today} />
+        ) : (
+          <NoOutingCard hasPlayed={finished.length > 0} />
         )}
         <Row>
           <ActionTile icon="pound" label="Join with code" onPress={() => navigation.navigate("Join")} />
