@@ -27,7 +27,12 @@ export function FeaturedOutingButton({ outing, state, isUpcoming }: FeaturedOuti
   if (status === "finished" && hasMoney(outing)) {
     return <Button variant="accent" label="Settle up" onPress={() => navigation.navigate("SettleUp", { outingId })} />;
   }
-  if (status === "open" && !isUpcoming && nextHole) {
+  if (isUpcoming && state?.phase !== "live") {
+    return (
+      <Button variant="accent" label="Invite players" onPress={() => navigation.navigate("Invite", { outingId })} />
+    );
+  }
+  if (status === "open" && nextHole) {
     const label = `Score hole ${nextHole.number}`;
     return <Button variant="accent" label={label} onPress={() => openOuting(outingId, { screen: "Score" })} />;
   }

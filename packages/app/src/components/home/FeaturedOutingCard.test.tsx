@@ -43,10 +43,16 @@ test("shows a late starter's first hole while others are scoring", async () => {
   expect(screen.getByLabelText("First hole 10")).toBeOnTheScreen();
 });
 
-test("offers no scoring before the outing's date", async () => {
+test("offers to invite players before the outing's date", async () => {
   await renderCard({ Sam: {} }, { isUpcoming: true });
 
-  expect(screen.getByRole("button", { name: "Leaderboard" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Invite players" })).toBeOnTheScreen();
+});
+
+test("offers the next hole when play starts before the outing's date", async () => {
+  await renderCard({ Sam: { scores: [4] } }, { isUpcoming: true });
+
+  expect(screen.getByRole("button", { name: "Score hole 2" })).toBeOnTheScreen();
 });
 
 test.each<[string, Outing["junk"]]>([

@@ -10,6 +10,7 @@ import { HomeCompetitions } from "@/components/competitions/HomeCompetitions";
 import { ActionTile } from "@/components/home/ActionTile";
 import { FeaturedOutingCard } from "@/components/home/FeaturedOutingCard";
 import { NoOutingCard } from "@/components/home/NoOutingCard";
+import { OutingExplanation } from "@/components/home/OutingExplanation";
 import { OutingListSection } from "@/components/outing/OutingListSection";
 import { NewTripTile } from "@/components/trips/NewTripTile";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
@@ -26,7 +27,8 @@ const MINUTE_MS = 60_000;
 
 function getGreeting(hour: number): string {
   if (hour < 12) return "Morning";
-  return hour < 18 ? "Afternoon" : "Evening";
+  // "Afternoon" leaves no room for a name at 320 points.
+  return hour < 18 ? "Hello" : "Evening";
 }
 
 export function HomeScreen(): ReactNode {
@@ -54,6 +56,7 @@ export function HomeScreen(): ReactNode {
         <OutingListSection title="Outings" outings={open} />
         <HomeCompetitions />
         <OutingListSection title="Recent results" outings={finished.slice(0, RECENT_OUTING_COUNT)} />
+        {outings.length === 0 && <OutingExplanation />}
       </ScreenBody>
     );
   }
