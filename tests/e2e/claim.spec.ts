@@ -37,6 +37,7 @@ test("a name alone shows no group and waits for the captain's approval", async (
   await tapButton(captainPhone, `${name} wants to claim rounds in Maya's group`);
   await tapButton(captainPhone, `Approve ${name}`);
 
+  await expect(findText(phone, "Waiting for a captain to approve")).toBeHidden();
   await tapButton(phone, "Back");
   await expect(findButton(phone, /^Saturday Skins/)).toBeVisible();
 });

@@ -41,11 +41,11 @@ describe("renameAccount", () => {
     expect(await readEntryByName(outing, "Maya Ortiz")).toMatchObject({ userId: captain.id });
   });
 
-  test("refuses a blank name", async () => {
-    const request = callAs(await createAccount("Maya Ortiz"), renameAccountCallable, {
-      firstName: " ",
-      lastName: "Ortiz",
-    });
+  test.each([
+    ["a blank name", " "],
+    ["a full name of 61 characters", "a".repeat(55)],
+  ])("refuses %s", async (_title, firstName) => {
+    const request = callAs(await createAccount("Maya Ortiz"), renameAccountCallable, { firstName, lastName: "Ortiz" });
 
     await expect(request).rejects.toMatchObject({ code: "invalidRequest" });
   });

@@ -1,5 +1,5 @@
 import { readGroup } from "@turncard/functions/access/roles";
-import { getClaimReference } from "@turncard/functions/claims/claimDocuments";
+import { getClaimActivityReference, getClaimReference } from "@turncard/functions/claims/claimDocuments";
 import { readDocument } from "@turncard/functions/database/documents";
 import {
   claimGuestCallable,
@@ -37,6 +37,17 @@ describe("linkGuest", () => {
     });
   });
 
+  test("signals the change to a user whose request it declined", async () => {
+    const { maya, lena, name, key } = await playGuestRound();
+    const namesake = await createAccount(name);
+    for (const user of [namesake, lena]) await callAs(user, claimGuestCallable, key);
+    const previousActivity = await readDocument(getClaimActivityReference(namesake.id));
+
+    await callAs(maya, linkGuestCallable, key);
+
+    expect(await readDocument(getClaimActivityReference(namesake.id))).not.toEqual(previousActivity);
+  });
+
   test("links a member to a guest whose name differs", async () => {
     const { maya, lena, outing, key } = await playGuestRound({ guest: { name: "LP" } });
     await joinCaptainGroup(maya, lena);
@@ -62,6 +73,13 @@ describe("linkGuest", () => {
 });
 
 describe("declineClaim", () => {
+  test("refuses a claim that is already linked", async () => {
+    const { maya, lena, key } = await playGuestRound({ hasEmail: true });
+    await callAs(lena, claimGuestCallable, key);
+
+    await expect(callAs(maya, declineClaimCallable, key)).rejects.toMatchObject({ code: "claimClosed" });
+  });
+
   test("stops the user from claiming that guest again", async () => {
     const { maya, lena, key } = await playGuestRound();
     await callAs(lena, claimGuestCallable, key);

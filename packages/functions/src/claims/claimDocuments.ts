@@ -1,6 +1,7 @@
 import {
   CLAIM_ACTIVITY_COLLECTION,
   type Claim,
+  type ClaimActivity,
   type ClaimKey,
   claimSchema,
   getClaimCollection,
@@ -27,9 +28,13 @@ export function readUserClaims(userId: string): Promise<Claim[]> {
   return readDocuments(openCollectionGroup("claims", claimSchema).where("userId", "==", userId));
 }
 
+export function getClaimActivityReference(userId: string): DocumentReference<ClaimActivity> {
+  return openCollection(CLAIM_ACTIVITY_COLLECTION).doc(userId);
+}
+
 /** Call it last, so that the offers which the user's phones reload are final. */
 export async function markClaimsUpdated(userId: string): Promise<void> {
-  await openCollection(CLAIM_ACTIVITY_COLLECTION).doc(userId).update({ claimsUpdatedAt: Date.now() });
+  await getClaimActivityReference(userId).update({ claimsUpdatedAt: Date.now() });
 }
 
 export function getGuestEmailReference(groupId: string, guestId: string): DocumentReference<GuestEmail> {

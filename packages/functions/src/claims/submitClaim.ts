@@ -11,7 +11,7 @@ import { getGroupReference, getMemberReference, runGroupTransaction } from "../g
 import { readMemberEntries } from "../groups/memberEntries";
 import { findUserMember } from "../groups/members";
 import { hasSharedOuting, readUserEntries } from "./claimCandidates";
-import { getClaimReference, markClaimsUpdated, readGroupClaims } from "./claimDocuments";
+import { getClaimActivityReference, getClaimReference, markClaimsUpdated, readGroupClaims } from "./claimDocuments";
 import { transferHistoryToUser } from "./transferHistory";
 
 /** "granted" is a captain's own decision, which also overrides an earlier refusal. */
@@ -61,6 +61,7 @@ async function writeClaim(
   else convertGuestToMember(transaction, group, guest, user);
   for (const otherClaim of guestClaims.filter((other) => other.userId !== userId && other.status === "pending")) {
     transaction.update(getClaimReference(otherClaim), { status: "declined", updatedAt: claim.updatedAt });
+    transaction.update(getClaimActivityReference(otherClaim.userId), { claimsUpdatedAt: claim.updatedAt });
   }
   return claim;
 }

@@ -21,11 +21,9 @@ import { showToast } from "@/ui/Toast";
 
 interface ClaimOfferCardProps {
   offer: ClaimOffer;
-  /** Called once the offer has been claimed, requested or dismissed. */
-  onChange(): void;
 }
 
-export function ClaimOfferCard({ offer, onChange }: ClaimOfferCardProps): ReactNode {
+export function ClaimOfferCard({ offer }: ClaimOfferCardProps): ReactNode {
   const { groupId, guestId, state, details } = offer;
   const navigation = useRootNavigation();
   const { callFunction } = useSession();
@@ -36,7 +34,6 @@ export function ClaimOfferCard({ offer, onChange }: ClaimOfferCardProps): ReactN
   const claimRounds = useAction(async () => {
     const { status } = await callFunction(claimGuestCallable, { groupId, guestId });
     playSuccessHaptic();
-    onChange();
     if (status !== "linked") return;
     showToast(`${roundsLabel} claimed`);
     navigation.navigate("Group", { groupId });
@@ -50,7 +47,6 @@ export function ClaimOfferCard({ offer, onChange }: ClaimOfferCardProps): ReactN
     });
     if (!isConfirmed) return;
     await callFunction(dismissClaimOfferCallable, { groupId, guestId });
-    onChange();
   });
 
   return (

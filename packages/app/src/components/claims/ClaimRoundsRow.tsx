@@ -1,7 +1,7 @@
 import { getClaimSummaryCallable } from "@turncard/lib/callables/claims";
 import { describeClaimSummary } from "@turncard/lib/claims/claimText";
 import type { ReactNode } from "react";
-import { useFunctionResult } from "@/hooks/useFunctionResult";
+import { useClaimResult } from "@/hooks/useClaimResult";
 import { useRootNavigation } from "@/navigators/rootStack";
 import { ListGroup } from "@/ui/ListGroup";
 import { ListRow } from "@/ui/ListRow";
@@ -9,7 +9,7 @@ import { ListRow } from "@/ui/ListRow";
 /** Always present, so that Home does not shift when the counts arrive. A failed request only omits them. */
 export function ClaimRoundsRow(): ReactNode {
   const navigation = useRootNavigation();
-  const summary = useFunctionResult(getClaimSummaryCallable, null);
+  const summary = useClaimResult(getClaimSummaryCallable, null);
   return (
     <ListGroup>
       <ListRow

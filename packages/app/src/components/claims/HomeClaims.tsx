@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { getClaimActivitySource, getUserGroupsSource } from "@/api/groupSources";
+import { getUserGroupsSource } from "@/api/groupSources";
 import { useLiveData } from "@/hooks/useLiveData";
 import { useSession } from "@/hooks/useSession";
 import { ClaimRequestsBanner } from "./ClaimRequestsBanner";
@@ -9,7 +9,6 @@ import { ClaimRoundsRow } from "./ClaimRoundsRow";
 export function HomeClaims(): ReactNode {
   const { userId } = useSession();
   const groups = useLiveData(getUserGroupsSource(userId)).value ?? [];
-  const activity = useLiveData(getClaimActivitySource(userId)).value;
   return (
     <>
       {groups
@@ -17,8 +16,7 @@ export function HomeClaims(): ReactNode {
         .map((group) => (
           <ClaimRequestsBanner key={group.id} group={group} />
         ))}
-      {/* A new key reloads the counts. */}
-      <ClaimRoundsRow key={activity?.claimsUpdatedAt} />
+      <ClaimRoundsRow />
     </>
   );
 }

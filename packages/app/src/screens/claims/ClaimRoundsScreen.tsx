@@ -2,14 +2,14 @@ import { listClaimOffersCallable } from "@turncard/lib/callables/claims";
 import type { ReactNode } from "react";
 import { ClaimOfferCard } from "@/components/claims/ClaimOfferCard";
 import { LiveScreen } from "@/components/common/LiveScreen";
-import { useFunctionResult } from "@/hooks/useFunctionResult";
+import { useClaimResult } from "@/hooks/useClaimResult";
 import type { RootScreenProps } from "@/navigators/rootStack";
 import { EmptyState } from "@/ui/EmptyState";
 import { ScreenBody } from "@/ui/ScreenBody";
 import { Text } from "@/ui/Text";
 
 export function ClaimRoundsScreen({ navigation }: RootScreenProps<"ClaimRounds">): ReactNode {
-  const claimOffers = useFunctionResult(listClaimOffersCallable, null);
+  const claimOffers = useClaimResult(listClaimOffersCallable, null);
 
   return (
     <LiveScreen title="Claim rounds" data={claimOffers}>
@@ -28,7 +28,7 @@ export function ClaimRoundsScreen({ navigation }: RootScreenProps<"ClaimRounds">
             </Text>
           )}
           {offers.map((offer) => (
-            <ClaimOfferCard key={offer.guestId} offer={offer} onChange={claimOffers.retry} />
+            <ClaimOfferCard key={offer.guestId} offer={offer} />
           ))}
         </ScreenBody>
       )}
