@@ -2,9 +2,9 @@ import { describe, expect, test } from "vitest";
 import type { z } from "zod";
 import { PAR_FOUR_COURSE } from "../testing/buildRound";
 import { createCourseCard, describeCourse, findNextCell, setCellValue, toCourseCard } from "./courseCard";
-import { courseFormSchema, toCourseFormValues } from "./courseForm";
+import { type CourseFormValues, courseFormSchema, toCourseFormValues } from "./courseForm";
 
-type FormOverrides = Partial<z.input<typeof courseFormSchema>>;
+type FormOverrides = Partial<CourseFormValues>;
 
 const FULL_CARD = toCourseCard(PAR_FOUR_COURSE);
 const NINE_HOLE_CARD = createCourseCard({

@@ -14,6 +14,10 @@ test("a scramble's finish promises no handicap update", () => {
   expect(describeFinishEffects(buildOuting({ format: "scramble" }))).toBe("Finishing locks the scores.");
 });
 
+test("a rain finish promises no handicap update", () => {
+  expect(describeFinishEffects(buildOuting(), { isRainFinish: true })).toBe("Finishing locks the scores.");
+});
+
 test("a trip day's finish leaves the settlement to the trip", () => {
   const outing = buildOuting({ tripId: "trip", junk: [{ type: "greenie", valueCents: 200 }] });
 

@@ -13,10 +13,17 @@ export function describeFinishReadiness(cards: readonly Pick<CardProgress, "stat
   return `${formatCount(emptyCount + incompleteCount, "card is", "cards are")} missing scores`;
 }
 
-export function describeFinishEffects(outing: Pick<Outing, "format" | "game" | "junk" | "isSim" | "tripId">): string {
+/** A rain finish leaves no complete round, so it updates no handicap. */
+export function describeFinishEffects(
+  outing: Pick<Outing, "format" | "game" | "junk" | "isSim" | "tripId">,
+  { isRainFinish = false } = {},
+): string {
   const effects = ["locks the scores"];
-  if (hasMoney(outing))
+  if (hasMoney(outing)) {
     effects.push(outing.tripId === null ? "works out who pays whom" : "adds the day's money to the trip's");
-  if (outing.format !== "scramble") effects.push(outing.isSim ? "updates Sim handicaps" : "updates handicaps");
+  }
+  if (outing.format !== "scramble" && !isRainFinish) {
+    effects.push(outing.isSim ? "updates Sim handicaps" : "updates handicaps");
+  }
   return `Finishing ${formatList(effects)}.`;
 }

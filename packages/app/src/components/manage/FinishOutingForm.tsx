@@ -72,7 +72,7 @@ export function FinishOutingForm({ state }: FinishOutingFormProps): ReactNode {
           {describeFinishReadiness(cards)}
         </Text>
         <Text variant="detail" color="onHeaderMuted">
-          {describeFinishEffects(outing)} You can reopen it to fix a mistake.
+          {describeFinishEffects(outing, { isRainFinish })} You can reopen it to fix a mistake.
         </Text>
       </Card>
       <UnsentWrites outing={outing} />
