@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { ERROR_MESSAGES } from "@turncard/lib/errors/errorMessages";
 import type { ReactNode } from "react";
 import type { LiveData } from "@/hooks/useLiveData";
@@ -5,6 +6,18 @@ import { EmptyState } from "@/ui/EmptyState";
 
 interface LoadFailureProps {
   data: LiveData<unknown>;
+}
+
+function NotFoundState(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="flag-off-outline"
+      title="Nothing here"
+      message={ERROR_MESSAGES.notFound}
+      action={{ label: "Go back", onPress: navigation.goBack }}
+    />
+  );
 }
 
 /** Explains why `data` has no value: it failed, or the phone is offline with nothing saved. */
@@ -18,9 +31,7 @@ export function LoadFailure({ data: { errorCode = "offline", retry } }: LoadFail
       />
     );
   }
-  if (errorCode === "notFound") {
-    return <EmptyState icon="flag-off-outline" title="Nothing here" message={ERROR_MESSAGES.notFound} />;
-  }
+  if (errorCode === "notFound") return <NotFoundState />;
   return (
     <EmptyState
       icon="alert-circle-outline"
