@@ -1,3 +1,5 @@
+import { readDocument } from "@turncard/functions/database/documents";
+import { getChallengeReference } from "@turncard/functions/ladders/ladderDocuments";
 import { renameAccountCallable } from "@turncard/lib/callables/account";
 import { linkGuestCallable, undoClaimCallable } from "@turncard/lib/callables/claims";
 import {
@@ -89,6 +91,22 @@ describe("updateLadder", () => {
     });
 
     expect(await readChallengeStatuses(key)).toEqual(["void"]);
+  });
+
+  test("renumbers an open challenge when a rung above it is removed", async () => {
+    const { key, maya, sam } = await createGroupWithLadder();
+    const { challengeId } = await challengeRungAbove(key, sam);
+    const baseMemberIds = await readMemberIds(key);
+
+    await callAs(maya, updateLadderCallable, {
+      ...key,
+      name: "Ladder",
+      baseMemberIds,
+      memberIds: baseMemberIds.slice(1),
+    });
+
+    const challenge = await readDocument(getChallengeReference(await readLadder(key), challengeId));
+    expect(challenge).toMatchObject({ status: "issued", rungNumber: 1 });
   });
 
   test("refuses an edit that would revert a result reported meanwhile", async () => {

@@ -1,5 +1,5 @@
 import type { LadderKey } from "@turncard/lib/callables/ladders";
-import { isAdjacentPairing } from "@turncard/lib/competitions/ladderRules";
+import { getRungIndex, isAdjacentPairing } from "@turncard/lib/competitions/ladderRules";
 import { RequestError } from "@turncard/lib/errors/RequestError";
 import type { Group } from "@turncard/lib/schema/group";
 import { type Challenge, getChallengeCollection, getLadderCollection, type Ladder } from "@turncard/lib/schema/ladder";
@@ -46,7 +46,7 @@ export function requireActiveLadder(ladder: Ladder): void {
   if (ladder.status !== "active") throw new RequestError("ladderCrowned", `ladder ${ladder.id} is crowned`);
 }
 
-/** Writes `changes` and voids each open challenge that they leave unplayable. */
+/** Writes `changes`. An open challenge that they leave unplayable is voided, and one that they move is renumbered. */
 export function writeLadder(
   { transaction, ladder, openChallenges }: LadderTransaction,
   changes: Partial<Ladder>,
@@ -55,6 +55,9 @@ export function writeLadder(
   transaction.set(getLadderReference({ groupId: ladder.groupId, ladderId: ladder.id }), changedLadder);
   for (const challenge of openChallenges) {
     const isPlayable = changedLadder.status === "active" && isAdjacentPairing(changedLadder.rungs, challenge);
-    if (!isPlayable) transaction.update(getChallengeReference(ladder, challenge.id), { status: "void" });
+    const rungNumber = getRungIndex(changedLadder.rungs, challenge.defenderId) + 1;
+    const reference = getChallengeReference(ladder, challenge.id);
+    if (!isPlayable) transaction.update(reference, { status: "void" });
+    else if (rungNumber !== challenge.rungNumber) transaction.update(reference, { rungNumber });
   }
 }

@@ -41,7 +41,7 @@ const challengeSchema = z.object({
   challengerId: idSchema,
   /** The `memberId` of the rung directly above it. */
   defenderId: idSchema,
-  /** The 1-based number of the defender's rung when the challenge was issued. */
+  /** The 1-based number of the defender's rung before the match. */
   rungNumber: z.int(),
   status: z.enum(["issued", "played", "void"]),
   /** Null unless `status` is "played". */

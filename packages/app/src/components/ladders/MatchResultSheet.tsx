@@ -2,6 +2,8 @@ import { correctMatchCallable, reportMatchCallable, voidChallengeCallable } from
 import { MATCH_MARGINS } from "@turncard/lib/competitions/matchMargins";
 import { type Challenge, type MatchResult, matchResultSchema } from "@turncard/lib/schema/ladder";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 import { useAction } from "@/hooks/useAction";
 import type { LadderState } from "@/hooks/useLadderState";
 import { useSession } from "@/hooks/useSession";
@@ -67,13 +69,14 @@ export function MatchResultSheet({ state, challenge, onClose }: MatchResultSheet
       <Section title="Winning margin">
         <Row isWrapping>
           {MATCH_MARGINS.map((option) => (
-            <Chip
-              key={option}
-              label={option}
-              isSelected={outcome !== "tie" && margin === option}
-              isDisabled={outcome === "tie"}
-              onPress={() => setMargin(option)}
-            />
+            <View key={option} style={styles.margin}>
+              <Chip
+                label={option}
+                isSelected={outcome !== "tie" && margin === option}
+                isDisabled={outcome === "tie"}
+                onPress={() => setMargin(option)}
+              />
+            </View>
           ))}
         </Row>
       </Section>
@@ -95,3 +98,6 @@ export function MatchResultSheet({ state, challenge, onClose }: MatchResultSheet
     </Sheet>
   );
 }
+
+// Four columns of equal width, unless a label needs more.
+const styles = StyleSheet.create({ margin: { flexGrow: 1, minWidth: "22%" } });
