@@ -5,7 +5,7 @@ const SPONSORS = [
   { name: "Alder & Pine Brewing", tier: 1, logoName: "badge" },
   { name: "Harbor Savings Bank", tier: 2, logoName: "dark" },
   { name: "Kestrel Motors", tier: 2, logoName: "wide" },
-  { name: "Lakeside Family Dental", tier: 3, logoName: null },
+  { name: "Lakeside Family Dental", tier: 3, logoName: "white" },
   { name: "Nolan's Hardware", tier: 3, logoName: null },
 ] as const;
 

@@ -92,6 +92,14 @@ test.describe("the share link", () => {
     await expect(findWebRows(page)).toHaveText([/Maya & Sam/]);
   });
 
+  test("gives a scramble team's full names on its scorecard", async ({ page }) => {
+    await openWebPage(page, "board", await createLiveOuting({ format: "scramble" }));
+
+    await tapButton(page, /Maya & Sam/);
+
+    await expect(page.getByText("Maya Ortiz and Sam Whitlock")).toBeVisible();
+  });
+
   test("marks a simulator round", async ({ page }) => {
     await openWebPage(page, "board", await createLiveOuting({ isSim: true }));
 
@@ -211,8 +219,18 @@ test.describe("the clubhouse TV", () => {
     await expect(page.getByRole("img", { name: "QR code of the leaderboard link" })).toBeVisible();
   });
 
-  test("switches to gross", async ({ page }) => {
-    await page.getByRole("link", { name: "Show gross" }).click();
+  test("switches to gross without leaving full screen", async ({ page }) => {
+    await tapButton(page, "Full screen");
+
+    await tapButton(page, "Show gross");
+
+    await expect(page.locator(":fullscreen").getByRole("list", { name: "Gross leaderboard" })).toBeVisible();
+  });
+
+  test("keeps the gross view across a reload", async ({ page }) => {
+    await tapButton(page, "Show gross");
+
+    await page.reload();
 
     await expect(page.getByRole("list", { name: "Gross leaderboard" })).toBeVisible();
   });

@@ -2,7 +2,7 @@ import { type Page, test } from "@playwright/test";
 import { createAccount } from "../../dev/fixtures/accounts";
 import { HERON_POINT } from "../../dev/fixtures/courses";
 import { finishTestOuting } from "../../dev/fixtures/finishOuting";
-import { generatePlayers } from "../../dev/fixtures/generatePlayers";
+import { createRandom, generatePlayers, generateScores } from "../../dev/fixtures/generatePlayers";
 import { createTestOuting } from "../../dev/fixtures/outings";
 import { writeScores } from "../../dev/fixtures/scores";
 import { saveTestSponsor } from "../../dev/fixtures/sponsors";
@@ -14,6 +14,8 @@ import { advanceTv, findWebRows, openPausedTv, openWebPage, postTestNotice } fro
 import { captureScreen } from "./captureScreen";
 
 const VIEWPORT_BY_SUFFIX = {
+  phone: { width: 390, height: 780 },
+  tablet: { width: 820, height: 1100 },
   desktop: { width: 1280, height: 860 },
   "720p": { width: 1280, height: 720 },
   "1080p": { width: 1920, height: 1080 },
@@ -40,6 +42,7 @@ test("web pages of a live outing", async ({ page, context }) => {
   await captureWebPage(page, "web-sponsors");
 
   await openWebPage(page, "board", outing);
+  for (const suffix of ["tablet", "1080p"] as const) await captureViewport(page, "web-board", suffix);
   await captureWebPage(page, "web-board");
   await findWebRows(page).first().click();
   await captureWebPage(page, "web-scorecard");
@@ -50,10 +53,12 @@ test("web pages of a live outing", async ({ page, context }) => {
   await context.setOffline(false);
 
   await openPausedTv(page, outing);
-  for (const suffix of ["720p", "1080p", "4k"] as const) await captureViewport(page, "tv", suffix);
+  for (const suffix of ["phone", "720p", "1080p", "4k"] as const) await captureViewport(page, "tv", suffix);
   await advanceTv(page, 2);
   await captureViewport(page, "tv-wide-logo", "720p");
-  await advanceTv(page, 3);
+  await advanceTv(page, 1);
+  await captureViewport(page, "tv-white-logo", "720p");
+  await advanceTv(page, 2);
   await page.getByRole("region", { name: "Top sponsor" }).waitFor();
   await captureViewport(page, "tv-sponsor", "720p");
 });
@@ -94,10 +99,25 @@ test("web pages of a best-ball outing before and after play", async ({ page }) =
   await writeScores(outing, Object.fromEntries(players.map(({ name }) => [name, [5, 5, 4, 5, 6, 4, 5, 5, 4]])));
   await finishTestOuting(outing);
   await openWebPage(page, "board", outing);
+  await page.getByText(/^Net winner/).waitFor();
   await findWebRows(page).first().click();
   await captureWebPage(page, "web-final");
   await openWebPage(page, "tv", outing);
   await captureViewport(page, "tv-final", "720p");
+});
+
+test("the TV of one foursome on a simulator", async ({ page }) => {
+  const players = SATURDAY_PLAYERS.slice(0, 4);
+  const details = { name: "League Night", isSim: true };
+  const outing = await createTestOuting({ captain: await createAccount("Maya Ortiz"), players, details });
+  const getRandom = createRandom(5);
+  for (const { name, handicapIndex } of players) {
+    await writeScores(outing, { [name]: generateScores(HERON_POINT, handicapIndex, getRandom).slice(0, 13) });
+  }
+  await postTestNotice(outing, "Closest to the pin on 16 wins a round at the bar.");
+
+  await openWebPage(page, "tv", outing);
+  await captureViewport(page, "tv-small-field", "1080p");
 });
 
 test("web pages with no outing", async ({ page }) => {

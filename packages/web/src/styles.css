@@ -41,7 +41,15 @@
 }
 
 @utility page-column {
-  @apply mx-auto w-full max-w-6xl px-3 sm:px-6;
+  @apply mx-auto w-full max-w-[84rem] px-3 sm:px-6;
+}
+
+/* Position, name, score and thru. A wider table adds the chevron, and then the holes. */
+@utility standing-grid {
+  @apply grid grid-cols-[1.9rem_minmax(0,1fr)_2.75rem_2.25rem] items-center gap-x-1 px-3;
+  @apply min-[22.5rem]:grid-cols-[3.25rem_minmax(0,1fr)_2.75rem_2.5rem];
+  @apply sm:grid-cols-[4rem_minmax(0,1fr)_4rem_4rem_2.25rem] sm:px-5;
+  @apply @4xl:grid-cols-[3.75rem_minmax(0,1fr)_49%_3.5rem_2.75rem_1.75rem];
 }
 
 @layer base {

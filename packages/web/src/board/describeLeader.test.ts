@@ -13,6 +13,7 @@ test("gives a sole leader's progress and margin", () => {
     heading: "Leader",
     names: ["Ann"],
     score: "−1",
+    unit: "",
     detail: "Thru 2 · leads by 2",
   });
 });
@@ -20,6 +21,7 @@ test("gives a sole leader's progress and margin", () => {
 test("measures a stableford lead in points", () => {
   expect(describeNetLeader({ Ann: [3], Bob: [9] }, { format: "stableford" })).toMatchObject({
     score: "3",
+    unit: "pts",
     detail: "Thru 1 · leads by 3",
   });
 });
@@ -33,6 +35,13 @@ test("names both players in a two-way tie", () => {
     heading: "Tied for the lead",
     names: ["Ann", "Bob"],
   });
+});
+
+test.each([
+  [[4, 4], "Thru 2 · Thru 1"],
+  [[4], "Thru 1"],
+])("describes the progress of %j tied with one par as %s", (scores, expected) => {
+  expect(describeNetLeader({ Ann: scores, Bob: [4] })?.detail).toBe(expected);
 });
 
 test("counts the players in a larger tie", () => {

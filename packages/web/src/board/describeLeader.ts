@@ -7,6 +7,8 @@ export interface LeaderSummary {
   /** A line for each leader, or one line that counts them. */
   names: string[];
   score: string;
+  /** "pts" in stableford, otherwise empty. */
+  unit: string;
   detail: string;
 }
 
@@ -24,6 +26,7 @@ export function describeLeader(standings: readonly Standing[], isFinal: boolean)
   if (!leader) return null;
   const leaders = standings.filter(({ rank }) => rank === 1);
   const score = formatStandingScore(leader);
+  const unit = leader.points === null ? "" : "pts";
 
   if (leaders.length > 1) {
     const areNamed = leaders.length <= MAX_NAMED_LEADERS;
@@ -31,7 +34,8 @@ export function describeLeader(standings: readonly Standing[], isFinal: boolean)
       heading: isFinal ? "Tied for first" : "Tied for the lead",
       names: areNamed ? leaders.map(({ name }) => name) : [`${leaders.length}-way tie`],
       score,
-      detail: areNamed && !isFinal ? joinDetails(...leaders.map(describeProgress)) : "",
+      unit,
+      detail: areNamed && !isFinal ? joinDetails(...new Set(leaders.map(describeProgress))) : "",
     };
   }
 
@@ -40,6 +44,7 @@ export function describeLeader(standings: readonly Standing[], isFinal: boolean)
     heading: isFinal ? "Winner" : "Leader",
     names: [leader.name],
     score,
+    unit,
     detail: isFinal
       ? joinDetails(margin && `Won ${margin}`)
       : joinDetails(describeProgress(leader), margin && `leads ${margin}`),

@@ -51,7 +51,7 @@ export function LeaderboardPage({ state }: LeaderboardPageProps): ReactNode {
             />
           )}
         </div>
-        <div className="sticky top-6 hidden w-72 shrink-0 flex-col gap-3 text-sm lg:flex">
+        <div className="sticky top-6 hidden w-68 shrink-0 flex-col gap-3 text-sm lg:flex">
           <LeaderCard state={state} view={view} />
           <FollowCard shareToken={shareToken} className="bg-surface" />
         </div>

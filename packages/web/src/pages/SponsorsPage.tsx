@@ -30,7 +30,7 @@ export function SponsorsPage({ state }: SponsorsPageProps): ReactNode {
         <h2 className="mt-4 text-center font-title text-heading md:text-3xl">Thank you to our sponsors</h2>
       )}
       {tierGroups.map(({ tier, heading, sponsors }) => (
-        <section key={tier} aria-label={heading} className="my-6">
+        <section key={tier} aria-label={heading} className="mx-auto my-6 max-w-6xl">
           <h3 className="mb-1.5 text-center font-overline text-xs text-muted">{heading}</h3>
           <ul className="-mx-1.5 flex flex-wrap justify-center">
             {sponsors.map((sponsor, index) => (

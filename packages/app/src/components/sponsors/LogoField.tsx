@@ -34,7 +34,7 @@ export function LogoField({ sponsor, uploadFraction, onChoose, onClear }: LogoFi
             <Button variant="plain" isCompact label="Remove logo" onPress={onClear} />
           ) : (
             <Text variant="caption" color="muted" align="center">
-              Optional. Shown on white.
+              Optional
             </Text>
           )}
         </Stack>

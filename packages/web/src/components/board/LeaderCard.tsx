@@ -3,6 +3,8 @@ import type { ReactNode } from "react";
 import { describeLeader } from "../../board/describeLeader";
 import type { OutingState } from "../../board/outingState";
 
+const MAX_LARGE_NAME_LENGTH = 16;
+
 interface LeaderCardProps {
   state: OutingState;
   view: BoardView;
@@ -12,6 +14,8 @@ interface LeaderCardProps {
 export function LeaderCard({ state, view }: LeaderCardProps): ReactNode {
   const leader = describeLeader(state.leaderboard[view], state.round.isFinished);
   if (!leader) return null;
+  const hasLongName = leader.names.some((name) => name.length > MAX_LARGE_NAME_LENGTH);
+  const nameClassName = hasLongName ? "text-[1.45em]" : "text-[2em] only-of-type:text-[2.2em]";
   return (
     <section
       aria-label="First place"
@@ -23,13 +27,16 @@ export function LeaderCard({ state, view }: LeaderCardProps): ReactNode {
           <p
             // biome-ignore lint/suspicious/noArrayIndexKey: two leaders can have the same name
             key={index}
-            className="line-clamp-1 font-title text-[2em] leading-[1.2] wrap-anywhere only-of-type:line-clamp-2 only-of-type:text-[2.2em]"
+            className={`line-clamp-1 font-title leading-[1.2] wrap-anywhere only-of-type:line-clamp-3 ${nameClassName}`}
           >
             {name}
           </p>
         ))}
       </div>
-      <p className="font-number text-[6.5em] leading-none">{leader.score}</p>
+      <p className="font-number text-[6.5em] leading-none">
+        {leader.score}
+        <span className="ml-[0.2em] text-[0.3em]">{leader.unit}</span>
+      </p>
       <p className="text-[1.35em] font-semibold empty:hidden">{leader.detail}</p>
     </section>
   );

@@ -8,9 +8,9 @@ import type { ReactNode } from "react";
 import { NineTable } from "./NineTable";
 
 interface ScorecardProps {
+  title: string;
   player: RoundPlayer;
   round: Round;
-  hasName: boolean;
 }
 
 function describeTotals(player: RoundPlayer, round: Round): string {
@@ -22,12 +22,12 @@ function describeTotals(player: RoundPlayer, round: Round): string {
   );
 }
 
-export function Scorecard({ player, round, hasName }: ScorecardProps): ReactNode {
+export function Scorecard({ title, player, round }: ScorecardProps): ReactNode {
   const holesByTotalLabel = groupBy(round.holes, ({ number }) => (getNine(number) === "front" ? "Out" : "In"));
   return (
-    <section aria-label={`Scorecard of ${player.name}`}>
+    <section aria-label={`Scorecard of ${title}`}>
       <p className="mb-2 flex flex-wrap justify-between gap-x-4 px-2 text-detail sm:px-0">
-        <span className="font-semibold wrap-anywhere">{hasName ? player.name : "Scorecard"}</span>
+        <span className="font-semibold wrap-anywhere">{title}</span>
         <span className="text-muted">{describeTotals(player, round)}</span>
       </p>
       <div className="grid gap-3 md:auto-cols-fr md:grid-flow-col">

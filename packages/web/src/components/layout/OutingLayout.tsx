@@ -8,6 +8,8 @@ import { Icon } from "../../ui/Icon";
 import { Wordmark } from "../../ui/Wordmark";
 import { StatusLabel } from "./StatusLabel";
 
+const MAX_LARGE_TITLE_LENGTH = 30;
+
 interface OutingLayoutProps {
   state: OutingState;
   currentKind: OutingPageKind;
@@ -19,6 +21,7 @@ export function OutingLayout({ state, currentKind, footer, children }: OutingLay
   const { board, shareToken, isConnected } = state;
   const hasSponsorsLink = board.sponsors.length > 0 || currentKind === "sponsors";
   const linkKinds: OutingPageKind[] = hasSponsorsLink ? ["board", "sponsors", "tv"] : ["board", "tv"];
+  const titleClassName = board.name.length > MAX_LARGE_TITLE_LENGTH ? "text-2xl md:text-4xl" : "text-3xl md:text-5xl";
   return (
     <div className="flex min-h-dvh flex-col">
       <header className="bg-header px-1 text-on-header sm:px-0">
@@ -27,22 +30,30 @@ export function OutingLayout({ state, currentKind, footer, children }: OutingLay
             <Wordmark />
             <StatusLabel state={state} />
           </div>
-          <h1 className="font-title text-3xl wrap-anywhere md:mt-3 md:text-5xl md:leading-tight">{board.name}</h1>
-          <p className="mt-1 text-detail wrap-anywhere text-on-header-muted md:text-body">
-            {joinDetails(board.courseName, FORMAT_LABELS[board.format], formatCount(board.players.length, "player"))}
-          </p>
-          <nav className="mt-2 flex gap-6 text-detail font-semibold md:mt-4">
-            {linkKinds.map((kind) => (
-              <a
-                key={kind}
-                href={getOutingPath(kind, shareToken)}
-                aria-current={kind === currentKind ? "page" : undefined}
-                className="flex min-h-touch items-center border-y-3 border-transparent text-on-header-muted hover:text-on-header aria-[current]:border-b-accent aria-[current]:text-on-header"
-              >
-                {OUTING_PAGE_NAMES[kind]}
-              </a>
-            ))}
-          </nav>
+          <div className="flex flex-col justify-between gap-x-10 gap-y-2 md:flex-row md:items-end">
+            <div className="md:pb-5">
+              <h1 className={`font-title text-balance wrap-anywhere ${titleClassName}`}>{board.name}</h1>
+              <p className="mt-1 text-detail wrap-anywhere text-on-header-muted md:mt-2 md:text-body">
+                {joinDetails(
+                  board.courseName,
+                  FORMAT_LABELS[board.format],
+                  formatCount(board.players.length, "player"),
+                )}
+              </p>
+            </div>
+            <nav className="flex shrink-0 gap-6 text-detail font-semibold md:text-body">
+              {linkKinds.map((kind) => (
+                <a
+                  key={kind}
+                  href={getOutingPath(kind, shareToken)}
+                  aria-current={kind === currentKind ? "page" : undefined}
+                  className="flex min-h-touch items-center border-y-3 border-transparent text-on-header-muted hover:text-on-header aria-[current]:border-b-accent aria-[current]:text-on-header"
+                >
+                  {OUTING_PAGE_NAMES[kind]}
+                </a>
+              ))}
+            </nav>
+          </div>
         </div>
       </header>
       <main className="page-column flex-1 pt-3 pb-14 md:pt-6">

@@ -1,29 +1,28 @@
 import { mdiFullscreen, mdiSwapHorizontal } from "@mdi/js";
 import type { BoardView } from "@turncard/lib/scoring/standings";
-import { getOutingPath } from "@turncard/lib/web/publicPages";
 import type { ReactNode } from "react";
 import { useIsPointerActive } from "../../hooks/useIsPointerActive";
 import { Icon } from "../../ui/Icon";
 
-const CONTROL_CLASS_NAME = "flex min-h-touch items-center gap-2 rounded-full px-5 py-3";
+const CONTROL_CLASS_NAME = "flex min-h-touch items-center gap-[0.4em] rounded-full px-[1em] py-3";
 
 interface TvControlsProps {
-  shareToken: string;
   view: BoardView;
+  onViewChange(view: BoardView): void;
 }
 
 /** Shown only while someone moves the pointer or focuses a control, so that an unattended screen stays clear. */
-export function TvControls({ shareToken, view }: TvControlsProps): ReactNode {
+export function TvControls({ view, onViewChange }: TvControlsProps): ReactNode {
   const isPointerActive = useIsPointerActive();
   const otherView: BoardView = view === "net" ? "gross" : "net";
   return (
     <div
-      className={`fixed inset-x-0 bottom-4 mx-auto flex w-fit rounded-full bg-paper text-xl font-semibold text-ink shadow-lg transition-opacity has-focus-visible:opacity-100 ${isPointerActive ? "" : "opacity-0"}`}
+      className={`fixed inset-x-0 bottom-4 mx-auto flex w-fit rounded-full bg-paper text-[max(1.25rem,16px)] font-semibold text-ink shadow-lg transition-opacity has-focus-visible:opacity-100 ${isPointerActive ? "" : "opacity-0"}`}
     >
-      <a href={`${getOutingPath("tv", shareToken)}?view=${otherView}`} className={CONTROL_CLASS_NAME}>
+      <button type="button" onClick={() => onViewChange(otherView)} className={CONTROL_CLASS_NAME}>
         <Icon path={mdiSwapHorizontal} />
         Show {otherView}
-      </a>
+      </button>
       {document.fullscreenEnabled && (
         <button
           type="button"

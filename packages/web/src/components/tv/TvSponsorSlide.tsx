@@ -20,19 +20,24 @@ export function TvSponsorSlide({ state, view, sponsor }: TvSponsorSlideProps): R
       <SponsorCard sponsor={sponsor} hasHeading className="flex-1 text-5xl" />
       <div className="flex h-24 shrink-0 bg-header">
         <div className="flex min-w-0 flex-1 items-center gap-6 px-12 text-heading">
-          <h1 className="truncate font-title text-4xl leading-tight">{state.board.name}</h1>
+          <h1 className="line-clamp-2 font-title text-[1.7rem] leading-tight wrap-anywhere">{state.board.name}</h1>
           <StatusLabel state={state} />
         </div>
         {leader && (
           <section
             aria-label="First place"
-            className="flex max-w-1/2 items-center gap-8 bg-accent pr-12 pl-8 text-on-accent"
+            className="flex max-w-[45%] items-center gap-8 bg-accent pr-12 pl-8 text-on-accent"
           >
             <div className="min-w-0">
               <h2 className="font-overline text-base">{leader.heading}</h2>
-              <p className="truncate font-title text-3xl leading-tight">{formatList(leader.names)}</p>
+              <p className="line-clamp-2 font-title text-[1.7rem] leading-8 wrap-anywhere">
+                {formatList(leader.names)}
+              </p>
             </div>
-            <p className="font-number text-6xl">{leader.score}</p>
+            <p className="font-number text-6xl whitespace-nowrap">
+              {leader.score}
+              <span className="ml-1 text-2xl">{leader.unit}</span>
+            </p>
           </section>
         )}
       </div>

@@ -10,9 +10,12 @@ import { FollowCard } from "../board/FollowCard";
 import { LeaderCard } from "../board/LeaderCard";
 import { StatusLabel } from "../layout/StatusLabel";
 import { SponsorCard } from "../sponsors/SponsorCard";
+import { TvHoleScores } from "./TvHoleScores";
 import { TvStandingRow } from "./TvStandingRow";
 
 const MAX_LARGE_TITLE_LENGTH = 34;
+/** A field with up to this many rows fills the screen with each row's holes. */
+const SMALL_FIELD_ROW_COUNT = 4;
 
 interface TvStandingsSlideProps {
   state: OutingState;
@@ -21,9 +24,11 @@ interface TvStandingsSlideProps {
 }
 
 export function TvStandingsSlide({ state, view, slide }: TvStandingsSlideProps): ReactNode {
-  const { board, leaderboard, foursomes, shareToken } = state;
+  const { board, round, leaderboard, foursomes, shareToken } = state;
   const { pageIndex, pageCount, sponsor } = slide;
   const standings = leaderboard[view].slice(pageIndex * TV_ROWS_PER_PAGE, (pageIndex + 1) * TV_ROWS_PER_PAGE);
+  const isSmallField = leaderboard[view].length <= SMALL_FIELD_ROW_COUNT;
+  const rowCount = isSmallField ? SMALL_FIELD_ROW_COUNT : TV_ROWS_PER_PAGE;
   const hasLeader = leaderboard[view].some(({ rank }) => rank === 1);
   const startHoleByFoursome = new Map(foursomes.map(({ foursome, players }) => [foursome, players[0].startHole]));
   const isShotgunStart = new Set(startHoleByFoursome.values()).size > 1;
@@ -53,14 +58,16 @@ export function TvStandingsSlide({ state, view, slide }: TvStandingsSlideProps):
             key={pageIndex}
             aria-label={`${BOARD_VIEW_LABELS[view]} leaderboard`}
             className="grid min-h-0 flex-1 motion-safe:animate-fade-in"
-            style={{ gridTemplateRows: `repeat(${TV_ROWS_PER_PAGE}, minmax(0, 1fr))` }}
+            style={{ gridTemplateRows: `repeat(${rowCount}, minmax(0, 1fr))` }}
           >
             {standings.map((standing) => (
               <TvStandingRow
                 key={standing.id}
                 standing={standing}
                 startHole={isShotgunStart ? startHoleByFoursome.get(standing.foursome) : undefined}
-              />
+              >
+                {isSmallField && <TvHoleScores standing={standing} round={round} view={view} />}
+              </TvStandingRow>
             ))}
           </ol>
         )}
