@@ -78,6 +78,22 @@ test("a day opens with no money and a player sitting out", async ({ openPhone })
   await expect(findButton(phone, /^Skins/)).toBeHidden();
 });
 
+test("a day opened on a simulator has the SIM mark and the trip's code", async ({ openPhone }) => {
+  const { trip, maya } = await createTripAfterDayOne();
+  const phone = await openPhone({ user: maya });
+  await openTrip(phone);
+
+  await tapButton(phone, "Open day 2");
+  await phone.getByRole("switch", { name: /^Simulator round/ }).click();
+  await tapButton(phone, "Next: the game");
+  await tapButton(phone, "Next: the players");
+  await tapButton(phone, "Open day");
+
+  await findButton(phone, /^Format: /).waitFor();
+  await expect(findLabel(phone, "Simulator round")).toBeVisible();
+  await expect(findButton(phone, `Invite and share. Code ${trip.code}`)).toBeVisible();
+});
+
 test("Open day requires a course", async ({ openPhone }) => {
   const maya = await createAccount("Maya Ortiz");
   await createTestTrip({ captain: maya });

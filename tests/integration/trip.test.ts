@@ -27,7 +27,7 @@ import { beforeEach, describe, expect, test } from "vitest";
 import { createAccount } from "../../dev/fixtures/accounts";
 import { HERON_POINT } from "../../dev/fixtures/courses";
 import { reopenTestOuting } from "../../dev/fixtures/finishOuting";
-import { playTestOuting } from "../../dev/fixtures/groups";
+import { joinCaptainGroup, playTestOuting } from "../../dev/fixtures/groups";
 import { createTestOuting, readEntryByName } from "../../dev/fixtures/outings";
 import { callAs } from "../../dev/fixtures/server";
 import { createTestTrip, joinTestTrip, openTestDay, playTestDay, readTripPlayerNames } from "../../dev/fixtures/trips";
@@ -185,6 +185,17 @@ describe("a Sim day", () => {
 
     expect((await readEntryByName(simDay, "Cal Foster")).handicapIndex).toBe(20);
     expect((await readEntryByName(laterOuting, "Cal Foster")).handicapIndex).toBeNull();
+  });
+
+  test("gives a late joiner their Sim index", async () => {
+    const sam = await createAccount("Sam Whitlock");
+    await joinCaptainGroup(maya, sam);
+    await playTestOuting({ captain: maya, ...SIM }, { "Sam Whitlock": 80 });
+    const outing = await openTestDay(trip, 1, SIM);
+
+    await joinTestTrip(trip, sam);
+
+    expect((await readEntryByName(outing, "Sam Whitlock")).handicapIndex).toBe(8);
   });
 
   test("does not carry a Sim index into an outdoor day", async () => {

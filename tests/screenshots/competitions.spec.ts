@@ -96,11 +96,21 @@ test("a trip", async ({ openPhone }) => {
   await tapButton(phone, "Back");
 
   await tapButton(phone, "Open day 3");
+  await phone.getByRole("switch", { name: /^Simulator round/ }).click();
   await captureScreen(phone, "trip-open-course");
   await tapButton(phone, "Next: the game");
   await captureScreen(phone, "trip-open-game");
   await tapButton(phone, "Next: the players");
   await captureScreen(phone, "trip-open-players");
+  await tapButton(phone, "Open day");
+  await findButton(phone, /^Format: /).waitFor();
+  await tapButton(phone, /^Invite and share/);
+  await captureScreen(phone, "trip-day-invite");
+  await tapButton(phone, "Back");
+  await tapButton(phone, "Back");
+  await captureScreen(phone, "trip-days-live");
+  await tapButton(phone, /^Invite and share/);
+  await captureScreen(phone, "trip-invite");
 
   const joinerPhone = await openPhone({ user: saturdaySkins.lena, path: `/join/${code}` });
   await findButton(joinerPhone, "Join Sandhills Trip").waitFor();

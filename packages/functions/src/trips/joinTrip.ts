@@ -1,4 +1,5 @@
 import { joinTripCallable } from "@turncard/lib/callables/trips";
+import { freezeHandicap, getDayHandicapIndex } from "@turncard/lib/competitions/tripHandicaps";
 import { createTripPlayer, findGuestPlayers, selectLateFoursome } from "@turncard/lib/competitions/tripRoster";
 import { RequestError } from "@turncard/lib/errors/RequestError";
 import type { Entry } from "@turncard/lib/schema/entry";
@@ -10,10 +11,10 @@ import { refreshBoard } from "../board/refreshBoard";
 import { implementCallable } from "../callables/implementCallable";
 import { claimGuestWithCode } from "../claims/claimGuestWithCode";
 import { addUserMember, findUserMember, requireMemberCapacity } from "../groups/members";
-import { readHandicapIndexes } from "../handicaps/readHandicapIndexes";
 import { requireUnreservedName } from "../join/joinChecks";
 import { resolveJoinCode } from "../join/joinCodes";
 import { buildEntry, getNextRosterIndex, writeRoster } from "../outings/roster";
+import { readGroupIndexLookup } from "./frozenHandicaps";
 import {
   type DayRoster,
   readDayRosters,
@@ -95,28 +96,29 @@ async function writeJoinedPlayer(transaction: Transaction, request: JoinRequest)
 
   const existingMember = await findUserMember(trip.groupId, user.id, transaction);
   if (!existingMember) await requireMemberCapacity(trip.groupId, 1, transaction);
-  // Before the first day opens there is no index to freeze yet.
-  const ratedMemberIds = existingMember && rosters.length > 0 ? [existingMember.id] : [];
-  const indexByMemberId = await readHandicapIndexes(transaction, { ...trip, isSim: false }, ratedMemberIds);
+  const getGroupIndex = await readGroupIndexLookup(
+    transaction,
+    trip.groupId,
+    existingMember ? [existingMember.id] : [],
+  );
   const member = existingMember ?? addUserMember(transaction, trip.groupId, user);
 
-  const player = createTripPlayer(member, guest?.handicapIndex ?? indexByMemberId.get(member.id));
-  writeTripPlayers(transaction, trip, [
-    ...trip.players.filter((candidate) => candidate !== guest),
-    {
-      ...player,
-      name: displayName,
-      hasCustomName: displayName !== member.name,
-      replacedGuestId: request.guestMemberId,
-      isHandicapFrozen: rosters.length > 0,
-    },
-  ]);
+  const joinedPlayer: TripPlayer = {
+    ...createTripPlayer(member, guest?.handicapIndex),
+    simHandicapIndex: guest?.simHandicapIndex ?? null,
+    name: displayName,
+    hasCustomName: displayName !== member.name,
+    replacedGuestId: request.guestMemberId,
+  };
+  // Before the first day opens there is no index to freeze yet.
+  const player = rosters.length > 0 ? freezeHandicap(joinedPlayer, getGroupIndex) : joinedPlayer;
+  writeTripPlayers(transaction, trip, [...trip.players.filter((candidate) => candidate !== guest), player]);
 
   const identity = { memberId: member.id, userId: user.id, displayName };
   for (const roster of openRosters) {
     const entries = guest
       ? takeGuestEntry(roster, guest, identity)
-      : addLateEntry(roster, identity, player.handicapIndex);
+      : addLateEntry(roster, identity, getDayHandicapIndex(player, roster.outing.isSim));
     writeRoster(transaction, roster.outing, roster.entries, entries);
   }
   return openOutingIds;

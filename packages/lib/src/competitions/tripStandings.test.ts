@@ -93,3 +93,10 @@ test("listScoredDays skips penciled and scramble days, and keeps each day's numb
 
   expect(listScoredDays(days, results)).toMatchObject([{ dayNumber: 3, outingId: "medal" }]);
 });
+
+test("listScoredDays skips a day that finished with no scores, so that nobody has missed it", () => {
+  const days = [buildTripDay("first", { status: "finished", outingId: "washout" })];
+  const result = createOutingResult(buildOuting({ id: "washout" }), [], buildRound({}));
+
+  expect(listScoredDays(days, [result])).toEqual([]);
+});

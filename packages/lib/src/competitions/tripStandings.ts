@@ -8,7 +8,7 @@ import { type Ranking, rankPlayers } from "./rankPlayers";
 /** More than any difference in total to-par, so that missed days order the board before scores do. */
 const MISSED_DAY_WEIGHT = 100_000;
 
-/** An opened day with individual scores, which excludes a scramble. */
+/** An opened day with individual scores, which excludes a scramble and a day that finished with none. */
 export interface ScoredDay {
   /** 1-based, among all of the trip's days. */
   dayNumber: number;
@@ -42,12 +42,14 @@ export function listScoredDays(days: readonly TripDay[], results: readonly Outin
     const result = results.find(({ id }) => id === outingId);
     if (!result || result.format === "scramble") return [];
     const { id, course, isSim, players } = result;
+    const isFinished = status === "finished";
+    if (isFinished && players.length === 0) return [];
     return {
       dayNumber: index + 1,
       outingId: id,
       courseName: course.name,
       isSim,
-      isFinished: status === "finished",
+      isFinished,
       players,
     };
   });

@@ -1,4 +1,6 @@
 import { deleteTripCallable, renameTripCallable, tripNameSchema } from "@turncard/lib/callables/trips";
+import { ERROR_MESSAGES } from "@turncard/lib/errors/errorMessages";
+import { LIMITS } from "@turncard/lib/limits";
 import { DEFAULT_TRIP_NAME } from "@turncard/lib/schema/trip";
 import { formatCount } from "@turncard/lib/text/phrases";
 import { randomUUID } from "expo-crypto";
@@ -9,6 +11,7 @@ import { DeleteButton } from "@/components/competitions/DeleteButton";
 import { useSession } from "@/hooks/useSession";
 import type { TripState } from "@/hooks/useTripState";
 import { useRootNavigation } from "@/navigators/rootStack";
+import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { EmptyState } from "@/ui/EmptyState";
@@ -31,8 +34,12 @@ export function TripDays({ state }: TripDaysProps): ReactNode {
   const renameTitle = isNamed ? "Rename trip" : "Name the trip";
 
   function renderFooter(): ReactNode {
-    if (!isCaptain)
+    if (!isCaptain) {
       return !isPlayer && <Button label="Join this trip" onPress={() => navigation.navigate("Join", { code })} />;
+    }
+    if (days.length >= LIMITS.daysPerTrip) {
+      return <Banner icon="information-outline" message={ERROR_MESSAGES.tripDayLimit} />;
+    }
     return (
       <Button
         variant={days.length > 0 ? "secondary" : "primary"}

@@ -13,7 +13,9 @@ import { EmptyState } from "@/ui/EmptyState";
 export function OpenTripDayScreen({ route }: RootScreenProps<"OpenTripDay">): ReactNode {
   const { tripId, dayId } = route.params;
   const tripData = useLiveData(getTripSource(tripId));
-  const previousOutingId = findPreviousDay(tripData.value?.days ?? [], dayId)?.outingId;
+  const days = tripData.value?.days ?? [];
+  const dayIndex = days.findIndex(({ id }) => id === dayId);
+  const previousOutingId = findPreviousDay(days, dayId)?.outingId;
   const data = combineLiveData({
     trip: tripData,
     savedCourses: useLiveData(tripData.value ? getCoursesSource(tripData.value.groupId) : null),
@@ -21,9 +23,13 @@ export function OpenTripDayScreen({ route }: RootScreenProps<"OpenTripDay">): Re
   });
 
   return (
-    <LiveScreen title="Open day" subtitle={tripData.value?.name} data={data}>
+    <LiveScreen
+      title={dayIndex < 0 ? "Open day" : `Open day ${dayIndex + 1}`}
+      subtitle={tripData.value?.name}
+      data={data}
+    >
       {({ trip, savedCourses, previousOutings: [previousOuting] }) => {
-        const day = trip.days.find(({ id }) => id === dayId);
+        const day = trip.days[dayIndex];
         if (!day) return <EmptyState icon="calendar-remove-outline" title="That day was removed" />;
         return <OpenDaySteps trip={trip} day={day} savedCourses={savedCourses} previousOuting={previousOuting} />;
       }}

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { LiveScreen } from "@/components/common/LiveScreen";
 import { InviteCard } from "@/components/join/InviteCard";
+import { ReplaceCodeButton } from "@/components/join/ReplaceCodeButton";
 import { useTripState } from "@/hooks/useTripState";
 import type { RootScreenProps } from "@/navigators/rootStack";
 import { Banner } from "@/ui/Banner";
@@ -10,7 +11,7 @@ export function TripInviteScreen({ route }: RootScreenProps<"TripInvite">): Reac
   const data = useTripState(route.params.tripId);
   return (
     <LiveScreen title="Invite to the trip" subtitle={data.value?.trip.name} data={data}>
-      {({ trip }) => (
+      {({ trip, isCaptain }) => (
         <ScreenBody>
           <InviteCard eventName={trip.name} code={trip.code} />
           <Banner
@@ -18,6 +19,7 @@ export function TripInviteScreen({ route }: RootScreenProps<"TripInvite">): Reac
             icon="bag-suitcase-outline"
             message="This code covers every day, even for someone who arrives late."
           />
+          {isCaptain && <ReplaceCodeButton scope={{ kind: "trip", id: trip.id }} />}
         </ScreenBody>
       )}
     </LiveScreen>
