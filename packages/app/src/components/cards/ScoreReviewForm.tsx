@@ -105,7 +105,7 @@ export function ScoreReviewForm({
       <ReviewGrid rows={rows} holes={holes} onSelect={setSelection} />
       <Row>
         <Text variant="caption" color="muted" style={styles.hint}>
-          Tap any score to change it.
+          Tap a score to edit it.
         </Text>
         <Button variant="plain" isCompact icon="swap-vertical" label="Change rows" onPress={onChangeRows} />
       </Row>
