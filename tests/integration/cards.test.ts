@@ -125,6 +125,10 @@ describe("readCard", () => {
     await expect(readCardAs(shared.lena, key)).rejects.toMatchObject({ code: "notInFoursome" });
   });
 
+  test("refuses a first read of another user's upload", async () => {
+    await expect(readCardAs(shared.maya, await storeSamPhoto())).rejects.toMatchObject({ code: "notAllowed" });
+  });
+
   test("refuses a card with no uploaded photo", async () => {
     const key = { outingId: shared.outing.id, cardId: randomUUID() };
 
@@ -182,6 +186,12 @@ describe("confirmCard", () => {
     expect(await readStoredCard(key)).toMatchObject({ status: "confirmed" });
   });
 
+  test("refuses more entries than a foursome holds", async () => {
+    const confirmation = confirmCardAs(shared.sam, await storeSamPhoto(), ["a", "b", "c", "d", "e", "f"]);
+
+    await expect(confirmation).rejects.toMatchObject({ code: "invalidRequest" });
+  });
+
   test("refuses a player who claims another foursome's card for their own", async () => {
     await expect(confirmCardAs(shared.lena, await storeReadCard(), [], 2)).rejects.toMatchObject({
       code: "notInFoursome",
@@ -199,6 +209,14 @@ describe("discardCard", () => {
     await callAs(shared.sam, discardCardCallable, key);
 
     await expect(readImage(getCardMediaKey(key))).rejects.toMatchObject({ code: "notFound" });
+  });
+
+  test("keeps another user's unread upload", async () => {
+    const key = await storeSamPhoto();
+
+    await callAs(shared.lena, discardCardCallable, key);
+
+    await expect(readImage(getCardMediaKey(key))).resolves.toBeInstanceOf(Buffer);
   });
 
   test("keeps a confirmed card", async () => {

@@ -68,6 +68,12 @@ describe("a card photo", () => {
     expect({ status, width }).toEqual({ status: 204, width: 800 });
   });
 
+  test("cannot be uploaded again by another user", async () => {
+    const key = getCardMediaKey(await storeCardPhoto(shared.outing, shared.sam));
+
+    expect(await describeResponse(await uploadAs(shared.lena, key))).toBe("403 notAllowed");
+  });
+
   test("is hidden from a signed-out request", async () => {
     const key = getCardMediaKey(await storeCardPhoto(shared.outing, shared.sam));
 

@@ -29,10 +29,10 @@ async function readDaysUntilExpiry(key: MediaKey | undefined): Promise<number | 
 }
 
 describe("a card photo", () => {
-  test("expires in 7 days when no request follows its upload", async () => {
+  test("expires in 30 days when no request follows its upload", async () => {
     const key = await storeCardPhoto(shared.outing, shared.sam);
 
-    expect(await readDaysUntilExpiry(getCardMediaKey(key))).toBe(7);
+    expect(await readDaysUntilExpiry(getCardMediaKey(key))).toBe(30);
   });
 
   test("is retained by a read, even one that fails", async () => {
@@ -84,6 +84,6 @@ describe("a logo", () => {
 
     await expect(callAs(shared.sam, saveSponsorCallable, request)).rejects.toMatchObject({ code: "notCaptain" });
 
-    expect(await readDaysUntilExpiry(findLogoKey(logoUrl))).toBe(7);
+    expect(await readDaysUntilExpiry(findLogoKey(logoUrl))).toBe(30);
   });
 });

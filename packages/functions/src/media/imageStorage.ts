@@ -11,7 +11,8 @@ import { encodeImage } from "./encodeImage";
 import { getMediaReference } from "./mediaDocuments";
 
 const UPLOAD_LIMIT: RateLimit = { maxCount: LIMITS.uploadsPerHour, windowMs: HOUR_MS, errorCode: "tooManyUploads" };
-const UNREFERENCED_IMAGE_TTL_MS = 7 * 24 * HOUR_MS;
+/** Long enough for a logo in a draft of Create Outing, which only the phone refers to. */
+const UNREFERENCED_IMAGE_TTL_MS = 30 * 24 * HOUR_MS;
 
 /**
  * Stores `upload` under `key`, where it expires unless `retainImage` follows. A stored image never changes: its owner's
