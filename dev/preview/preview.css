@@ -19,7 +19,8 @@
 
 /* react-native-web ignores `thumbColor` on a switch that is on. */
 .phone div:has(+ input[role="switch"]:checked) {
-  filter: brightness(0) invert(1);
+  filter: brightness(0) invert(1) drop-shadow(0 1px 1.5px rgb(0 0 0 / 50%));
+  box-shadow: none;
 }
 
 @media (min-width: 600px) {

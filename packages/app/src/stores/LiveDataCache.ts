@@ -8,8 +8,8 @@ import { SnapshotStorage } from "./SnapshotStorage";
 
 /** An unused listener stays open this long, so that moving between screens reads nothing twice. */
 export const IDLE_TIMEOUT_MS = 60_000;
-/** A new listener reports its cache before the server answers; only a longer gap counts as a disconnection. */
-export const DISCONNECT_DELAY_MS = 2000;
+/** A new listener reports its cache before the server answers, which takes seconds on a weak signal. */
+export const DISCONNECT_DELAY_MS = 5000;
 
 export interface SourceState<Value = unknown> {
   /** Undefined until a saved or server value has loaded. */

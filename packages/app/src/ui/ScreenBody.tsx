@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from "react";
-import { ScrollView, View } from "react-native";
+import { type LayoutChangeEvent, ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 const SCROLL_CONTENT_STYLE = { flexGrow: 1 };
@@ -11,14 +11,22 @@ interface ScreenBodyProps {
   /** False when `children` holds its own list. */
   isScrollable?: boolean;
   scrollViewRef?: Ref<ScrollView>;
+  onScrollViewLayout?(event: LayoutChangeEvent): void;
 }
 
-export function ScreenBody({ children, footer, isScrollable = true, scrollViewRef }: ScreenBodyProps): ReactNode {
+export function ScreenBody({
+  children,
+  footer,
+  isScrollable = true,
+  scrollViewRef,
+  onScrollViewLayout,
+}: ScreenBodyProps): ReactNode {
   return (
     <>
       {isScrollable ? (
         <ScrollView
           ref={scrollViewRef}
+          onLayout={onScrollViewLayout}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={SCROLL_CONTENT_STYLE}
         >

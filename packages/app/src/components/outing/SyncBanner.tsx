@@ -1,3 +1,4 @@
+import { useRoute } from "@react-navigation/native";
 import { formatCount } from "@turncard/lib/text/phrases";
 import type { ReactNode } from "react";
 import { scoreWrite } from "@/api/writes/scoreWrite";
@@ -14,6 +15,7 @@ interface SyncBannerProps {
 /** Marks the outing as offline, or as having writes from this phone that the server rejected. */
 export function SyncBanner({ outingId, isOffline }: SyncBannerProps): ReactNode {
   const openOuting = useOpenOuting();
+  const isManageTab = useRoute().name === "Manage";
   const writes = useUnsentWrites(outingId);
   const scoreCount = writes.filter((write) => write.kind === scoreWrite.name).length;
   const rejectedCount = writes.filter((write) => write.state === "rejected").length;
@@ -23,7 +25,8 @@ export function SyncBanner({ outingId, isOffline }: SyncBannerProps): ReactNode 
       <OfflineBanner detail={scoreCount > 0 ? `${formatCount(scoreCount, "score")} saved on this phone` : undefined} />
     );
   }
-  if (rejectedCount === 0) return null;
+  // The Manage tab lists the rejected writes itself.
+  if (rejectedCount === 0 || isManageTab) return null;
   return (
     <Banner
       isFullWidth

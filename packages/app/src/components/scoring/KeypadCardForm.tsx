@@ -6,11 +6,11 @@ import { computePlayerTotals } from "@turncard/lib/scoring/playerTotals";
 import { getScore, type RoundPlayer } from "@turncard/lib/scoring/round";
 import { getScorecardRows } from "@turncard/lib/scoring/scorecardRows";
 import { HOLE_RANGE_LABELS } from "@turncard/lib/text/labels";
-import { getFirstName } from "@turncard/lib/text/names";
 import { formatCount } from "@turncard/lib/text/phrases";
+import { createNameShortener } from "@turncard/lib/text/shortNames";
 import { chunk } from "es-toolkit";
 import { type ReactNode, useEffect, useRef, useState } from "react";
-import type { ScrollView } from "react-native";
+import { type ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 import { CellText } from "@/components/scorecard/CellText";
 import { type GridRow, ScorecardGrid } from "@/components/scorecard/ScorecardGrid";
@@ -40,6 +40,7 @@ export function KeypadCardForm({ state, foursome, onSaved }: KeypadCardFormProps
   const saveScores = useSaveScores(state);
   const drafts = useScoreDrafts("keypad");
   const rows = getScorecardRows(foursome, round.format);
+  const shortenName = createNameShortener(rows.map(({ player }) => player.name));
   const cells = chunk(round.holes, HOLES_PER_NINE).flatMap((nineHoles) =>
     rows.flatMap((row) => nineHoles.map((hole) => ({ ...row, hole, score: getShownScore(row.player, hole) }))),
   );
@@ -53,13 +54,16 @@ export function KeypadCardForm({ state, foursome, onSaved }: KeypadCardFormProps
   const selectedCell = cells[selectedIndex];
   const nine = getNine(selectedCell?.hole.number ?? foursome.players[0].startHole);
 
-  const selectedRowIndex = Math.floor(selectedIndex / HOLES_PER_NINE) % Math.max(rows.length, 1);
+  const selectedRowIndex = rows.findIndex(({ player }) => player === selectedCell?.player);
   const scrollViewRef = useRef<ScrollView>(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [gridBottom, setGridBottom] = useState(0);
+  const selectedRowBottom = gridBottom - (rows.length - 1 - selectedRowIndex) * MIN_TOUCH_TARGET;
 
   // On a short screen the keypad covers the last rows.
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ y: selectedRowIndex * MIN_TOUCH_TARGET });
-  }, [selectedRowIndex]);
+    if (viewportHeight > 0) scrollViewRef.current?.scrollTo({ y: Math.max(selectedRowBottom - viewportHeight, 0) });
+  }, [selectedRowBottom, viewportHeight]);
 
   function getShownScore(player: RoundPlayer, hole: Hole): ScoreValue {
     const draft = drafts.getDraft({ player, hole });
@@ -90,7 +94,7 @@ export function KeypadCardForm({ state, foursome, onSaved }: KeypadCardFormProps
     for (const hole of round.holes) shownScores[hole.number - 1] = getShownScore(player, hole);
     return {
       key: player.entryId,
-      label: round.format === "scramble" ? "Team" : getFirstName(player.name),
+      label: round.format === "scramble" ? "Team" : shortenName(player.name),
       renderCell(hole) {
         const cellIndex = cells.findIndex((cell) => cell.player === player && cell.hole === hole);
         const score = getShownScore(player, hole);
@@ -113,6 +117,7 @@ export function KeypadCardForm({ state, foursome, onSaved }: KeypadCardFormProps
   return (
     <ScreenBody
       scrollViewRef={scrollViewRef}
+      onScrollViewLayout={({ nativeEvent: { layout } }) => setViewportHeight(layout.height)}
       footer={
         <>
           <ErrorBanner message={saveCard.errorMessage} />
@@ -128,10 +133,12 @@ export function KeypadCardForm({ state, foursome, onSaved }: KeypadCardFormProps
       {round.holes.length > HOLES_PER_NINE && (
         <SegmentedControl options={NINE_OPTIONS} value={nine} onChange={selectNine} />
       )}
-      <ScorecardGrid
-        holes={round.holes.filter((hole) => getNine(hole.number) === nine)}
-        rows={rows.map(({ player }) => createGridRow(player))}
-      />
+      <View onLayout={({ nativeEvent: { layout } }) => setGridBottom(layout.y + layout.height)}>
+        <ScorecardGrid
+          holes={round.holes.filter((hole) => getNine(hole.number) === nine)}
+          rows={rows.map(({ player }) => createGridRow(player))}
+        />
+      </View>
     </ScreenBody>
   );
 }

@@ -1,8 +1,8 @@
 import { findCardPlayer } from "@turncard/lib/scoring/scorecardRows";
 import { findStanding } from "@turncard/lib/scoring/standings";
-import { getFirstName } from "@turncard/lib/text/names";
 import { joinDetails } from "@turncard/lib/text/phrases";
 import { describeFoursomeAndStrokes } from "@turncard/lib/text/scores";
+import { shortenPlayerNames } from "@turncard/lib/text/shortNames";
 import type { ReactNode } from "react";
 import { CardPhotoStrip } from "@/components/cards/CardPhotoStrip";
 import { LiveScreen } from "@/components/common/LiveScreen";
@@ -23,12 +23,11 @@ export function PlayerCardScreen({ route, navigation }: RootScreenProps<"PlayerC
   const data = useOutingState(outingId);
   const player = data.value && findCardPlayer(data.value.round, entryId);
 
-  function renderTeammateTabs({ outing, entries, leaderboard }: OutingState): ReactNode {
+  function renderTeammateTabs({ outing, round, leaderboard }: OutingState): ReactNode {
     const teamEntryIds = findStanding(leaderboard.net, entryId)?.entryIds ?? [];
     if (outing.format !== "bestBall" || teamEntryIds.length < 2) return null;
-    const options = entries
-      .filter(({ id }) => teamEntryIds.includes(id))
-      .map(({ id, displayName }) => ({ value: id, label: getFirstName(displayName) }));
+    const teammates = round.players.filter((teammate) => teamEntryIds.includes(teammate.entryId));
+    const options = shortenPlayerNames(teammates).map(({ entryId: value, name: label }) => ({ value, label }));
     return (
       <SegmentedControl options={options} value={entryId} onChange={(id) => navigation.setParams({ entryId: id })} />
     );
