@@ -1,10 +1,10 @@
-import { useStore } from "zustand";
 import { getJunkEventsSource, getWolfPicksSource } from "@/api/gameSources";
 import type { LiveSource } from "@/api/liveSource";
+import { junkEventWrite, wolfPickWrite } from "@/api/writes/gameWrites";
 import { getMoneyState, type MoneyState } from "@/stores/moneyState";
 import type { OutingState } from "@/stores/outingState";
 import { combineLiveData, type LiveData, mapLiveData, useLiveData } from "./useLiveData";
-import { useSession } from "./useSession";
+import { useShownWrites } from "./useShownWrites";
 
 const NO_DOCUMENTS: never[] = [];
 
@@ -17,7 +17,7 @@ function useDocuments<Document>(source: LiveSource<Document[]> | null): LiveData
 /** Subscribes to an outing's junk events and wolf picks, each only when the outing plays for them. */
 export function useMoneyState(state: OutingState): LiveData<MoneyState> {
   const { id: outingId, game, junk } = state.outing;
-  const { writes } = useStore(useSession().writeQueue.store);
+  const writes = useShownWrites([junkEventWrite.name, wolfPickWrite.name]);
   const junkDocuments = useDocuments(junk.length > 0 ? getJunkEventsSource(outingId) : null);
   const wolfDocuments = useDocuments(game?.type === "wolf" ? getWolfPicksSource(outingId) : null);
 
