@@ -12,7 +12,15 @@ import { writeScores } from "../../dev/fixtures/scores";
 import { createSkinsOuting } from "../../dev/fixtures/skinsOuting";
 import { seedJunk } from "../../dev/seed/seedJunk";
 import { SATURDAY_PLAYERS, seedSaturdaySkins } from "../../dev/seed/seedSaturdaySkins";
-import { findButton, findLabel, findText, openCurrentOuting, tapButton, tapTab } from "../e2e/support/actions";
+import {
+  findButton,
+  findLabel,
+  findText,
+  openCurrentOuting,
+  setAirplaneMode,
+  tapButton,
+  tapTab,
+} from "../e2e/support/actions";
 import { openGamesTab, openSettleUp } from "../e2e/support/gameActions";
 import { expect, test } from "../e2e/support/test";
 import { captureScreen } from "./captureScreen";
@@ -156,6 +164,12 @@ test("Settle Up", async ({ openPhone }) => {
   const payerPhone = await openPhone({ user: sam });
   await openSettleUp(payerPhone);
   await captureScreen(payerPhone, "settle-pay");
+  await setAirplaneMode(payerPhone, true);
+  await captureScreen(payerPhone, "settle-offline");
+  await tapButton(payerPhone, /^Sam Whitlock pays/);
+  await captureScreen(payerPhone, "settle-mark-offline");
+  await tapButton(payerPhone, "Close");
+  await setAirplaneMode(payerPhone, false);
   await tapButton(payerPhone, "Pay with Venmo");
   await captureScreen(payerPhone, "settle-username");
   await tapButton(payerPhone, "Close");

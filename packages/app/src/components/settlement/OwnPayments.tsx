@@ -14,10 +14,11 @@ interface OwnPaymentsProps {
   ledger: Ledger;
   account: Account;
   eventName: string;
+  isOffline: boolean;
 }
 
 /** What the user still has to pay or collect. A settlement never has one player do both. */
-export function OwnPayments({ ledger, account, eventName }: OwnPaymentsProps): ReactNode {
+export function OwnPayments({ ledger, account, eventName, isOffline }: OwnPaymentsProps): ReactNode {
   const unpaidTransfers = ledger.transfers.filter((transfer) => transfer.paymentId === null);
   const debts = unpaidTransfers.filter((transfer) => transfer.fromId === account.id);
   const credits = unpaidTransfers.filter((transfer) => transfer.toId === account.id);
@@ -29,6 +30,7 @@ export function OwnPayments({ ledger, account, eventName }: OwnPaymentsProps): R
         ledger={ledger}
         transfer={transfer}
         eventName={eventName}
+        isOffline={isOffline}
       />
     ));
   }

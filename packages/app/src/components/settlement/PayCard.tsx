@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { openVenmo } from "@/api/openVenmo";
 import { useAction } from "@/hooks/useAction";
 import { useSession } from "@/hooks/useSession";
+import { Banner } from "@/ui/Banner";
 import { Button } from "@/ui/Button";
 import { ErrorBanner } from "@/ui/ErrorBanner";
 import { playSuccessHaptic } from "@/ui/haptics";
@@ -20,10 +21,11 @@ interface PayCardProps {
   transfer: LedgerTransfer;
   /** The note on the Venmo payment. */
   eventName: string;
+  isOffline: boolean;
 }
 
 /** Venmo reports no outcome, so opening it only brings "Mark as paid" to the front. */
-export function PayCard({ ledger, transfer, eventName }: PayCardProps): ReactNode {
+export function PayCard({ ledger, transfer, eventName, isOffline }: PayCardProps): ReactNode {
   const { callFunction } = useSession();
   const [isAskingUsername, setIsAskingUsername] = useState(false);
   const [hasOpenedVenmo, setHasOpenedVenmo] = useState(false);
@@ -46,35 +48,43 @@ export function PayCard({ ledger, transfer, eventName }: PayCardProps): ReactNod
     else setIsAskingUsername(true);
   }
 
+  const actions = hasOpenedVenmo ? (
+    <Stack style={styles.actions}>
+      <Button
+        variant="accent"
+        icon="check"
+        label="Mark as paid"
+        isPending={markPaid.isPending}
+        onPress={markPaid.run}
+      />
+      <Button variant="plainOnHeader" isCompact label="Open Venmo again" onPress={startPayment} />
+    </Stack>
+  ) : (
+    <Stack style={styles.actions}>
+      <Button variant="accent" label="Pay with Venmo" onPress={startPayment} />
+      <Button
+        variant="plainOnHeader"
+        isCompact
+        label="I paid another way"
+        isPending={markPaid.isPending}
+        onPress={markPaid.run}
+      />
+    </Stack>
+  );
+
   return (
     <AmountCard
       label={`You pay ${payee.name}`}
       amount={formatMoney(amountCents)}
       note={storedUsername && `@${storedUsername}`}
     >
-      <ErrorBanner message={markPaid.errorMessage ?? payWithVenmo.errorMessage} />
-      {hasOpenedVenmo ? (
-        <Stack style={styles.actions}>
-          <Button
-            variant="accent"
-            icon="check"
-            label="Mark as paid"
-            isPending={markPaid.isPending}
-            onPress={markPaid.run}
-          />
-          <Button variant="plainOnHeader" isCompact label="Open Venmo again" onPress={startPayment} />
-        </Stack>
+      {isOffline ? (
+        <Banner icon="cloud-off-outline" message="Come back with signal to pay with Venmo or mark this paid." />
       ) : (
-        <Stack style={styles.actions}>
-          <Button variant="accent" label="Pay with Venmo" onPress={startPayment} />
-          <Button
-            variant="plainOnHeader"
-            isCompact
-            label="I paid another way"
-            isPending={markPaid.isPending}
-            onPress={markPaid.run}
-          />
-        </Stack>
+        <>
+          <ErrorBanner message={markPaid.errorMessage ?? payWithVenmo.errorMessage} />
+          {actions}
+        </>
       )}
       {isAskingUsername && (
         <VenmoRecipientSheet

@@ -4,6 +4,7 @@ import type { Ledger } from "@turncard/lib/schema/ledger";
 import { openURL } from "expo-linking";
 import { getLedgerSource } from "@/api/gameSources";
 import { getSettingsSource } from "@/api/userSources";
+import { useConnectivityStore } from "@/stores/connectivityStore";
 import type { Session } from "@/stores/session";
 import { TEST_USER } from "@/testing/buildOutingState";
 import { renderWithSession } from "@/testing/renderWithSession";
@@ -43,6 +44,7 @@ function pressButton(name: string): Promise<void> {
 }
 
 beforeEach(() => {
+  useConnectivityStore.setState({ isOnline: true });
   jest.mocked(openURL).mockReset().mockResolvedValue(true);
 });
 
@@ -91,6 +93,23 @@ test("copies the amount", async () => {
   await pressButton("Copy amount");
 
   expect(Clipboard.setString).toHaveBeenCalledWith("12.50");
+});
+
+test("tells an offline payer to come back with signal", async () => {
+  useConnectivityStore.setState({ isOnline: false });
+
+  await renderSettlement();
+
+  expect(screen.getByText("Come back with signal to pay with Venmo or mark this paid.")).toBeOnTheScreen();
+});
+
+test("disables marking a listed payment while offline", async () => {
+  useConnectivityStore.setState({ isOnline: false });
+  await renderSettlement();
+
+  await pressButton("Sam Whitlock pays Maya Ortiz $12.50");
+
+  expect(screen.getByRole("button", { name: "Mark as paid" })).toBeDisabled();
 });
 
 test("stops asking a winner for a username once they decline", async () => {

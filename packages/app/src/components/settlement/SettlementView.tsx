@@ -43,7 +43,7 @@ export function SettlementView({ scope, eventName, isCaptain, hasDaysLeft = fals
         )}
         {ownAccount && (
           <>
-            <OwnPayments ledger={ledger} account={ownAccount} eventName={eventName} />
+            <OwnPayments ledger={ledger} account={ownAccount} eventName={eventName} isOffline={data.isOffline} />
             <Section title="How you got there">
               <AccountItems account={ownAccount} transfers={ledger.transfers} />
             </Section>
@@ -58,7 +58,14 @@ export function SettlementView({ scope, eventName, isCaptain, hasDaysLeft = fals
           }}
         />
         <BalanceList title="Won and lost" accounts={ledger.accounts} />
-        {openTransfer && <TransferSheet scope={scope} item={openTransfer} onClose={() => setOpenTransfer(null)} />}
+        {openTransfer && (
+          <TransferSheet
+            scope={scope}
+            item={openTransfer}
+            isOffline={data.isOffline}
+            onClose={() => setOpenTransfer(null)}
+          />
+        )}
       </ScreenBody>
     );
   }
