@@ -32,6 +32,8 @@ export interface GameLine {
   payout?: Payout;
   /** Shown where there is no payout, such as "36 pts". */
   value?: string;
+  /** True when `value` is a score under par. */
+  isUnderPar?: boolean;
   /** The players of a position or a match. */
   entryIds?: readonly string[];
   /** Groups the lines of one match. */
@@ -58,8 +60,10 @@ export interface TallyEntry {
 
 /** The state of one game, or of the junk, in one contest. */
 export interface GameResult {
-  /** One line, for the leaderboard's band. */
+  /** Who is ahead. */
   status: string;
+  /** Such as "Thru 14" or "3 presses". */
+  statusDetail?: string;
   /** Every skin winner, where `status` has room for only the first two. */
   skinTally?: TallyEntry[];
   lines: GameLine[];

@@ -1,7 +1,7 @@
 import type { Game } from "../schema/gameConfig";
 import type { Contest } from "./contest";
-import type { GameResult } from "./gameResult";
-import { createBetLine, createMatches, describeBet, describeRoundRobin, itemizeBet, playBet } from "./matches";
+import { describeMoneyLeader, type GameResult } from "./gameResult";
+import { createBetLine, createMatches, describeBet, itemizeBet, playBet } from "./matches";
 
 /** Each match is one bet over all the holes. */
 export function computeMatchPlay(contest: Contest, { stakeCents }: Game): GameResult {
@@ -11,7 +11,8 @@ export function computeMatchPlay(contest: Contest, { stakeCents }: Game): GameRe
   const balanceItems = bets.flatMap((bet) => itemizeBet(bet, stakeCents));
   const onlyBet = bets.length === 1 ? bets[0] : undefined;
   return {
-    status: onlyBet ? describeBet(onlyBet) : describeRoundRobin(contest, bets.length, balanceItems),
+    status: onlyBet ? describeBet(onlyBet) : describeMoneyLeader(contest, balanceItems),
+    statusDetail: onlyBet ? undefined : `${bets.length} matches`,
     lines: bets.map((bet) => createBetLine(bet, stakeCents)),
     balanceItems,
   };

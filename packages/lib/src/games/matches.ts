@@ -1,16 +1,8 @@
 import type { Hole } from "../scoring/holes";
 import { getScore, type RoundPlayer } from "../scoring/round";
 import { getStrokesReceived } from "../scoring/strokes";
-import { formatCount, joinDetails } from "../text/phrases";
 import { type Contest, getEntryIds, getHoleValue, type HoleValues, joinNames, mapHoles, PICKUP_NET } from "./contest";
-import {
-  type BalanceItem,
-  describeMoneyLeader,
-  formatHoleSpan,
-  type GameLine,
-  itemizePayout,
-  type Payout,
-} from "./gameResult";
+import { type BalanceItem, formatHoleSpan, type GameLine, itemizePayout, type Payout } from "./gameResult";
 import { findEqualTeams } from "./teams";
 
 type Pairing = [RoundPlayer[], RoundPlayer[]];
@@ -187,9 +179,4 @@ export function itemizeBet(bet: Bet, stakeCents: number): BalanceItem[] {
     `${bet.title} · ${bet.isClosed ? "won" : "leading,"} ${formatMargin(bet, "up")}`,
     `${bet.title} · ${bet.isClosed ? "lost" : "trailing,"} ${formatMargin(bet, "down")}`,
   );
-}
-
-/** Returns the status of a foursome in which every player plays every other. */
-export function describeRoundRobin(contest: Contest, matchCount: number, items: readonly BalanceItem[]): string {
-  return joinDetails(describeMoneyLeader(contest, items), formatCount(matchCount, "match", "matches"));
 }

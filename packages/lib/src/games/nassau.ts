@@ -2,16 +2,15 @@ import type { Game } from "../schema/gameConfig";
 import { nineSchema } from "../schema/score";
 import { getNine, HOLES_PER_NINE } from "../scoring/holes";
 import { HOLE_RANGE_LABELS } from "../text/labels";
-import { formatCount, joinDetails } from "../text/phrases";
+import { formatCount } from "../text/phrases";
 import type { Contest } from "./contest";
-import type { BalanceItem, GameResult } from "./gameResult";
+import { type BalanceItem, describeMoneyLeader, type GameResult } from "./gameResult";
 import {
   type Bet,
   type BetTerms,
   createBetLine,
   createMatches,
   describeBet,
-  describeRoundRobin,
   itemizeBet,
   type Match,
   playBet,
@@ -63,13 +62,14 @@ function itemizeSinglesMatch({ title, entryIds }: Match, bets: readonly Bet[], s
   });
 }
 
-function describeMatch(bets: readonly Bet[]): string {
+function describeLongestBet(bets: readonly Bet[]): string {
   const longestBet = bets.filter((bet) => !bet.isPress).pop();
+  return longestBet ? describeBet(longestBet) : "";
+}
+
+function describePresses(bets: readonly Bet[]): string | undefined {
   const pressCount = bets.filter((bet) => bet.isPress).length;
-  return joinDetails(
-    longestBet && describeBet(longestBet),
-    pressCount > 0 && formatCount(pressCount, "press", "presses"),
-  );
+  return pressCount > 0 ? formatCount(pressCount, "press", "presses") : undefined;
 }
 
 /** Each match has a bet on each nine, with its presses, and a bet on all 18 holes. */
@@ -90,7 +90,8 @@ export function computeNassau(contest: Contest, { stakeCents, pressRule }: Game)
     balanceItems.push(...items);
   }
   return {
-    status: isRoundRobin ? describeRoundRobin(contest, matches.length, balanceItems) : describeMatch(allBets),
+    status: isRoundRobin ? describeMoneyLeader(contest, balanceItems) : describeLongestBet(allBets),
+    statusDetail: isRoundRobin ? `${matches.length} matches` : describePresses(allBets),
     lines: allBets.map((bet) => createBetLine(bet, stakeCents, bet.match.title)),
     balanceItems,
   };

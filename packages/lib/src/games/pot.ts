@@ -46,11 +46,12 @@ export interface PotSide {
   rankingValue: number;
   /** "−4" or "36 pts". */
   totalText: string;
+  isUnderPar?: boolean;
 }
 
 export function createNetSide(players: readonly RoundPlayer[], values: HoleValues, { holes }: Contest): PotSide {
   const toPar = sumBy(holes, (hole) => (getHoleValue(values, hole) ?? hole.par) - hole.par);
-  return { players, values, rankingValue: toPar, totalText: formatToPar(toPar) };
+  return { players, values, rankingValue: toPar, totalText: formatToPar(toPar), isUnderPar: toPar < 0 };
 }
 
 interface PotOptions {
@@ -90,6 +91,7 @@ export function awardPot(
         detail: joinDetails(bestSides.includes(side) && potNote, `Thru ${thru}`),
         isProvisional,
         value: side.totalText,
+        isUnderPar: side.isUnderPar,
         entryIds: getEntryIds(side.players),
         card: { caption, holes, rows: [{ name: rowName, values: side.values }] },
       };

@@ -61,7 +61,8 @@ export function computeRabbit(contest: Contest, { stakeCents }: Game): GameResul
     );
     const summary = { marker: formatHoleSpan(holes), section, title, detail, isProvisional, payout };
 
-    result.status = joinDetails(title, section);
+    result.status = title;
+    result.statusDetail = section;
     result.lines.push(...nine.lines, summary);
     if (payout) result.balanceItems.push(...itemizePayout(payout, joinDetails(section, title)));
     carriedCents = payout ? 0 : nineCents;

@@ -95,10 +95,8 @@ export function computeSkins(contest: Contest, game: Game): GameResult {
   const isTallyProvisional = skinsHoles.some(({ winner, isProvisional }) => winner && isProvisional);
 
   return {
-    status: joinDetails(
-      isTallyProvisional ? `Leading: ${leaders}` : leaders || "No skins won",
-      describeCarry(skinsHoles[skinsHoles.length - 1], contest),
-    ),
+    status: isTallyProvisional ? `Leading: ${leaders}` : leaders || "No skins won",
+    statusDetail: describeCarry(skinsHoles[skinsHoles.length - 1], contest),
     skinTally: tally,
     lines,
     balanceItems:

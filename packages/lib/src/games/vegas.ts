@@ -2,7 +2,7 @@ import { sumBy } from "es-toolkit";
 import type { Game } from "../schema/gameConfig";
 import type { Hole } from "../scoring/holes";
 import { getScore, type RoundPlayer } from "../scoring/round";
-import { formatCount, joinDetails } from "../text/phrases";
+import { formatCount } from "../text/phrases";
 import { type Contest, getEntryIds, getNet, isHoleDecided, joinNames } from "./contest";
 import { createHoleLine, type GameResult, type HoleLine, itemizeHoleLines } from "./gameResult";
 import { findEqualTeams } from "./teams";
@@ -86,9 +86,9 @@ export function computeVegas(contest: Contest, { stakeCents }: Game): GameResult
 
   const lead = sumBy(vegasHoles, ({ firstNumber, secondNumber }) => secondNumber - firstNumber);
   const leader = lead > 0 ? first : second;
-  const standing = lead === 0 ? "All even" : `${leader.name} up ${formatCount(Math.abs(lead), "point")}`;
   return {
-    status: joinDetails(standing, `Thru ${lines.length}`),
+    status: lead === 0 ? "All even" : `${leader.name} up ${formatCount(Math.abs(lead), "point")}`,
+    statusDetail: `Thru ${lines.length}`,
     lines,
     balanceItems: itemizeHoleLines(lines, "Vegas"),
   };

@@ -4,7 +4,6 @@ import type { WolfPick } from "../schema/wolfPick";
 import type { FoursomeProgress } from "../scoring/foursomes";
 import type { Hole } from "../scoring/holes";
 import { hasStarted, type Round, type RoundPlayer } from "../scoring/round";
-import { joinDetails } from "../text/phrases";
 import { type Contest, createFoursomeContests, findLowNet, formatNet, isHoleDecided, joinNames } from "./contest";
 import {
   collectFromOthers,
@@ -62,7 +61,8 @@ export function computeWolf(contest: Contest, { stakeCents }: Game, wolfPicks: r
     .map((hole) => createWolfLine(contest, hole, findWolfSide(contest, hole, wolfPicks), stakeCents));
   const balanceItems = itemizeHoleLines(lines, "Wolf");
   return {
-    status: joinDetails(describeMoneyLeader(contest, balanceItems), `Thru ${lines.length}`),
+    status: describeMoneyLeader(contest, balanceItems),
+    statusDetail: `Thru ${lines.length}`,
     lines,
     balanceItems,
   };

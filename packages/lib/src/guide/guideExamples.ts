@@ -39,13 +39,13 @@ function createPlayer(name: string, strokes: number[], overrides: Partial<RoundP
 }
 
 const THREESOME = [
-  createPlayer("Al", [4, 3, 6, 4, 4]),
+  createPlayer("Abe", [4, 3, 6, 4, 4]),
   createPlayer("Bo", [5, 3, 5, 3, 3]),
   createPlayer("Cy", [6, 4, 5, 5, 3]),
 ];
 
 const TWO_TEAMS = [
-  createPlayer("Al", [4, 4, 4], { team: 1 }),
+  createPlayer("Abe", [4, 4, 4], { team: 1 }),
   createPlayer("Bo", [5, 3, 6], { team: 1 }),
   createPlayer("Cy", [5, 3, 5], { team: 2 }),
   createPlayer("Di", [5, 3, 6], { team: 2 }),
@@ -55,7 +55,7 @@ const EXAMPLE_INPUTS: Record<GuideTopic, ExampleInput> = {
   strokePlay: {
     setup: "Five holes. Bo gets three strokes and Cy gets one, marked with dots.",
     players: [
-      createPlayer("Al", [4, 3, 5, 5, 3]),
+      createPlayer("Abe", [4, 3, 5, 5, 3]),
       createPlayer("Bo", [5, 3, 6, 4, 3], { playingHandicap: 3 }),
       createPlayer("Cy", [4, 4, 6, 5, 3], { playingHandicap: 1 }),
     ],
@@ -66,7 +66,7 @@ const EXAMPLE_INPUTS: Record<GuideTopic, ExampleInput> = {
     game: { type: "stableford", stakeCents: 500 },
   },
   bestBall: {
-    setup: "Al and Bo play Cy and Di over three holes, with $10 each in the pot.",
+    setup: "Abe and Bo play Cy and Di over three holes, with $10 each in the pot.",
     players: TWO_TEAMS,
     game: { type: "bestBall", stakeCents: 1000 },
   },
@@ -74,7 +74,7 @@ const EXAMPLE_INPUTS: Record<GuideTopic, ExampleInput> = {
     setup: "Two teams play four holes with no strokes, and $10 each in the pot.",
     format: "scramble",
     players: [
-      ...["Al", "Bo"].map((name) => createPlayer(name, [4, 2, 4, 4])),
+      ...["Abe", "Bo"].map((name) => createPlayer(name, [4, 2, 4, 4])),
       ...["Cy", "Di"].map((name) => createPlayer(name, [3, 3, 5, 4], { foursome: 2 })),
     ],
     game: { type: "scramble", stakeCents: 1000 },
@@ -86,56 +86,56 @@ const EXAMPLE_INPUTS: Record<GuideTopic, ExampleInput> = {
   },
   nassau: {
     setup: "The front nine of a $5 nassau. Bo goes 2 down after three holes, and then fights back.",
-    players: [createPlayer("Al", [4, 3, 5, 4, 4, 4, 5, 5, 4]), createPlayer("Bo", [5, 3, 6, 4, 3, 5, 4, 5, 4])],
+    players: [createPlayer("Abe", [4, 3, 5, 4, 4, 4, 5, 5, 4]), createPlayer("Bo", [5, 3, 6, 4, 3, 5, 4, 5, 4])],
     game: { type: "nassau", stakeCents: 500 },
   },
   matchPlay: {
     setup: "A six-hole match for $10, with no strokes.",
-    players: [createPlayer("Al", [4, 4, 5, 4, 3, 5]), createPlayer("Bo", [5, 3, 7, 4, 4, 4])],
+    players: [createPlayer("Abe", [4, 4, 5, 4, 3, 5]), createPlayer("Bo", [5, 3, 7, 4, 4, 4])],
     game: { type: "matchPlay", stakeCents: 1000 },
   },
   wolf: {
-    setup: "Three holes at $1. Al takes Di, Bo goes it alone, and then Cy goes blind.",
+    setup: "Three holes at $1. Abe takes Di, Bo goes it alone, and then Cy goes blind.",
     players: TWO_TEAMS,
     game: { type: "wolf", stakeCents: 100 },
     wolfChoices: [
-      { wolfEntryId: "Al", partnerEntryId: "Di", isBlind: false },
+      { wolfEntryId: "Abe", partnerEntryId: "Di", isBlind: false },
       { wolfEntryId: "Bo", partnerEntryId: null, isBlind: false },
       { wolfEntryId: "Cy", partnerEntryId: null, isBlind: true },
     ],
   },
   vegas: {
-    setup: "Al and Bo play Cy and Di at 10 cents a point. Al birdies the third.",
+    setup: "Abe and Bo play Cy and Di at 10 cents a point. Abe birdies the third.",
     players: TWO_TEAMS,
     game: { type: "vegas", stakeCents: 10 },
   },
   rabbit: {
     setup: "Nine holes for $5, with no strokes.",
     players: [
-      createPlayer("Al", [4, 3, 6, 5, 3, 5, 4, 6, 4]),
+      createPlayer("Abe", [4, 3, 6, 5, 3, 5, 4, 6, 4]),
       createPlayer("Bo", [5, 3, 5, 5, 4, 5, 5, 5, 4]),
       createPlayer("Cy", [5, 4, 6, 5, 3, 4, 4, 5, 5]),
     ],
     game: { type: "rabbit", stakeCents: 500 },
   },
   greenie: {
-    setup: "Greenies are $2. Al is closest on both par 3s, but three-putts the second one.",
+    setup: "Greenies are $2. Abe is closest on both par 3s, but three-putts the second one.",
     players: THREESOME,
     junk: {
       type: "greenie",
       events: [
-        { entryId: "Al", hole: 2 },
-        { entryId: "Al", hole: 5 },
+        { entryId: "Abe", hole: 2 },
+        { entryId: "Abe", hole: 5 },
       ],
     },
   },
   sandie: {
-    setup: "Sandies are $2. Al and Bo both find the bunker on 3, and only Bo saves par.",
+    setup: "Sandies are $2. Abe and Bo both find the bunker on 3, and only Bo saves par.",
     players: THREESOME,
     junk: {
       type: "sandie",
       events: [
-        { entryId: "Al", hole: 3 },
+        { entryId: "Abe", hole: 3 },
         { entryId: "Bo", hole: 3 },
       ],
     },
@@ -152,13 +152,13 @@ const EXAMPLE_INPUTS: Record<GuideTopic, ExampleInput> = {
     },
   },
   snake: {
-    setup: "The snake is $2. Cy three-putts on 1, and Al three-putts on 5.",
+    setup: "The snake is $2. Cy three-putts on 1, and Abe three-putts on 5.",
     players: THREESOME,
     junk: {
       type: "snake",
       events: [
         { entryId: "Cy", hole: 1 },
-        { entryId: "Al", hole: 5 },
+        { entryId: "Abe", hole: 5 },
       ],
     },
   },
@@ -176,6 +176,7 @@ function createStandingLines(round: Round): GameLine[] {
     title: name,
     detail: formatStrokesReceived(playingHandicap ?? 0),
     value: `Net ${formatToPar(toPar)}`,
+    isUnderPar: toPar !== null && toPar < 0,
     isProvisional: false,
   }));
 }

@@ -3,6 +3,7 @@ import { computeMoney, findResult } from "../games/money";
 import { type Game, gameSchema } from "../schema/gameConfig";
 import type { WolfPick } from "../schema/wolfPick";
 import type { Round } from "../scoring/round";
+import { joinDetails } from "../text/phrases";
 
 export interface GameOutcome extends Pick<GameResult, "status" | "lines"> {
   /** Cents by entry id, for every player. */
@@ -10,10 +11,10 @@ export interface GameOutcome extends Pick<GameResult, "status" | "lines"> {
 }
 
 export function toOutcome({ players }: Round, result: GameResult | undefined): GameOutcome {
-  const { status = "", lines = [], balanceItems = [] } = result ?? {};
+  const { status, statusDetail, lines = [], balanceItems = [] } = result ?? {};
   const centsByEntryId = sumBalanceItems(balanceItems);
   const balances = Object.fromEntries(players.map(({ entryId }) => [entryId, centsByEntryId.get(entryId) ?? 0]));
-  return { status, lines, balances };
+  return { status: joinDetails(status, statusDetail), lines, balances };
 }
 
 /** Plays `game`, at $1 unless it names a stake, and returns the field's or foursome 1's outcome. */

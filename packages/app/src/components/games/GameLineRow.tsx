@@ -17,8 +17,13 @@ interface GameLineRowProps {
 }
 
 /** The user's own win or loss when they are in the bet; otherwise what each loser pays. */
-function renderAmount({ payout, value }: GameLine, ownEntryId = ""): ReactNode {
-  if (!payout) return value ? <Text variant="numberSmall">{value}</Text> : null;
+function renderAmount({ payout, value, isUnderPar }: GameLine, ownEntryId = ""): ReactNode {
+  if (!payout)
+    return value ? (
+      <Text variant="numberSmall" color={isUnderPar ? "underPar" : "text"}>
+        {value}
+      </Text>
+    ) : null;
   if (payout.winnerIds.includes(ownEntryId)) return <BalanceText cents={payout.winCents} />;
   if (payout.loserIds.includes(ownEntryId)) return <BalanceText cents={-payout.lossCents} />;
   return (

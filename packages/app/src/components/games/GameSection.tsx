@@ -1,22 +1,16 @@
-import { describeGameStake, GAME_SUMMARIES } from "@turncard/lib/games/descriptions";
 import { findResult } from "@turncard/lib/games/money";
 import { findSitOuts, isFieldGame } from "@turncard/lib/games/teams";
 import type { Game, GameType } from "@turncard/lib/schema/gameConfig";
 import type { FoursomeProgress } from "@turncard/lib/scoring/foursomes";
 import { formatGame } from "@turncard/lib/text/labels";
-import { formatCount, joinDetails } from "@turncard/lib/text/phrases";
 import type { ReactNode } from "react";
 import type { MoneyState } from "@/stores/moneyState";
 import type { OutingState } from "@/stores/outingState";
-import { Badge } from "@/ui/Badge";
 import { Banner } from "@/ui/Banner";
-import { Card } from "@/ui/Card";
-import { ListGroup } from "@/ui/ListGroup";
-import { Row } from "@/ui/Row";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
-import { BetHeading } from "./BetHeading";
 import { GameLines } from "./GameLines";
+import { GameSummary } from "./GameSummary";
 
 interface GameSectionProps {
   state: OutingState;
@@ -33,7 +27,7 @@ function getLinesHeading(gameType: GameType): string {
 /** The money game as the field, or `foursome`, has played it so far. */
 export function GameSection({ state: { phase, ownEntry }, money, game, foursome }: GameSectionProps): ReactNode {
   const result = findResult(money.gameResults, foursome?.foursome);
-  const { status = GAME_SUMMARIES[game.type], skinTally = [], lines = [] } = result ?? {};
+  const lines = result?.lines ?? [];
 
   function renderEmptyState(): ReactNode {
     const [sitOut] = findSitOuts(foursome?.players ?? [], { game });
@@ -47,22 +41,7 @@ export function GameSection({ state: { phase, ownEntry }, money, game, foursome 
 
   return (
     <Section title={formatGame(game)}>
-      <ListGroup>
-        <BetHeading topic={game.type} title={status} terms={describeGameStake(game)} />
-        {skinTally.length > 0 && (
-          <Card padding={1.5}>
-            <Row isWrapping>
-              {skinTally.map(({ player, count }) => (
-                <Badge
-                  key={player.entryId}
-                  label={joinDetails(player.name, formatCount(count, "skin"))}
-                  tone={player.entryId === ownEntry?.id ? "accent" : "brand"}
-                />
-              ))}
-            </Row>
-          </Card>
-        )}
-      </ListGroup>
+      <GameSummary game={game} result={result} ownEntryId={ownEntry?.id} />
       {lines.length === 0 ? (
         renderEmptyState()
       ) : (

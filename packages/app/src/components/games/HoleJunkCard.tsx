@@ -28,7 +28,7 @@ export function HoleJunkCard({ state: { outing }, money, foursome, hole }: HoleJ
   return (
     <Card padding={1.5} gap={1.5}>
       {offers.map(({ type, players }) => (
-        <Row key={type}>
+        <Row key={type} isWrapping>
           <Text variant="detailStrong" style={styles.label}>
             {JUNK_EVENT_LABELS[type]}
           </Text>
@@ -54,5 +54,5 @@ export function HoleJunkCard({ state: { outing }, money, foursome, hole }: HoleJ
 
 const styles = StyleSheet.create((theme) => ({
   label: { minWidth: theme.getSpacing(7) },
-  players: { flex: 1 },
+  players: { flexShrink: 1 },
 }));

@@ -7,7 +7,7 @@ import type { OutingState } from "@/stores/outingState";
 import { Banner } from "@/ui/Banner";
 import { ListGroup } from "@/ui/ListGroup";
 import { Section } from "@/ui/Section";
-import { BetHeading } from "./BetHeading";
+import { BetTermsRow } from "./BetTermsRow";
 import { GameLines } from "./GameLines";
 
 interface JunkSectionProps {
@@ -22,7 +22,7 @@ export function JunkSection({ state: { outing, phase, ownEntry }, money, foursom
     <Section title="Junk">
       <ListGroup>
         {outing.junk.map((bet) => (
-          <BetHeading key={bet.type} topic={bet.type} title={formatJunkBet(bet)} terms={describeJunkValue(bet)} />
+          <BetTermsRow key={bet.type} topic={bet.type} title={formatJunkBet(bet)} terms={describeJunkValue(bet)} />
         ))}
       </ListGroup>
       {lines.length > 0 ? (

@@ -19,6 +19,19 @@ export function MoneyBoundary({ state, children }: MoneyBoundaryProps): ReactNod
   const navigation = useRootNavigation();
   const data = useMoneyState(state);
   if (hasMoney(outing)) return <LoadBoundary data={data}>{children}</LoadBoundary>;
+  if (state.isCaptain && outing.status === "open") {
+    return (
+      <EmptyState
+        icon="poker-chip"
+        title="Just for pride"
+        message="No money game or junk yet."
+        action={{
+          label: "Add a game",
+          onPress: () => navigation.navigate("EditOuting", { outingId: outing.id, section: "game" }),
+        }}
+      />
+    );
+  }
   return (
     <EmptyState
       icon="poker-chip"

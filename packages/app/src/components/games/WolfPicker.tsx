@@ -75,7 +75,7 @@ export function WolfPicker({ outingId, money, foursome, hole }: WolfPickerProps)
       onPress={() => chooseWolf(player)}
     />
   ));
-  const pickChips = [...partnerOptions, ...SOLO_OPTIONS].map(({ partnerEntryId, isBlind, ...labels }) => {
+  const renderPickChip = ({ partnerEntryId, isBlind, ...labels }: PickOption): ReactNode => {
     const option = { wolfEntryId: wolf.entryId, partnerEntryId, isBlind };
     const isSelected = isEqual(pick, option);
     return (
@@ -86,7 +86,13 @@ export function WolfPicker({ outingId, money, foursome, hole }: WolfPickerProps)
         onPress={() => saveWolfPick({ ...target, pick: isSelected ? null : option }, wolf)}
       />
     );
-  });
+  };
+  const pickChips = (
+    <>
+      {partnerOptions.map(renderPickChip)}
+      <Row gap={0.75}>{SOLO_OPTIONS.map(renderPickChip)}</Row>
+    </>
+  );
 
   return (
     <Card padding={1.5} gap={1}>

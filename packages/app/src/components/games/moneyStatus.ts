@@ -18,7 +18,7 @@ export function describeGameStatus(state: OutingState, money: MoneyState | undef
   const { outing, phase } = state;
   const foursome = findShownFoursome(state);
   const result = money && findResult(money.gameResults, foursome?.foursome);
-  if (result) return result.status;
+  if (result) return joinDetails(result.status, result.statusDetail);
   // A foursome of one is still waiting for the others to join.
   const isSittingOut = foursome && foursome.players.length > 1 && findSitOuts(foursome.players, outing).length > 0;
   if (isSittingOut) return `Foursome ${foursome.foursome} sits this one out`;
