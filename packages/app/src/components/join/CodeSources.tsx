@@ -22,7 +22,7 @@ export function CodeSources({ onPaste }: CodeSourcesProps): ReactNode {
   return (
     <ScreenBody>
       <Text variant="detail" color="muted" align="center">
-        Six characters, for an outing or a whole trip.
+        Six characters, for an outing or a trip.
       </Text>
       <ListGroup>
         <ListRow
@@ -32,8 +32,10 @@ export function CodeSources({ onPaste }: CodeSourcesProps): ReactNode {
           aria-label="Paste a code or link"
           onPress={pasteCode}
         />
-        <ListRow icon="qrcode-scan" title="Got a QR code?" subtitle="Point your camera app at it" />
       </ListGroup>
+      <Text variant="caption" color="muted" align="center">
+        Got a QR code? Point your camera app at it.
+      </Text>
     </ScreenBody>
   );
 }

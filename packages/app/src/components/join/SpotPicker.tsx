@@ -1,4 +1,4 @@
-import type { SpotOption } from "@turncard/lib/join/spotOptions";
+import { getSelectedOption, type SpotOption } from "@turncard/lib/join/spotOptions";
 import { getFirstName } from "@turncard/lib/text/names";
 import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native-unistyles";
@@ -26,6 +26,12 @@ function isSavedSpot({ spot }: SpotOption): boolean {
 export function SpotPicker({ options, selectedOption, captainName, onSelect }: SpotPickerProps): ReactNode {
   const [isListRequested, setIsListRequested] = useState(false);
 
+  function declineSavedSpot(): void {
+    const otherOptions = options.filter((option) => !isSavedSpot(option));
+    onSelect(getSelectedOption(otherOptions, null).key);
+    setIsListRequested(true);
+  }
+
   if (options.filter(isSavedSpot).length === 1 && !isListRequested) {
     return (
       <>
@@ -41,7 +47,7 @@ export function SpotPicker({ options, selectedOption, captainName, onSelect }: S
             {selectedOption.subtitle}
           </Text>
         </Card>
-        <Button variant="plain" isCompact label="That's not me" onPress={() => setIsListRequested(true)} />
+        <Button variant="plain" isCompact label="That's not me" onPress={declineSavedSpot} />
       </>
     );
   }

@@ -1,5 +1,6 @@
 import { swapTeeOrder } from "@turncard/lib/roster/foursomeArrangement";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native-unistyles";
 import { ListSection } from "@/components/common/ListSection";
 import { ReorderButtons } from "@/components/common/ReorderButtons";
 import { useAction } from "@/hooks/useAction";
@@ -22,6 +23,8 @@ export function TeeOrderList({ roster: { players, details, onChange }, foursome 
     playSelectionHaptic();
     if (player && targetPlayer) await onChange(swapTeeOrder(players, player, targetPlayer));
   });
+  const explanation =
+    details.game?.type === "wolf" ? "The wolf rotates in this order." : "The scorecard follows this order.";
 
   return (
     <>
@@ -31,7 +34,7 @@ export function TeeOrderList({ roster: { players, details, onChange }, foursome 
             key={id}
             title={name}
             leading={
-              <Text variant="numberSmall" color="muted">
+              <Text variant="numberSmall" color="muted" style={styles.number}>
                 {index + 1}
               </Text>
             }
@@ -50,10 +53,10 @@ export function TeeOrderList({ roster: { players, details, onChange }, foursome 
       </ListSection>
       <ErrorBanner message={movePlayer.errorMessage} />
       <Text variant="caption" color="muted">
-        {details.game?.type === "wolf"
-          ? "The wolf rotates in this order. Picks already made stay as they are."
-          : "The scorecard lists the players in this order."}
+        {movePlayer.isPending ? "Saving…" : explanation}
       </Text>
     </>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({ number: { minWidth: theme.getSpacing(1.5) } }));
