@@ -28,6 +28,11 @@ async function readDaysUntilExpiry(key: MediaKey | undefined): Promise<number | 
   return deleteAt && Math.round((deleteAt.toMillis() - Date.now()) / DAY_MS);
 }
 
+function createOutingWithLogo(logoUrl: string): Promise<unknown> {
+  const request = { outingId: randomUUID(), groupId: null, details: shared.outing, players: [] };
+  return callAs(shared.maya, createOutingCallable, { ...request, sponsors: [buildSponsor({ logoUrl })] });
+}
+
 describe("a card photo", () => {
   test("expires in 30 days when no request follows its upload", async () => {
     const key = await storeCardPhoto(shared.outing, shared.sam);
@@ -71,11 +76,22 @@ describe("a logo", () => {
 
   test("is retained by createOuting", async () => {
     const logoUrl = await storeTestLogo("badge", shared.maya.id);
-    const request = { outingId: randomUUID(), groupId: null, details: shared.outing, players: [] };
 
-    await callAs(shared.maya, createOutingCallable, { ...request, sponsors: [buildSponsor({ logoUrl })] });
+    await createOutingWithLogo(logoUrl);
 
     expect(await readDaysUntilExpiry(findLogoKey(logoUrl))).toBeNull();
+  });
+
+  test.each([
+    ["createOuting", createOutingWithLogo],
+    ["saveSponsor", (logoUrl: string) => saveTestSponsor(shared.outing, { logoUrl })],
+  ])("that has expired is refused by %s as invalidLogo", async (_, saveLogo) => {
+    const logoUrl = await storeTestLogo("badge", shared.maya.id);
+    const key = findLogoKey(logoUrl);
+    invariant(key, "logoUrl must address a logo");
+    await getMediaReference(key).delete();
+
+    await expect(saveLogo(logoUrl)).rejects.toMatchObject({ code: "invalidLogo" });
   });
 
   test("still expires after a refused saveSponsor", async () => {
