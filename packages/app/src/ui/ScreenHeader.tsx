@@ -45,7 +45,7 @@ export function ScreenHeader({
           />
         )}
         <Stack isFlexible>
-          <Text variant={isRoot ? "title" : "heading"} color={color} role="heading" numberOfLines={1}>
+          <Text variant={isRoot ? "title" : "heading"} color={color} role="heading" numberOfLines={isRoot ? 2 : 1}>
             {title}
           </Text>
           {typeof subtitle === "string" ? (

@@ -113,6 +113,8 @@ describe("a spreadsheet", () => {
     "1\tSam\tWhitlock\t555-201-3344\t12.4",
     "Whitlock, Sam\t12.4",
     "Sam Whitlock 12.4\t",
+    "Sam,Whitlock,12.4",
+    '"Whitlock, Sam",12.4',
     "Sam Whitlock\tHeron Point\t12.4",
     "Name\tWHS Index\nSam Whitlock\t12.4",
     "Name,Paid,Handicap\nSam Whitlock,40,12.4\n,,\nTotal,40,",
@@ -151,6 +153,31 @@ describe("a spreadsheet", () => {
 
   test("reads a negative number as a plus handicap", () => {
     expect(parseHandicaps("Sam\t-1.5")).toEqual({ Sam: -1.5 });
+  });
+});
+
+describe("a title line", () => {
+  test.each([
+    "Saturday Skins\nSam Whitlock 12.4",
+    "Saturday, June 5 at 8:10\n\nSam Whitlock 12.4",
+    "2027 Charity Classic\t\nSam Whitlock\t12.4",
+    "12th Annual Heron Point Open,,\nSam,Whitlock,12.4",
+  ])("is skipped in %j", (text) => {
+    expect(parsePlayerList(text)).toMatchObject({ players: [{ name: "Sam Whitlock" }], errorMessages: [] });
+  });
+
+  test("is returned for the preview", () => {
+    expect(parsePlayerList("Saturday Skins\t\nSam\t12").title).toBe("Saturday Skins");
+  });
+
+  test.each([
+    "In for Saturday: Sam, Cal",
+    "Sam (skins only)",
+    "Sam 12 skins",
+    "Sam\tHeron Point Golf",
+    "Joe Friday 12.4",
+  ])("is not found in %j", (firstLine) => {
+    expect(parsePlayerList(`${firstLine}\nJo`).title).toBeNull();
   });
 });
 

@@ -1,6 +1,7 @@
 import { uniq } from "es-toolkit";
 import { foursomeNumberSchema } from "../schema/primitives";
 import { cleanName, getNameKey } from "../text/names";
+import { findListTitle } from "./findListTitle";
 import { DUPLICATE_NAME_MESSAGE, guestFormSchema } from "./playerForm";
 import { readPlayerLines } from "./readPlayerLines";
 import { readPlayerTable } from "./readPlayerTable";
@@ -12,6 +13,8 @@ const BLANK_VALUE_PATTERN = /^(nh|n\/?a|none|null|tbd|[-–—?]+)$/i;
 export type ListedPlayer = Pick<PlayerCandidate, "name" | "handicapIndex" | "email" | "foursome">;
 
 export interface PlayerList {
+  /** A first line that was skipped because it names the event. */
+  title: string | null;
   players: ListedPlayer[];
   /** A message for each record that is not in `players`, naming its text and the fix. */
   errorMessages: string[];
@@ -34,11 +37,13 @@ function normalizeText(text: string): string {
 
 /** Parses players copied from a message or a spreadsheet. `isLastNameFirst` reads "Whitlock, Sam" as one player. */
 export function parsePlayerList(pastedText: string, { isLastNameFirst = false } = {}): PlayerList {
-  const text = normalizeText(pastedText);
+  const normalizedText = normalizeText(pastedText);
+  const title = findListTitle(normalizedText);
+  const text = normalizedText.replace(title ?? "", "");
   const records = readPlayerTable(text) ?? readPlayerLines(text, isLastNameFirst);
   const foursomeLabels = uniq(records.map((record) => record.foursome).filter(Boolean));
   const nameKeys = new Set<string>();
-  const list: PlayerList = { players: [], errorMessages: [] };
+  const list: PlayerList = { title, players: [], errorMessages: [] };
 
   for (const { name, handicapIndex, email, foursome } of records) {
     const { data: player, error } = guestFormSchema.safeParse({

@@ -9,6 +9,8 @@ const DELIMITERS = ["\t", ",", ";", "|"];
 const HEADER_SEARCH_ROW_COUNT = 10;
 const SUMMARY_ROW_PATTERN = /^(totals?\b|average\b|count:?$)/i;
 const TAB_AFTER_LETTER_PATTERN = /\p{L}[^\n]*\t/u;
+/** A line of a CSV file, such as `Sam,Whitlock,12.4`. A typed list has a space after its commas. */
+const CSV_ROW_PATTERN = /^(?:"[^"\n]+"|[^,\d\n]+,\p{L}[^,\d\n]*),[+-]?\d/mu;
 
 /** Matched against a heading's letters, in lower case. */
 const HEADING_PATTERNS = {
@@ -50,6 +52,11 @@ function findHeader(text: string): Header | undefined {
   return maxBy(headers, ({ columns }) => columns.filter(Boolean).length);
 }
 
+function findCellDelimiter(text: string): "\t" | "," | null {
+  if (TAB_AFTER_LETTER_PATTERN.test(text)) return "\t";
+  return CSV_ROW_PATTERN.test(text) ? "," : null;
+}
+
 function readHeadedRow(cells: readonly string[], columns: Header["columns"]): PlayerRecord {
   const getCell = (column: Column): string => cells[columns.indexOf(column)] ?? "";
   const [name, lastName] = [getCell("name"), getCell("lastName")];
@@ -68,11 +75,12 @@ function isPlayerRow({ name, handicapIndex, email }: PlayerRecord): boolean {
   return /[\p{L}\d]/u.test(name + handicapIndex + email) && !SUMMARY_ROW_PATTERN.test(name);
 }
 
-/** Reads spreadsheet cells or delimited text with a header row. Returns null when `text` is neither. */
+/** Reads spreadsheet or CSV cells, or delimited text with a header row. Returns null when `text` is neither. */
 export function readPlayerTable(text: string): PlayerRecord[] | null {
   const header = findHeader(text);
   if (!header) {
-    return TAB_AFTER_LETTER_PATTERN.test(text) ? readPlayerCells(readRows(text, "\t")).filter(isPlayerRow) : null;
+    const delimiter = findCellDelimiter(text);
+    return delimiter && readPlayerCells(readRows(text, delimiter)).filter(isPlayerRow);
   }
 
   const [headerCells, ...rows] = readRows(text, header.delimiter).slice(header.rowIndex);

@@ -43,24 +43,25 @@ export function PasteListForm({ onAdd }: PasteListFormProps): ReactNode {
   useSheetDiscardConfirmation(text !== "");
   const [isLastNameFirst, setIsLastNameFirst] = useState(false);
   const isAmbiguous = canBeLastNameFirst(text);
-  const { players, errorMessages } = useMemo(
+  const { title, players, errorMessages } = useMemo(
     () => parsePlayerList(text, { isLastNameFirst: isAmbiguous && isLastNameFirst }),
     [text, isAmbiguous, isLastNameFirst],
   );
   const addPlayers = useAction(() => onAdd(players));
-  const hasNoNames = players.length === 0 && text.trim() !== "";
   const [firstError, ...otherErrors] = errorMessages;
+
+  function getHint(): string {
+    if (players.length === 0 && text.trim() !== "") return "No names here yet. Put each player on their own line.";
+    if (title) return `“${title}” looks like a title, so it's left out. If it's a player, move it down a line.`;
+    return "From a text or a spreadsheet. Handicaps, emails and foursomes are optional.";
+  }
 
   return (
     <>
       <TextField
         label="Players"
         placeholder={"Sam Whitlock 12.4\nCal Foster +1\nJo Lindqvist"}
-        hint={
-          hasNoNames
-            ? "No names here yet. Put each player on their own line."
-            : "From a text or a spreadsheet. Handicaps, emails and foursomes are optional."
-        }
+        hint={getHint()}
         errorMessage={
           otherErrors.length > 0 ? `${firstError} ${otherErrors.length} more to fix after this.` : firstError
         }
