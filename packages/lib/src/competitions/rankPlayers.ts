@@ -1,4 +1,5 @@
 import { getPositionByValue } from "../scoring/positions";
+import { getSortKey } from "../text/names";
 
 export interface Ranking {
   /** "1" or "T3"; null for an unranked player. */
@@ -14,22 +15,29 @@ interface RankingRule<Player> {
   getHoleCount(player: Player): number;
 }
 
-const nameCollator = new Intl.Collator("en");
-
 /** Returns `players` in display order, with the unranked last. */
 export function rankPlayers<Player extends { name: string }>(
   players: readonly Player[],
   { isRanked, getValue, getHoleCount }: RankingRule<Player>,
 ): (Player & Ranking)[] {
   const positionByValue = getPositionByValue(players.filter(isRanked).map(getValue));
-  const comparePlayers = (first: Player, second: Player): number =>
-    Number(isRanked(second)) - Number(isRanked(first)) ||
-    getValue(first) - getValue(second) ||
-    getHoleCount(second) - getHoleCount(first) ||
-    nameCollator.compare(first.name, second.name);
-
-  return [...players].sort(comparePlayers).map((player) => {
-    const position = isRanked(player) ? positionByValue.get(getValue(player)) : undefined;
-    return { position: position?.label ?? null, rank: position?.rank ?? null, ...player };
-  });
+  const rows = players.map((player) => ({
+    player,
+    position: isRanked(player) ? positionByValue.get(getValue(player)) : undefined,
+    value: getValue(player),
+    holeCount: getHoleCount(player),
+    sortKey: getSortKey(player.name),
+  }));
+  rows.sort(
+    (first, second) =>
+      Number(!first.position) - Number(!second.position) ||
+      first.value - second.value ||
+      second.holeCount - first.holeCount ||
+      Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey),
+  );
+  return rows.map(({ player, position }) => ({
+    position: position?.label ?? null,
+    rank: position?.rank ?? null,
+    ...player,
+  }));
 }
