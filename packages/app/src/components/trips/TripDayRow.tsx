@@ -11,8 +11,8 @@ import { DayTile } from "./DayTile";
 
 const BADGE_BY_STATUS = {
   penciled: { label: "Penciled", tone: "neutral" },
-  open: { label: "Live", tone: "accent" },
-  finished: { label: "Final", tone: "brand" },
+  open: { label: "Live", tone: "brand" },
+  finished: { label: "Final", tone: "neutral" },
 } as const;
 
 interface TripDayRowProps {

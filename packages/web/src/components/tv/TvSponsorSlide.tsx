@@ -18,7 +18,7 @@ export function TvSponsorSlide({ state, view, sponsor }: TvSponsorSlideProps): R
   return (
     <section aria-label="Top sponsor" className="flex h-full flex-col bg-paper motion-safe:animate-fade-in">
       <SponsorCard sponsor={sponsor} hasHeading className="flex-1 text-5xl" />
-      <div className="flex h-24 shrink-0 bg-header">
+      <div className="flex min-h-24 shrink-0 bg-header">
         <div className="flex min-w-0 flex-1 items-center gap-6 px-12 text-heading">
           <h1 className="line-clamp-2 font-title text-[1.7rem] leading-tight wrap-anywhere">{state.board.name}</h1>
           <StatusLabel state={state} />
@@ -26,7 +26,7 @@ export function TvSponsorSlide({ state, view, sponsor }: TvSponsorSlideProps): R
         {leader && (
           <section
             aria-label="First place"
-            className="flex max-w-[45%] items-center gap-8 bg-accent pr-12 pl-8 text-on-accent"
+            className="flex max-w-[45%] items-center gap-8 bg-accent py-3 pr-12 pl-8 text-on-accent"
           >
             <div className="min-w-0">
               <h2 className="font-overline text-base">{leader.heading}</h2>
