@@ -53,7 +53,7 @@ test("a new captain runs a 144-player shotgun scramble with sponsors and the TV"
   await test.step("before play, the TV sends each team to its tee", async () => {
     await openPausedTv(tv, outing);
 
-    await expect(findWebRows(tv).first()).toContainText("Starts on hole 14");
+    await expect(findWebRows(tv).first()).toContainText("Starts on hole 13");
   });
 
   await test.step("Sam joins the last team, which starts with a birdie on 18", async () => {
