@@ -11,11 +11,12 @@ import { compact, zip } from "es-toolkit";
 import { getOutingResultSource } from "@/api/competitionSources";
 import { getGroupSource } from "@/api/groupSources";
 import { getEntriesSource, getOutingSource, getScoresSource } from "@/api/outingSources";
+import { scoreWrite } from "@/api/writes/scoreWrite";
 import { getOutingState } from "@/stores/outingState";
 import { combineLiveData, type LiveData, mapLiveData, useLiveData } from "./useLiveData";
 import { useLiveDataList } from "./useLiveDataList";
 import { useSession } from "./useSession";
-import { useShownScoreWrites } from "./useShownScoreWrites";
+import { useShownWrites } from "./useShownWrites";
 
 export interface TripBoardState {
   days: ScoredDay[];
@@ -25,7 +26,7 @@ export interface TripBoardState {
 /** Returns the running totals of the trip's open days, including this phone's unsent scores. */
 function useOpenDayResults(trip: Trip | undefined): LiveData<OutingResult[]> {
   const { userId } = useSession();
-  const writes = useShownScoreWrites();
+  const writes = useShownWrites([scoreWrite.name]);
   const outingIds = compact(trip?.days.map((day) => day.status === "open" && day.outingId) ?? []);
   const documents = combineLiveData({
     group: useLiveData(trip ? getGroupSource(trip.groupId) : null),

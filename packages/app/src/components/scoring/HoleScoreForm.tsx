@@ -3,26 +3,19 @@ import type { FoursomeProgress } from "@turncard/lib/scoring/foursomes";
 import type { Hole } from "@turncard/lib/scoring/holes";
 import { getScore, type RoundPlayer } from "@turncard/lib/scoring/round";
 import { getScorecardRows } from "@turncard/lib/scoring/scorecardRows";
-import { noop } from "es-toolkit";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 import { WolfPickCard } from "@/components/games/WolfPickCard";
-import { useAction } from "@/hooks/useAction";
-import { useExpiringState } from "@/hooks/useExpiringState";
 import { useSaveScores } from "@/hooks/useSaveScores";
 import { useScoreDrafts } from "@/hooks/useScoreDrafts";
 import { useRootNavigation } from "@/navigators/rootStack";
 import type { OutingState } from "@/stores/outingState";
 import { Button } from "@/ui/Button";
-import { ErrorBanner } from "@/ui/ErrorBanner";
-import { playSuccessHaptic } from "@/ui/haptics";
 import { Row } from "@/ui/Row";
 import { ScreenBody } from "@/ui/ScreenBody";
 import { FoursomePicker } from "./FoursomePicker";
+import { SaveHoleButton } from "./SaveHoleButton";
 import { ScoreStepperCard } from "./ScoreStepperCard";
-
-/** Save is replaced by a confirmation for this long, so that a double tap cannot post pars for the next hole. */
-const CONFIRMATION_DURATION_MS = 700;
 
 interface HoleScoreFormProps {
   state: OutingState;
@@ -37,7 +30,6 @@ export function HoleScoreForm({ state, foursome, hole, onSelectFoursome, onSaved
   const navigation = useRootNavigation();
   const saveScores = useSaveScores(state);
   const drafts = useScoreDrafts("steppers");
-  const [savedHoleNumber, setSavedHoleNumber] = useExpiringState<number>(CONFIRMATION_DURATION_MS);
   const rows = getScorecardRows(foursome, state.round.format).map((row) => ({
     ...row,
     score: getShownScore(row.player),
@@ -57,31 +49,18 @@ export function HoleScoreForm({ state, foursome, hole, onSelectFoursome, onSaved
     else drafts.setDraft({ player, hole }, score);
   }
 
-  const saveHole = useAction(async () => {
+  async function saveHole(): Promise<void> {
     const changedRows = rows.filter(({ player, score }) => score !== getScore(player, hole));
     await saveScores(
       changedRows.map(({ entryIds, score }) => ({ entryIds, hole: hole.number, score })),
       { source: "manual" },
     );
     drafts.removeDrafts(rows.map(({ player }) => ({ player, hole })));
-    playSuccessHaptic();
-    setSavedHoleNumber(hole.number);
     onSaved();
-  });
+  }
 
   return (
-    <ScreenBody
-      footer={
-        <>
-          <ErrorBanner message={saveHole.errorMessage} />
-          {savedHoleNumber === null ? (
-            <Button label={`Save hole ${hole.number}`} onPress={saveHole.run} />
-          ) : (
-            <Button variant="secondary" icon="check" label={`Hole ${savedHoleNumber} saved`} onPress={noop} />
-          )}
-        </>
-      }
-    >
+    <ScreenBody footer={<SaveHoleButton holeNumber={hole.number} onSave={saveHole} />}>
       <Row style={styles.toolbar}>
         <Button
           variant="plain"
