@@ -14,7 +14,7 @@ import { createAccount } from "../../dev/fixtures/accounts";
 import { joinCaptainGroup, readMemberByName } from "../../dev/fixtures/groups";
 import { createTestOuting, joinGuestSpot } from "../../dev/fixtures/outings";
 import { callAs } from "../../dev/fixtures/server";
-import { createTestTrip, joinTestTrip } from "../../dev/fixtures/trips";
+import { createTestTrip, joinTestTrip, openTestDay } from "../../dev/fixtures/trips";
 
 let maya: User;
 let sam: User;
@@ -155,6 +155,15 @@ describe("replaceJoinCode", () => {
     const { code } = await readTrip(trip.id);
     expect(code).not.toBe(trip.code);
     expect(await callAs(sam, previewCodeCallable, { code })).toMatchObject({ tripId: trip.id });
+  });
+
+  test("makes the old code of a trip's opened day unknown", async () => {
+    const trip = await createTestTrip({ captain: maya });
+    const { code } = await openTestDay(trip, 1);
+
+    await callAs(maya, replaceJoinCodeCallable, { scope: { kind: "trip", id: trip.id } });
+
+    await expect(callAs(sam, previewCodeCallable, { code })).rejects.toMatchObject({ code: "unknownCode" });
   });
 
   test("refuses a member who is not a captain", async () => {
