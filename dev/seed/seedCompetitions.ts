@@ -79,7 +79,7 @@ export async function seedLadder({ outing: { groupId }, maya, sam }: SaturdaySki
 }
 
 /** Creates this year's season from the outdoor rounds in `finishedOutings`. Saturday Skins counts once it is finished. */
-export async function seedSeason({ outing, maya }: SaturdaySkins, finishedOutings: readonly Outing[]): Promise<void> {
+async function seedSeason({ outing, maya }: SaturdaySkins, finishedOutings: readonly Outing[]): Promise<void> {
   const { seasonId } = await createTestSeason(maya, `${new Date().getFullYear()} Season`);
   for (const { id: outingId } of [outing, ...finishedOutings.filter(({ isSim }) => !isSim)]) {
     await callAs(maya, setOutingSeasonCallable, { outingId, seasonId });

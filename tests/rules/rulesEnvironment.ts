@@ -21,7 +21,7 @@ import { getPort } from "../../dev/backend/environment";
  * Each role is also its user id. `owner` and `partner` play in foursome 1 and `rival` in foursome 2, of both the
  * outing and the trip. `member` and `captain` are in the group and not playing. `stranger` is in no group.
  */
-export const ROLES = ["owner", "partner", "rival", "member", "captain", "stranger", "signedOut"] as const;
+const ROLES = ["owner", "partner", "rival", "member", "captain", "stranger", "signedOut"] as const;
 export type Role = (typeof ROLES)[number];
 
 const EVENT = { groupId: "group", participantUserIds: ["owner", "partner", "rival"] };
