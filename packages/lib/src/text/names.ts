@@ -20,9 +20,12 @@ export function getSortKey(name: string): string {
     .toLowerCase();
 }
 
-/** Returns a key that is equal for names that differ only in case, accents, spacing or apostrophe style. */
+/**
+ * Returns a key that is equal for names that differ only in case, accents, spacing or apostrophe style.
+ * Users and members store it, so a change to its result needs a migration.
+ */
 export function getNameKey(name: string): string {
-  return getSortKey(cleanName(name)).replace(/\s/g, "").replace(/[‘’]/g, "'");
+  return getSortKey(cleanName(name).replace(/\s/g, "")).replace(/[‘’]/g, "'");
 }
 
 export function getFullName({ firstName, lastName }: PersonName): string {
