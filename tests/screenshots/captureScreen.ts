@@ -12,6 +12,14 @@ const VARIANTS = [
 // A browser has no system text size. This also enlarges text whose scale the app caps, so it shows a worst case.
 const LARGE_TEXT_STYLE = "[dir=auto]:not([aria-hidden]) { zoom: 1.3 }";
 
+/** Applies `styleText`, and waits for an open sheet to take its new height. */
+async function setPageStyle(phone: Page, styleText: string): Promise<void> {
+  await phone.evaluate(async (text) => {
+    document.adoptedStyleSheets = [await new CSSStyleSheet().replace(text)];
+  }, styleText);
+  await phone.waitForTimeout(TRANSITION_DURATION_MS);
+}
+
 /** Saves `screenshots/{name}-{light,dark,narrow}.png`, at 390, 430 and 320 points wide, and `-large` with 130% text. */
 export async function captureScreen(phone: Page, name: string): Promise<void> {
   for (const { suffix, colorScheme, viewport } of VARIANTS) {
@@ -20,5 +28,7 @@ export async function captureScreen(phone: Page, name: string): Promise<void> {
     await phone.waitForTimeout(TRANSITION_DURATION_MS);
     await phone.screenshot({ path: `screenshots/${name}-${suffix}.png` });
   }
-  await phone.screenshot({ path: `screenshots/${name}-large.png`, style: LARGE_TEXT_STYLE });
+  await setPageStyle(phone, LARGE_TEXT_STYLE);
+  await phone.screenshot({ path: `screenshots/${name}-large.png` });
+  await setPageStyle(phone, "");
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
-import { MIN_REGULAR_WIDTH } from "./theme";
+import { isNarrowLayout } from "./theme";
 
 const HIT_SLOP = 4;
 
@@ -54,7 +54,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
     maxWidth: "100%",
     minWidth: theme.touchTarget,
     minHeight: theme.touchTarget - 2 * HIT_SLOP,
-    paddingHorizontal: theme.getSpacing(runtime.screen.width / runtime.fontScale < MIN_REGULAR_WIDTH ? 1 : 1.5),
+    paddingHorizontal: theme.getSpacing(isNarrowLayout(runtime.screen.width, runtime.fontScale) ? 1 : 1.5),
     borderRadius: theme.radius.full,
     borderWidth: 1,
     borderColor: isSelected ? theme.colors.brand : theme.colors.divider,

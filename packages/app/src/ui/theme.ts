@@ -4,6 +4,11 @@ import { StyleSheet } from "react-native-unistyles";
 /** Below this screen width, layouts drop or stack their secondary content. */
 export const MIN_REGULAR_WIDTH = 360;
 
+/** Large text leaves a screen as little room as a narrow one has. */
+export function isNarrowLayout(screenWidth: number, fontScale: number): boolean {
+  return screenWidth / fontScale < MIN_REGULAR_WIDTH;
+}
+
 const TITLE_FONT = { fontFamily: "Fraunces_600SemiBold" };
 const REGULAR_FONT = { fontFamily: "Barlow_400Regular" };
 const MEDIUM_FONT = { fontFamily: "Barlow_500Medium" };

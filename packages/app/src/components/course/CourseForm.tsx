@@ -49,14 +49,15 @@ export function CourseForm({ course, suggestedName, onSave }: CourseEditorReques
     if (isSubmitSuccessful) navigation.goBack();
   }, [isSubmitSuccessful, navigation]);
 
-  // The keypad's height depends on the cell, so the grid is scrolled into view after each change.
-  useEffect(() => {
-    if (requestedCell) scrollViewRef.current?.scrollToEnd();
-  }, [requestedCell]);
+  // The keypad's height depends on the cell, and an error above it takes more of the screen.
+  function revealGrid(): void {
+    if (requestedCell && !isKeyboardVisible) scrollViewRef.current?.scrollToEnd();
+  }
 
   function selectCell(cell: CardCell | null): void {
     Keyboard.dismiss();
     setRequestedCell(cell);
+    if (cell) scrollViewRef.current?.scrollToEnd();
   }
 
   function changeCard(changedCard: CourseCard, nextCell: CardCell | null = null): void {
@@ -90,7 +91,7 @@ export function CourseForm({ course, suggestedName, onSave }: CourseEditorReques
 
   return (
     <>
-      <ScreenBody scrollViewRef={scrollViewRef} footer={footer}>
+      <ScreenBody scrollViewRef={scrollViewRef} onScrollViewLayout={revealGrid} footer={footer}>
         <FormTextField control={control} name="name" label="Course name" autoCapitalize="words" returnKeyType="done" />
         <FieldColumns>
           <FormTextField control={control} name="rating" label="Rating" placeholder="Optional" inputMode="decimal" />

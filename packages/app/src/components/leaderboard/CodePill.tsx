@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "@/ui/Icon";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
-import { MIN_REGULAR_WIDTH } from "@/ui/theme";
+import { isNarrowLayout } from "@/ui/theme";
 
 const HIT_SLOP = 4;
 
@@ -23,7 +23,7 @@ export function CodePill({ code, onPress }: CodePillProps): ReactNode {
       onPress={() => onPress()}
       style={styles.pill}
     >
-      {width / fontScale >= MIN_REGULAR_WIDTH && (
+      {!isNarrowLayout(width, fontScale) && (
         <Text variant="numberCaption" color="onHeader" maxFontSizeMultiplier={1.1} style={styles.code}>
           {code}
         </Text>

@@ -23,6 +23,11 @@ interface StandingRowProps {
   onPress(standing: RankedStanding): void;
 }
 
+/** Puts a no-break space before each initial, so that a team's name does not wrap inside "Sam P.". */
+function attachInitials(name: string): string {
+  return name.replace(/ (?=\S\.)/g, "\u00A0");
+}
+
 function renderMovement(movement: number | undefined): ReactNode {
   if (!movement) return null;
   const color = movement > 0 ? "brand" : "muted";
@@ -81,7 +86,7 @@ export const StandingRow = memo(function StandingRow({
         </View>
         <View style={columnStyles.name}>
           <Text variant="bodyStrong" numberOfLines={nameLineCount}>
-            {standing.name}
+            {attachInitials(standing.name)}
           </Text>
           <Text variant="caption" color="muted" numberOfLines={1}>
             {subtitle}
