@@ -10,7 +10,7 @@ import {
   tapButton,
   tapTab,
 } from "./support/actions";
-import { findComposer, openMessages, sendMessage } from "./support/messages";
+import { denyNotifications, findComposer, openMessages, sendMessage } from "./support/messages";
 import { expect, test } from "./support/test";
 
 test("a message shows as unread on another phone until the thread is opened", async ({ openPhone }) => {
@@ -102,7 +102,8 @@ test("a player deletes their own message", async ({ openPhone }) => {
 test("a captain removes a message that a player reported", async ({ openPhone }) => {
   const { scope, maya, sam } = await createSharedOuting();
   await writeMessage(scope, maya, "Cheap drivers for sale");
-  const mayaPhone = await openPhone({ user: maya });
+  // The report's alert would cover the banner.
+  const mayaPhone = await openPhone({ user: maya, preparePage: denyNotifications });
   const samPhone = await openPhone({ user: sam });
   await openMessages(mayaPhone);
   await openMessages(samPhone);
