@@ -1,4 +1,3 @@
-import { sumBy } from "es-toolkit";
 import type { Hole } from "./holes";
 import { getScore, type Round, type RoundPlayer } from "./round";
 import { getHoleResult, getStablefordPoints, getStrokesReceived } from "./strokes";
@@ -18,24 +17,17 @@ export function computePlayerTotals(
   round: Round,
   holes: readonly Hole[] = round.holes,
 ): PlayerTotals | null {
-  const results = holes.flatMap((hole) => {
-    const result = getHoleResult(
-      getScore(player, hole),
-      hole,
-      getStrokesReceived(player.playingHandicap, hole, round.holes.length),
-    );
-    return result ? { ...result, par: hole.par } : [];
-  });
-  if (results.length === 0) return null;
-  const gross = sumBy(results, (result) => result.gross);
-  const net = sumBy(results, (result) => result.net);
-  const par = sumBy(results, (result) => result.par);
-  return {
-    thru: results.length,
-    gross,
-    net,
-    grossToPar: gross - par,
-    netToPar: net - par,
-    stablefordPoints: sumBy(results, (result) => getStablefordPoints(result.net, result.par)),
-  };
+  const totals: PlayerTotals = { thru: 0, gross: 0, net: 0, grossToPar: 0, netToPar: 0, stablefordPoints: 0 };
+  for (const hole of holes) {
+    const strokesReceived = getStrokesReceived(player.playingHandicap, hole, round.holes.length);
+    const result = getHoleResult(getScore(player, hole), hole, strokesReceived);
+    if (!result) continue;
+    totals.thru += 1;
+    totals.gross += result.gross;
+    totals.net += result.net;
+    totals.grossToPar += result.gross - hole.par;
+    totals.netToPar += result.net - hole.par;
+    totals.stablefordPoints += getStablefordPoints(result.net, hole.par);
+  }
+  return totals.thru > 0 ? totals : null;
 }
