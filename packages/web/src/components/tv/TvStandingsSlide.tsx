@@ -1,4 +1,5 @@
 import { mdiBullhornOutline, mdiGolfTee } from "@mdi/js";
+import { isShotgunStart } from "@turncard/lib/roster/foursomeArrangement";
 import type { BoardView } from "@turncard/lib/scoring/standings";
 import { joinDetails } from "@turncard/lib/text/phrases";
 import { BOARD_VIEW_LABELS } from "@turncard/lib/text/standings";
@@ -31,7 +32,7 @@ export function TvStandingsSlide({ state, view, slide }: TvStandingsSlideProps):
   const rowCount = isSmallField ? SMALL_FIELD_ROW_COUNT : TV_ROWS_PER_PAGE;
   const hasLeader = leaderboard[view].some(({ rank }) => rank === 1);
   const startHoleByFoursome = new Map(foursomes.map(({ foursome, players }) => [foursome, players[0].startHole]));
-  const isShotgunStart = new Set(startHoleByFoursome.values()).size > 1;
+  const isShotgun = isShotgunStart(foursomes.map(({ players }) => players[0]));
   const titleClassName = board.name.length > MAX_LARGE_TITLE_LENGTH ? "text-[1.7rem]" : "text-[2.75rem]";
   return (
     <div className="grid h-full grid-cols-[minmax(0,1fr)_20.5rem] grid-rows-1 gap-9 px-12 py-8">
@@ -64,7 +65,7 @@ export function TvStandingsSlide({ state, view, slide }: TvStandingsSlideProps):
               <TvStandingRow
                 key={standing.id}
                 standing={standing}
-                startHole={isShotgunStart ? startHoleByFoursome.get(standing.foursome) : undefined}
+                startHole={isShotgun ? startHoleByFoursome.get(standing.foursome) : undefined}
               >
                 {isSmallField && <TvHoleScores standing={standing} round={round} view={view} />}
               </TvStandingRow>
